@@ -1,0 +1,42 @@
+// Zone arithmetic, for the server: old phones lack Egypt's current summer time.
+import { tzOffset } from '@date-fns/tz';
+import {
+  DAY,
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+  MINUTE,
+  type WallClock,
+  wallClockAtOffset,
+} from './calendar.ts';
+
+/** The reply of `GET /clock`, from which the app knows today's Cairo date. */
+export interface CairoClock extends WallClock {
+  now: string;
+  offsetMinutes: number;
+}
+
+export function cairoOffsetMinutes(instant: Instant): number {
+  return tzOffset('Africa/Cairo', new Date(instant));
+}
+
+export function toCairo(instant: Instant): WallClock {
+  return wallClockAtOffset(instant, cairoOffsetMinutes(instant));
+}
+
+/** A time that the clock skips moves on an hour; one that repeats is the first. */
+export function fromCairo(date: LocalDate, time: LocalTime): Instant {
+  const asIfUtc = Date.parse(`${date}T${time}Z`);
+  const before = cairoOffsetMinutes(asIfUtc - DAY);
+  const early = asIfUtc - before * MINUTE;
+  const after = cairoOffsetMinutes(early);
+  const late = asIfUtc - after * MINUTE;
+  return after === before || cairoOffsetMinutes(late) !== after ? early : late;
+}
+
+/** Reads what the `dateTime` field accepts. Without an offset it is Cairo time. */
+export function toInstant(dateTime: string): Instant {
+  return /(Z|[+-]\d\d:\d\d)$/.test(dateTime)
+    ? Date.parse(dateTime)
+    : fromCairo(dateTime.slice(0, 10), dateTime.slice(11));
+}

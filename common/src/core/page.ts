@@ -1,0 +1,9 @@
+export interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+export interface PageQuery {
+  limit?: number;
+  cursor?: string;
+}

@@ -1,0 +1,95 @@
+import {
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+  toIso,
+} from '../core/calendar.ts';
+import type { ProblemCode } from '../problems/catalogue.ts';
+import {
+  type Person,
+  type PersonRecord,
+  presentPerson,
+} from '../users/user.ts';
+import type { Plate } from '../vehicles/plate.ts';
+
+export type NoticeKind =
+  | 'request_received'
+  | 'request_accepted'
+  | 'request_declined'
+  | 'request_cancelled'
+  | 'request_expired'
+  | 'rider_joined'
+  | 'rider_removed'
+  | 'seat_freed'
+  | 'trip_changed'
+  | 'trip_cancelled'
+  | 'trip_started'
+  | 'schedule_changed'
+  | 'schedule_ending'
+  | 'standing_seat_received'
+  | 'standing_seat_accepted'
+  | 'standing_seat_declined'
+  | 'standing_seat_ended'
+  | 'standing_seat_unbooked'
+  | 'standing_seat_needs_confirming'
+  | 'ride_alert';
+
+export type TripChange = 'time' | 'route' | 'vehicle';
+
+/** What the app needs to word a notice. Never a name: see `actorId`. */
+export interface NoticeDetails {
+  localDate?: LocalDate;
+  localTime?: LocalTime;
+  fromAddress?: string;
+  toAddress?: string;
+  /** The days concerned, where one notice stands for several trips. */
+  dates?: LocalDate[];
+  changes?: TripChange[];
+  plate?: Plate;
+  reason?: ProblemCode | 'not_started';
+  /** The actor's own words. */
+  message?: string;
+  requestId?: string;
+  scheduleId?: string;
+  standingSeatId?: string;
+  routeId?: string;
+}
+
+export interface NoticeDraft {
+  userId: string;
+  kind: NoticeKind;
+  /** Who caused it. The name is looked up on reading, so deletion removes it. */
+  actorId: string | null;
+  tripId: string | null;
+  details: NoticeDetails;
+}
+
+export interface NoticeRecord extends NoticeDraft {
+  id: string;
+  createdAt: Instant;
+  readAt: Instant | null;
+}
+
+export interface Notice extends NoticeDetails {
+  id: string;
+  kind: NoticeKind;
+  tripId?: string;
+  actor?: Person;
+  createdAt: string;
+  readAt?: string;
+}
+
+export function presentNotice(
+  notice: NoticeRecord,
+  actor: PersonRecord | undefined,
+): Notice {
+  return {
+    ...notice.details,
+    id: notice.id,
+    kind: notice.kind,
+    tripId: notice.tripId ?? undefined,
+    actor: actor && presentPerson(actor),
+    createdAt: toIso(notice.createdAt),
+    readAt: notice.readAt === null ? undefined : toIso(notice.readAt),
+  };
+}

@@ -1,0 +1,30 @@
+export const generalProblems = {
+  invalid_input: [400, 'Check the marked fields.'],
+  malformed_request: [400, 'The request could not be read.'],
+  limit_reached: [400, 'You have reached the limit of {{max}}.'],
+  unauthorized: [401, 'Please sign in again.'],
+  forbidden: [403, 'This is not yours to do.'],
+  not_found: [404, 'This is no longer available.'],
+  key_reused: [409, 'This was already saved, with other details.'],
+  too_large: [413, 'This is larger than the limit of {{limit}}.'],
+  too_many_requests: [429, 'Too many tries. Wait a little and try again.'],
+  server_error: [500, 'Something went wrong on our side. Try again.'],
+  service_unavailable: [503, 'The service is unavailable. Try again.'],
+} as const;
+
+export const fieldProblems = {
+  required: [400, 'This is required.'],
+  invalid_value: [400, 'This value is not valid.'],
+  invalid_characters: [400, 'This holds characters that cannot be saved.'],
+  too_long: [400, 'Keep this within {{max}} characters.'],
+  too_many: [400, 'Choose no more than {{max}}.'],
+  not_a_number: [400, 'Enter a number.'],
+  not_a_whole_number: [400, 'Enter a whole number.'],
+  out_of_range: [400, 'Enter a number from {{min}} to {{max}}.'],
+  invalid_date: [400, 'Enter a real date, as YYYY-MM-DD.'],
+  invalid_time: [400, 'Enter a time, as HH:mm.'],
+  invalid_date_time: [400, 'Enter a date and time, as YYYY-MM-DDTHH:mm.'],
+  outside_egypt: [400, 'Choose a point in Egypt.'],
+  in_the_past: [400, 'Choose a time in the future.'],
+  too_far_ahead: [400, 'Choose a date within a year.'],
+} as const;

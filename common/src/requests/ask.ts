@@ -1,0 +1,102 @@
+import { integer, noteField } from '../core/fields.ts';
+import {
+  distanceM,
+  type Point,
+  type RoutePoints,
+  startOf,
+} from '../core/point.ts';
+import { refuse, refuseField } from '../problems/refusal.ts';
+import type { Ledger } from '../trips/ledger.ts';
+import { tell } from '../trips/notify.ts';
+import { MAX_TRIP_SEATS } from '../trips/offer.ts';
+import { isOpenRequest, type RequestRecord } from '../trips/records.ts';
+import { checkScheduled, readableTrip } from '../trips/run-trip.ts';
+import { SEARCH_RADIUS_M } from '../trips/search.ts';
+import { checkSeatsFit, takeSeats } from '../trips/seats.ts';
+
+export const requestFields = {
+  seats: integer(1, MAX_TRIP_SEATS),
+  note: noteField,
+  message: noteField,
+};
+
+export interface RequestInput {
+  seats: number;
+  note?: string;
+  pickup?: Point;
+}
+
+export function checkPickup(route: RoutePoints, pickup?: Point | null): void {
+  if (pickup && distanceM(pickup, startOf(route)) > SEARCH_RADIUS_M) {
+    refuseField('pickup', 'pickup_too_far');
+  }
+}
+
+function checkMayAskAgain(earlier: RequestRecord[]): void {
+  if (earlier.some(isOpenRequest)) refuse('already_requested');
+  if (earlier.some(({ reason }) => reason === 'removed')) refuse('removed');
+  const firstDecline = earlier.findIndex(({ status }) => status === 'declined');
+  // A try that a full trip cut short is not used up.
+  const askedSince = earlier
+    .slice(firstDecline + 1)
+    .some(({ reason }) => reason !== 'trip_full');
+  if (firstDecline >= 0 && askedSince) refuse('asked_too_often');
+}
+
+/** Adds a pending request that `takeSeats` would seat now. It tells no one. */
+export function addRequest(
+  ledger: Ledger,
+  passengerId: string,
+  tripId: string,
+  input: RequestInput,
+  standingSeatId: string | null = null,
+): RequestRecord {
+  const trip = readableTrip(ledger, passengerId, tripId);
+  if (trip.driverId === passengerId) refuse('own_trip');
+  checkScheduled(trip);
+  if (trip.departAt <= ledger.now) refuse('trip_departed');
+  checkMayAskAgain(
+    ledger
+      .requestsOn(tripId)
+      .filter((other) => other.passengerId === passengerId),
+  );
+  checkPickup(trip, input.pickup);
+  checkSeatsFit(ledger, trip, { passengerId, seats: input.seats });
+
+  return ledger.putRequest({
+    id: ledger.newId(),
+    tripId,
+    passengerId,
+    driverId: trip.driverId,
+    departAt: trip.departAt,
+    standingSeatId,
+    seats: input.seats,
+    note: input.note ?? '',
+    pickup: input.pickup ? { ...input.pickup } : null,
+    pickupOrder: 0,
+    status: 'pending',
+    reason: null,
+    message: '',
+    tripAtClose: null,
+    createdAt: ledger.now,
+    decidedAt: null,
+  });
+}
+
+/** A rider asks for one trip. One whom its driver trusts is seated at once. */
+export function askForSeats(
+  ledger: Ledger,
+  passengerId: string,
+  tripId: string,
+  input: RequestInput,
+): RequestRecord {
+  const request = addRequest(ledger, passengerId, tripId, input);
+  if (!ledger.person(passengerId).trustedByIds.includes(request.driverId)) {
+    tell(ledger, 'driver', request, 'request_received');
+    return request;
+  }
+  const seated = takeSeats(ledger, request);
+  tell(ledger, 'driver', seated, 'rider_joined');
+  tell(ledger, 'rider', seated, 'request_accepted');
+  return seated;
+}

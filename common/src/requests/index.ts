@@ -1,0 +1,2 @@
+export * from './ask.ts';
+export * from './decide.ts';

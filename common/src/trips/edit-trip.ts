@@ -1,0 +1,113 @@
+import { toCairo, toInstant } from '../core/cairo-time.ts';
+import { givenValues } from '../core/patch.ts';
+import { endOf, routeBetween, startOf } from '../core/point.ts';
+import type { TripChange } from '../inbox/notice.ts';
+import { refuse, refuseField } from '../problems/refusal.ts';
+import { toTripVehicle, type VehicleRecord } from '../vehicles/vehicle.ts';
+import type { Ledger } from './ledger.ts';
+import { tell } from './notify.ts';
+import {
+  checkDeparture,
+  checkOffer,
+  plannedFields,
+  toOffer,
+  type TripInput,
+  type TripPlan,
+} from './offer.ts';
+import { holdsSeat, isOpenRequest, type TripRecord } from './records.ts';
+import { checkScheduled, ownTrip, recordDeadlines } from './run-trip.ts';
+import {
+  announceFreedSeats,
+  expirePendingIfFull,
+  isBookedElsewhere,
+} from './seats.ts';
+
+const WATCHED: Record<TripChange, (trip: TripRecord) => unknown> = {
+  time: (trip) => trip.departAt,
+  route: (trip) => routeBetween(startOf(trip), endOf(trip)),
+  vehicle: (trip) => toTripVehicle(trip.vehicle),
+};
+
+/** The differences that riders are told about. */
+export function changesBetween(a: TripRecord, b: TripRecord): TripChange[] {
+  return (Object.keys(WATCHED) as TripChange[]).filter(
+    (change) =>
+      JSON.stringify(WATCHED[change](a)) !== JSON.stringify(WATCHED[change](b)),
+  );
+}
+
+function checkBookedLimits(
+  ledger: Ledger,
+  before: TripRecord,
+  after: TripRecord,
+): void {
+  if (before.seatsTaken === 0) return;
+  if (after.seats < before.seatsTaken) {
+    refuse('seats_already_taken', { min: before.seatsTaken });
+  }
+  if (after.fuelCost > before.fuelCost) refuse('cost_cannot_rise');
+  if (after.departAt === before.departAt) return;
+  const names = ledger
+    .requestsOn(before.id)
+    .filter(holdsSeat)
+    .filter(({ passengerId }) => isBookedElsewhere(ledger, passengerId, after))
+    .map(({ passengerId }) => ledger.person(passengerId).displayName);
+  if (names.length) refuse('move_double_books', { names });
+}
+
+/** Gives a scheduled trip a checked plan. Riders keep their requests and are told. */
+export function replanTrip(
+  ledger: Ledger,
+  tripId: string,
+  plan: TripPlan,
+  editedSingly: boolean,
+): TripRecord {
+  const before = ledger.trip(tripId);
+  checkScheduled(before);
+  const after = { ...before, ...plannedFields(plan), editedSingly };
+  checkBookedLimits(ledger, before, after);
+
+  // A later departure must not revive requests that had already expired.
+  recordDeadlines(ledger, tripId);
+  ledger.putTrip(after);
+  expirePendingIfFull(ledger, tripId);
+  announceFreedSeats(ledger, before);
+
+  const changes = changesBetween(before, after);
+  if (changes.length === 0) return after;
+  const { plateLetters, plateDigits } = after.vehicle;
+  const plate = changes.includes('vehicle')
+    ? { plateLetters, plateDigits }
+    : undefined;
+  for (const request of ledger.requestsOn(tripId).filter(isOpenRequest)) {
+    ledger.putRequest({ ...request, departAt: after.departAt });
+    tell(ledger, 'rider', request, 'trip_changed', { changes, plate });
+  }
+  return after;
+}
+
+/** A driver's edit of one trip. `chosenVehicle` is the one it will have. */
+export function editTrip(
+  ledger: Ledger,
+  driverId: string,
+  tripId: string,
+  patch: Partial<TripInput>,
+  chosenVehicle: VehicleRecord | null | undefined,
+): TripRecord {
+  const trip = ownTrip(ledger, driverId, tripId);
+  checkScheduled(trip);
+  const offer = toOffer(driverId, { ...trip, ...givenValues(patch) });
+  const vehicle = checkOffer(
+    offer,
+    ledger.person(driverId),
+    chosenVehicle,
+    trip,
+  );
+  const departAt = patch.departAt ? toInstant(patch.departAt) : trip.departAt;
+  if (departAt !== trip.departAt) checkDeparture(departAt, ledger.now);
+  if (trip.scheduleId && toCairo(departAt).localDate !== trip.localDate) {
+    refuseField('departAt', 'schedule_date_fixed');
+  }
+  const plan = { offer, vehicle, departAt };
+  return replanTrip(ledger, tripId, plan, trip.scheduleId !== null);
+}

@@ -1,0 +1,182 @@
+// Trips and requests as the API shows them.
+import { type Instant, toIso, type WallClock } from '../core/calendar.ts';
+import { type Point, startOf } from '../core/point.ts';
+import {
+  type Person,
+  type PersonRecord,
+  presentPerson,
+} from '../users/user.ts';
+import type { TripVehicle } from '../vehicles/vehicle.ts';
+import { costShare } from './cost-share.ts';
+import { requestAsOf, tripAsOf } from './deadlines.ts';
+import { toOffer } from './offer.ts';
+import {
+  holdsSeat,
+  isOver,
+  type Offer,
+  type RequestReason,
+  type RequestRecord,
+  type RequestStatus,
+  type TripReason,
+  type TripRecord,
+  type TripScope,
+  type TripStatus,
+} from './records.ts';
+
+export interface RequestSummary {
+  id: string;
+  tripId: string;
+  passengerId: string;
+  standingSeatId?: string;
+  seats: number;
+  note: string;
+  /** The trip's start, unless the rider chose a point. */
+  pickup: Point;
+  pickupOrder: number;
+  status: RequestStatus;
+  reason?: RequestReason;
+  message?: string;
+  createdAt: string;
+  decidedAt?: string;
+}
+
+export interface TripSummary extends Offer, WallClock {
+  id: string;
+  vehicleId: string;
+  vehicle: TripVehicle;
+  scheduleId?: string;
+  departAt: string;
+  seatsTaken: number;
+  costShare: number;
+  costShareIfJoined: number;
+  status: TripStatus;
+  reason?: TripReason;
+  startedAt?: string;
+  endedAt?: string;
+}
+
+export interface Trip extends TripSummary {
+  driver: Person;
+  /** The reader's latest request on this trip. */
+  myRequest?: RequestSummary;
+}
+
+export interface SeatRequest extends RequestSummary {
+  passenger: Person;
+  trip: TripSummary;
+}
+
+function optionalIso(instant: Instant | null): string | undefined {
+  return instant === null ? undefined : toIso(instant);
+}
+
+function summariseTrip(trip: TripRecord): TripSummary {
+  return {
+    id: trip.id,
+    ...toOffer(trip.driverId, trip),
+    vehicleId: trip.vehicleId,
+    vehicle: trip.vehicle,
+    scheduleId: trip.scheduleId ?? undefined,
+    departAt: toIso(trip.departAt),
+    localDate: trip.localDate,
+    localTime: trip.localTime,
+    seatsTaken: trip.seatsTaken,
+    costShare: costShare(trip.fuelCost, trip.seatsTaken),
+    costShareIfJoined: costShare(trip.fuelCost, trip.seatsTaken + 1),
+    status: trip.status,
+    reason: trip.reason ?? undefined,
+    startedAt: optionalIso(trip.startedAt),
+    endedAt: optionalIso(trip.endedAt),
+  };
+}
+
+function summariseRequest(
+  request: RequestRecord,
+  trip: TripRecord,
+): RequestSummary {
+  return {
+    id: request.id,
+    tripId: request.tripId,
+    passengerId: request.passengerId,
+    standingSeatId: request.standingSeatId ?? undefined,
+    seats: request.seats,
+    note: request.note,
+    pickup: request.pickup ?? startOf(request.tripAtClose ?? trip),
+    pickupOrder: request.pickupOrder,
+    status: request.status,
+    reason: request.reason ?? undefined,
+    message: request.message || undefined,
+    createdAt: toIso(request.createdAt),
+    decidedAt: optionalIso(request.decidedAt),
+  };
+}
+
+function ridingTogether(trip: TripRecord, request?: RequestRecord): boolean {
+  return request !== undefined && holdsSeat(request) && !isOver(trip);
+}
+
+export interface TripSource {
+  trip: TripRecord;
+  driver: PersonRecord;
+  myRequest?: RequestRecord;
+}
+
+export function presentTrip(source: TripSource, now: Instant): Trip {
+  const trip = tripAsOf(source.trip, now);
+  const request =
+    source.myRequest && requestAsOf(source.myRequest, source.trip, now);
+  return {
+    ...summariseTrip(trip),
+    driver: presentPerson(source.driver, {
+      ridingTogether: ridingTogether(trip, request),
+    }),
+    myRequest: request && summariseRequest(request, trip),
+  };
+}
+
+/** For My Trips, where a closed request shows the trip as it stood then. */
+export function presentMyTrip(source: TripSource, now: Instant): Trip {
+  const request =
+    source.myRequest && requestAsOf(source.myRequest, source.trip, now);
+  return request?.tripAtClose
+    ? {
+        ...summariseTrip(request.tripAtClose),
+        driver: presentPerson(source.driver),
+        myRequest: summariseRequest(request, request.tripAtClose),
+      }
+    : presentTrip(source, now);
+}
+
+/** The tab of My Trips for a result of `presentMyTrip`. */
+export function scopeOf(trip: Trip, now: Instant): TripScope {
+  const request = trip.myRequest;
+  const isAhead = Date.parse(trip.departAt) > now;
+  if (request && !holdsSeat(request)) return isAhead ? 'upcoming' : 'past';
+  if (trip.status === 'cancelled') return isAhead ? 'upcoming' : 'past';
+  if (trip.status === 'scheduled') return 'upcoming';
+  return trip.status === 'active' ? 'active' : 'past';
+}
+
+export interface RequestSource {
+  request: RequestRecord;
+  trip: TripRecord;
+  passenger: PersonRecord;
+}
+
+export function presentRequest(
+  source: RequestSource,
+  readerId: string,
+  now: Instant,
+): SeatRequest {
+  const request = requestAsOf(source.request, source.trip, now);
+  const live = tripAsOf(source.trip, now);
+  const trip =
+    readerId === live.driverId ? live : (request.tripAtClose ?? live);
+  return {
+    ...summariseRequest(request, trip),
+    passenger: presentPerson(source.passenger, {
+      ridingTogether: ridingTogether(live, request),
+    }),
+    trip: summariseTrip(trip),
+  };
+}

@@ -1,0 +1,105 @@
+import { type Instant, toIso } from '../core/calendar.ts';
+import { flagField, oneOf, text } from '../core/fields.ts';
+
+export const GENDERS = ['male', 'female'] as const;
+export const LANGUAGES = ['en', 'ar'] as const;
+export const THEMES = ['system', 'light', 'dark'] as const;
+
+export type Gender = (typeof GENDERS)[number];
+export type Language = (typeof LANGUAGES)[number];
+export type Theme = (typeof THEMES)[number];
+
+export const profileFields = {
+  displayName: text(50),
+  gender: oneOf(GENDERS),
+  language: oneOf(LANGUAGES),
+  theme: oneOf(THEMES),
+  sharePhone: flagField,
+};
+
+export interface ProfileInput {
+  displayName: string;
+  gender: Gender;
+  language: Language;
+  theme?: Theme;
+  sharePhone?: boolean;
+}
+
+export interface UserRecord extends Required<ProfileInput> {
+  id: string;
+  /** Null, and the name empty, once the account is deleted. */
+  phone: string | null;
+  /** Changes with the photo, so that its address can be cached. */
+  photoId: string | null;
+  tripsCompleted: number;
+  createdAt: Instant;
+}
+
+/** Someone as others see them. A deleted account has an empty name. */
+export interface Person {
+  id: string;
+  displayName: string;
+  gender: Gender;
+  tripsCompleted: number;
+  /** A path on the server, which needs the bearer token. */
+  photoUrl?: string;
+  /** Only between a driver and an accepted rider, if its owner shares it. */
+  phone?: string;
+}
+
+export interface User extends Person, Required<ProfileInput> {
+  createdAt: string;
+}
+
+export interface SignInResult {
+  token: string;
+  isNew: boolean;
+  user?: User;
+}
+
+export type PersonRecord = Omit<UserRecord, 'language' | 'theme' | 'createdAt'>;
+
+export function presentPerson(
+  user: PersonRecord,
+  { ridingTogether = false } = {},
+): Person {
+  return {
+    id: user.id,
+    displayName: user.displayName,
+    gender: user.gender,
+    tripsCompleted: user.tripsCompleted,
+    photoUrl: user.photoId ? `/photos/${user.photoId}` : undefined,
+    phone: (ridingTogether && user.sharePhone && user.phone) || undefined,
+  };
+}
+
+export function presentUser(user: UserRecord): User {
+  return {
+    ...presentPerson(user),
+    phone: user.phone ?? undefined,
+    language: user.language,
+    theme: user.theme,
+    sharePhone: user.sharePhone,
+    createdAt: toIso(user.createdAt),
+  };
+}
+
+export function newUser(
+  id: string,
+  phone: string,
+  profile: ProfileInput,
+  now: Instant,
+): UserRecord {
+  return {
+    id,
+    phone,
+    displayName: profile.displayName,
+    gender: profile.gender,
+    language: profile.language,
+    theme: profile.theme ?? 'system',
+    sharePhone: profile.sharePhone ?? false,
+    photoId: null,
+    tripsCompleted: 0,
+    createdAt: now,
+  };
+}
