@@ -1,0 +1,59 @@
+import { EntityManager } from '@mikro-orm/core';
+import { Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import { sql } from 'kysely';
+import { Broadcaster, sessionRoom } from '../core/broadcaster.ts';
+import { Clock } from '../core/clock.ts';
+import { Database } from '../core/database/database.ts';
+import type { Caller } from '../core/http/access.ts';
+import { newId } from '../core/ids.ts';
+import { SessionEntity } from './session.entity.ts';
+
+export interface TokenClaims {
+  sid: string;
+}
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly em: EntityManager,
+    private readonly db: Database,
+    private readonly jwt: JwtService,
+    private readonly clock: Clock,
+    private readonly broadcaster: Broadcaster,
+  ) {}
+
+  /** Returns the token. */
+  async open(phone: string): Promise<string> {
+    const id = newId();
+    await this.em.insert(SessionEntity, {
+      id,
+      phone,
+      createdAt: this.clock.now(),
+    });
+    return this.jwt.signAsync({ sid: id } satisfies TokenClaims);
+  }
+
+  /** Read on every call, so that revoking takes effect at once on all servers. */
+  async callerFor({ sid }: TokenClaims): Promise<Caller | undefined> {
+    const [caller] = await this.db.rows<Caller>(sql`
+      select s.id as "sessionId", s.phone, u.id as "userId"
+      from session s left join app_user u on u.phone = s.phone
+      where s.id = ${sid}`);
+    return caller;
+  }
+
+  /** Revokes one session, or all of a number, and cuts their sockets. */
+  async revoke(which: { id: string } | { phone: string }): Promise<void> {
+    const condition =
+      'id' in which ? sql`id = ${which.id}` : sql`phone = ${which.phone}`;
+    const ids = await this.db.ids(
+      sql`delete from session where ${condition} returning id`,
+    );
+    this.db.afterCommit(() => {
+      for (const id of ids) {
+        this.broadcaster.server.in(sessionRoom(id)).disconnectSockets(true);
+      }
+    });
+  }
+}

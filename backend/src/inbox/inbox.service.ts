@@ -1,0 +1,94 @@
+import {
+  type Notice,
+  type NoticeDraft,
+  type NoticeRecord,
+  type Page,
+  presentNotice,
+  type RequestRecord,
+} from '@carpool/common';
+import { EntityManager } from '@mikro-orm/core';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import { Broadcaster } from '../core/broadcaster.ts';
+import { Clock } from '../core/clock.ts';
+import { Database } from '../core/database/database.ts';
+import { byInstant, type PageDto, toPage } from '../core/http/page.dto.ts';
+import { newId } from '../core/ids.ts';
+import { UsersService } from '../users/users.service.ts';
+import { NoticeEntity } from './notice.entity.ts';
+
+@Injectable()
+export class InboxService {
+  constructor(
+    private readonly em: EntityManager,
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly users: UsersService,
+    private readonly broadcaster: Broadcaster,
+  ) {}
+
+  /** Saves in the caller's transaction. Sockets hear of it after the commit. */
+  async send(drafts: NoticeDraft[]): Promise<void> {
+    const createdAt = this.clock.now();
+    const notices = drafts.map((draft) => ({
+      ...draft,
+      id: newId(),
+      createdAt,
+      readAt: null,
+    }));
+    await this.db.save(NoticeEntity, notices);
+    const present = await this.presenter(notices);
+    this.db.afterCommit(() => {
+      for (const notice of notices) {
+        this.broadcaster.toUsers([notice.userId], 'notice', present(notice));
+      }
+    });
+  }
+
+  async withdrawDecline({ id, passengerId }: RequestRecord): Promise<void> {
+    const ids = await this.db.ids(sql`
+      delete from notice
+      where user_id = ${passengerId} and kind = 'request_declined'
+        and details ->> 'requestId' = ${id}
+      returning id`);
+    this.db.afterCommit(() => {
+      for (const noticeId of ids) {
+        this.broadcaster.toUsers([passengerId], 'notice:withdrawn', {
+          id: noticeId,
+        });
+      }
+    });
+  }
+
+  async list(userId: string, page: PageDto): Promise<Page<Notice>> {
+    const paging = byInstant(page, 'n.created_at', 'n.id', 'desc');
+    const notices = await this.db.rows<NoticeRecord>(sql`
+      select ${this.db.columns(NoticeEntity, 'n')} from notice n
+      where n.user_id = ${userId} and ${paging.afterCursor}
+      ${paging.orderAndLimit}`);
+    return toPage(
+      notices,
+      page,
+      ({ createdAt, id }) => ({ key: createdAt, id }),
+      await this.presenter(notices),
+    );
+  }
+
+  /** Returns how many were unread. */
+  markRead(userId: string, ids?: string[]): Promise<number> {
+    return this.em.nativeUpdate(
+      NoticeEntity,
+      { userId, readAt: null, ...(ids && { id: ids }) },
+      { readAt: this.clock.now() },
+    );
+  }
+
+  private async presenter(
+    notices: NoticeRecord[],
+  ): Promise<(notice: NoticeRecord) => Notice> {
+    const actors = await this.users.byIds(
+      notices.flatMap(({ actorId }) => actorId ?? []),
+    );
+    return (notice) => presentNotice(notice, actors.get(notice.actorId ?? ''));
+  }
+}

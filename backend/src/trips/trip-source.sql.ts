@@ -1,0 +1,33 @@
+import type {
+  RequestRecord,
+  TripRecord,
+  TripSource,
+  UserRecord,
+} from '@carpool/common';
+import { sql } from 'kysely';
+import type { Database, Sql } from '../core/database/database.ts';
+import { UserEntity } from '../users/user.entity.ts';
+import { SeatRequestEntity } from './seat-request.entity.ts';
+import { TripEntity } from './trip.entity.ts';
+
+export type TripRow = TripRecord & {
+  driver: UserRecord;
+  myRequest: RequestRecord | null;
+};
+
+/** Selects a `TripRow` for each trip `t`: all that showing it to the reader takes. */
+export function tripRowColumns(db: Database, readerId: string): Sql {
+  return sql`${db.columns(TripEntity, 't')},
+    (select ${db.object(UserEntity, 'u')} from app_user u where u.id = t.driver_id) as driver,
+    (select ${db.object(SeatRequestEntity, 'mine')} from seat_request mine
+      where mine.trip_id = t.id and mine.passenger_id = ${readerId}
+      order by mine.created_at desc, mine.id desc limit 1) as "myRequest"`;
+}
+
+export function toTripSource(row: TripRow): TripSource {
+  return {
+    trip: row,
+    driver: row.driver,
+    myRequest: row.myRequest ?? undefined,
+  };
+}

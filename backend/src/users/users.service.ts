@@ -1,0 +1,84 @@
+import {
+  givenValues,
+  newUser,
+  type ProfileInput,
+  refuse,
+  type UserRecord,
+} from '@carpool/common';
+import {
+  EntityManager,
+  UniqueConstraintViolationException,
+} from '@mikro-orm/core';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import { Clock } from '../core/clock.ts';
+import { Database, sqlIds } from '../core/database/database.ts';
+import { newId } from '../core/ids.ts';
+import { UserEntity } from './user.entity.ts';
+
+@Injectable()
+export class UsersService {
+  constructor(
+    private readonly em: EntityManager,
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async create(phone: string, profile: ProfileInput): Promise<UserRecord> {
+    const user = newUser(newId(), phone, profile, this.clock.now());
+    try {
+      await this.em.insert(UserEntity, user);
+    } catch (error) {
+      if (error instanceof UniqueConstraintViolationException) {
+        refuse('profile_exists');
+      }
+      throw error;
+    }
+    return user;
+  }
+
+  findByPhone(phone: string): Promise<UserRecord | null> {
+    return this.em.findOne(UserEntity, { phone });
+  }
+
+  async get(id: string): Promise<UserRecord> {
+    return (await this.byIds([id])).get(id) ?? refuse('not_found');
+  }
+
+  async byIds(ids: string[]): Promise<Map<string, UserRecord>> {
+    if (ids.length === 0) return new Map();
+    const users = await this.db.rows<UserRecord>(sql`
+      select ${this.db.columns(UserEntity, 'u')}
+      from app_user u where u.id = any(${sqlIds(ids)})`);
+    return new Map(users.map((user) => [user.id, user]));
+  }
+
+  update(id: string, patch: Partial<ProfileInput>): Promise<UserRecord> {
+    return this.db.transact(async () => {
+      await this.lock([id]);
+      const user = { ...(await this.get(id)), ...givenValues(patch) };
+      await this.db.save(UserEntity, [user]);
+      return user;
+    });
+  }
+
+  /**
+   * The first step of the lock order. A user's lock guards all that they own and
+   * the seats that they hold. It lets rows that refer to them be written.
+   */
+  async lock(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.db.rows(sql`
+      select from app_user where id = any(${sqlIds(ids)})
+      order by id for no key update`);
+  }
+
+  /** Adds one for each time that an id is listed. The users must be locked. */
+  async countCompletedTrips(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.db.rows(sql`
+      update app_user u set trips_completed = u.trips_completed + done.trips
+      from (select id, count(*) trips from unnest(${sqlIds(ids)}) id group by id) done
+      where u.id = done.id`);
+  }
+}
