@@ -1,0 +1,83 @@
+// A tour visits a feature’s screens, and audits and photographs each stop. `npm run screenshots` takes every look.
+import { fileURLToPath } from 'node:url';
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { i18n } from '../../frontend/src/services/i18n.ts';
+import { expect, test } from './app.ts';
+
+const picturesDir = fileURLToPath(
+  new URL('../../.cache/screenshots', import.meta.url),
+);
+
+const ALL_LOOKS = ['en', 'ar'].flatMap((language) =>
+  ['light', 'dark'].flatMap((theme) =>
+    [360, 430].map((width) => ({ language, theme, width })),
+  ),
+);
+const nameOf = ({ language, theme, width }) => `${language}-${theme}-${width}`;
+const AUDITED = ['en-light-430', 'ar-dark-360'];
+const looks = ALL_LOOKS.filter(
+  (look) => process.env.ALL_LOOKS || AUDITED.includes(nameOf(look)),
+);
+
+/** Runs in the page: the visible controls that a thumb could miss. */
+function smallTargets() {
+  const controls =
+    'button, a, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+  return [...document.querySelectorAll(controls)]
+    .filter(
+      (control) =>
+        control.checkVisibility() && !control.closest('[aria-hidden=true]'),
+    )
+    .filter((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      return width > 0 && Math.min(width, height) < 43.5;
+    })
+    .map(
+      (control) => control.getAttribute('aria-label') ?? control.textContent,
+    );
+}
+
+async function audit(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+  expect.soft(serious, `${name}: accessibility`).toEqual([]);
+  expect
+    .soft(await page.evaluate(smallTargets), `${name}: targets under 44`)
+    .toEqual([]);
+}
+
+/** `visit` gets `open` in the look under test, `t` for its language, and `stop(page, name)`. */
+export function tour(title: string, visit) {
+  for (const look of looks) {
+    test(`tour of ${title}, ${nameOf(look)}`, async ({ server, open }) => {
+      test.slow();
+      await visit({
+        server,
+        language: look.language,
+        t: i18n.getFixedT(look.language),
+        open: (person, options) =>
+          open(person, {
+            language: look.language,
+            colorScheme: look.theme,
+            width: look.width,
+            ...options,
+          }),
+        async stop(page: Page, name: string) {
+          await expect(page.getByRole('progressbar')).toHaveCount(0);
+          await page.evaluate(() => document.fonts.ready);
+          await page.screenshot({
+            path: `${picturesDir}/${name}.${nameOf(look)}.png`,
+          });
+          if (AUDITED.includes(nameOf(look))) await audit(page, name);
+        },
+      });
+    });
+  }
+}

@@ -1,0 +1,131 @@
+import {
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+  useState,
+} from 'react';
+import {
+  type Control,
+  type FieldValues,
+  type Path,
+  useController,
+} from 'react-hook-form';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { useIsRtl } from '../../stores/settings.store';
+import { themedStyles, usePalette } from '../../styles/theme';
+import { SPACE, TOUCH_TARGET } from '../../styles/tokens';
+import { Icon, type IconName } from '../ui/icon';
+import { FieldFrame, type FieldProps, useFieldStyles } from './field-frame';
+import { SheetInput } from './sheet-input';
+
+interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  /** A phone number or a code, which reads left to right in Arabic too. */
+  ltr?: boolean;
+  /** Lets the sheet move clear of the keyboard. */
+  inSheet?: boolean;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  ltr,
+  inSheet,
+  onFocus,
+  onBlur,
+  ...input
+}: Props): ReactElement {
+  const styles = useStyles();
+  const field = useFieldStyles();
+  const isRtl = useIsRtl() && !ltr;
+  const [isFocused, setFocused] = useState(false);
+  const Input = (inSheet ? SheetInput : TextInput) as typeof TextInput;
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View
+        style={[
+          field.box,
+          isFocused && field.focused,
+          Boolean(error) && field.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} colour="textSecondary" />}
+        <Input
+          {...input}
+          aria-label={label}
+          placeholderTextColor={usePalette().placeholder}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          // Unlike Text, an input's alignment is not mirrored for it.
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            { textAlign: isRtl ? 'right' : 'left' },
+            ltr && styles.ltr,
+          ]}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+interface FormProps<Values extends FieldValues, Output> extends Omit<
+  Props,
+  'value' | 'error' | 'ref'
+> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+}
+
+/** A `TextField` bound to a form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={(text) => {
+        onChange(text);
+        props.onChangeText?.(text);
+      }}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    fontSize: 16,
+    color: colours.text,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 80,
+    paddingVertical: SPACE.s,
+    textAlignVertical: 'top',
+  },
+  ltr: { writingDirection: 'ltr' },
+}));

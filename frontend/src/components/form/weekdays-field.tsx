@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useFormat } from '../../hooks/use-format';
+import { WEEK, WORK_WEEK } from '../../utils/format';
+import { Chip } from '../ui/chip';
+import { Row } from '../ui/layout';
+import { FieldFrame, type FieldProps } from './field-frame';
+
+interface Props extends FieldProps {
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+  /** Only these are offered, and the Sun–Thu preset is left out. */
+  among?: number[];
+}
+
+export function WeekdaysField({
+  value,
+  onChange,
+  among,
+  ...frame
+}: Props): ReactElement {
+  const format = useFormat();
+  const toggle = (day: number): void =>
+    onChange(
+      value.includes(day)
+        ? value.filter((other) => other !== day)
+        : [...value, day].sort(),
+    );
+  return (
+    <FieldFrame {...frame}>
+      <Row wrap gap="xs" role="group" aria-label={frame.label}>
+        {WEEK.filter((day) => among?.includes(day) ?? true).map((day) => (
+          <Chip
+            key={day}
+            role="checkbox"
+            label={format.weekday(day)}
+            chosen={value.includes(day)}
+            onPress={() => toggle(day)}
+          />
+        ))}
+        {!among && (
+          <Chip
+            icon="briefcase-outline"
+            label={format.weekdays(WORK_WEEK)}
+            onPress={() => onChange(WORK_WEEK)}
+          />
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}

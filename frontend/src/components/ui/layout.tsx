@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { SPACE } from '../../styles/tokens';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE | 'none';
+  /** Takes the room left in its parent. */
+  grow?: boolean;
+}
+
+export function Column({
+  gap = 's',
+  grow,
+  style,
+  ...view
+}: Props): ReactElement {
+  return (
+    <View
+      {...view}
+      style={[
+        { gap: gap === 'none' ? 0 : SPACE[gap] },
+        grow && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Row({
+  wrap,
+  style,
+  ...column
+}: Props & { wrap?: boolean }): ReactElement {
+  return (
+    <Column
+      {...column}
+      style={[
+        {
+          flexDirection: 'row',
+          alignItems: 'center',
+          flexWrap: wrap ? 'wrap' : 'nowrap',
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/use-is-offline';
+import { themedStyles } from '../../styles/theme';
+import { SPACE } from '../../styles/tokens';
+import { Fact } from './fact';
+import { Row } from './layout';
+
+export function OfflineBar(): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return useIsOffline() ? (
+    <Row role="alert" style={styles.bar}>
+      <Fact
+        icon="cloud-offline-outline"
+        text={t('common.offline')}
+        colour="page"
+      />
+    </Row>
+  ) : null;
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: {
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    backgroundColor: colours.heading,
+  },
+}));

@@ -1,0 +1,90 @@
+import { Toast, type ToastT, useToasts } from '@tamagui/toast';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToasts } from '../../services/toasts';
+import { themedStyles } from '../../styles/theme';
+import { RADIUS, SOFT_SHADOW, SPACE } from '../../styles/tokens';
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+
+function ToastCard({ toast }: { toast: ToastT }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { action, duration } = toast;
+  const isError = toast.type === 'error';
+  useEffect(() => {
+    const timer = setTimeout(dismissToasts, duration);
+    return () => clearTimeout(timer);
+  }, [duration]);
+
+  return (
+    <Row role="alert" testID="toast" style={styles.card}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={24}
+        colour={isError ? 'danger' : 'success'}
+      />
+      <AppText grow variant="meta" colour="text">
+        {String(toast.title)}
+      </AppText>
+      {action && (
+        <Button
+          kind="link"
+          label={action.label}
+          onPress={() => {
+            dismissToasts();
+            action.onClick?.(undefined as never);
+          }}
+        />
+      )}
+      <IconButton
+        icon="close"
+        name={t('common.dismiss')}
+        onPress={dismissToasts}
+      />
+    </Row>
+  );
+}
+
+function LatestToast(): ReactElement | null {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useToasts().toasts.find((candidate) => !candidate.delete);
+  return toast ? (
+    <View style={[styles.viewport, { top: top + SPACE.xs }]}>
+      <ToastCard key={toast.id} toast={toast} />
+    </View>
+  ) : null;
+}
+
+/** Tamagui keeps the toasts; they are drawn here so that they mirror, wrap and follow the theme. */
+export function ToastHost(): ReactElement {
+  return (
+    <Toast>
+      <LatestToast />
+    </Toast>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  viewport: {
+    position: 'absolute',
+    start: SPACE.s,
+    end: SPACE.s,
+    zIndex: 1000,
+  },
+  card: {
+    paddingStart: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.box,
+    borderWidth: 1,
+    borderColor: colours.controlBorder,
+    backgroundColor: colours.surface,
+    boxShadow: SOFT_SHADOW,
+  },
+}));

@@ -1,0 +1,22 @@
+export const signIn = {
+  tagline:
+    'Share the daily commute with colleagues and neighbours, and split the fuel.',
+  phone: 'Mobile number',
+  phoneHint: 'We will text you a code.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeSent: 'We sent a 6-digit code to {{phone}}',
+  code: 'Code',
+  verify: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  profileTitle: 'Your profile',
+  addPhoto: 'Add a photo (optional)',
+  changePhoto: 'Change photo',
+  name: 'Name',
+  gender: 'Gender',
+  genderHint: 'Shown to people you ride with. Everyone states their own.',
+  language: 'Language',
+  saveProfile: 'Save and continue',
+  otherNumber: 'Use another number',
+};

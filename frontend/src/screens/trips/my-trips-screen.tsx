@@ -1,0 +1,53 @@
+import { TRIP_SCOPES, type TripScope } from '@carpool/common';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TripCard } from '../../components/trips/trip-card';
+import { Button } from '../../components/ui/button';
+import { QueryList } from '../../components/ui/query-list';
+import { Screen } from '../../components/ui/screen';
+import { EmptyState } from '../../components/ui/states';
+import { TextTabs } from '../../components/ui/text-tabs';
+import { useMyTrips } from '../../hooks/use-trips';
+import { useSettings } from '../../stores/settings.store';
+
+export function MyTripsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDriver = useSettings((settings) => settings.role === 'driver');
+  const [scope, setScope] = useState<TripScope>('upcoming');
+  const trips = useMyTrips(scope);
+
+  return (
+    <Screen fill title={t('common.tabs.MyTrips')}>
+      <TextTabs
+        tabs={TRIP_SCOPES.map((value) => ({
+          value,
+          label: t(`trips.scope.${value}`),
+        }))}
+        value={scope}
+        onChange={setScope}
+      />
+      <QueryList
+        key={scope}
+        query={trips}
+        items={trips.data}
+        renderItem={(trip) => <TripCard trip={trip} />}
+        empty={
+          <EmptyState
+            icon="car-outline"
+            title={t('trips.none')}
+            hint={t(`trips.noneHint.${scope}`)}
+          >
+            <Button
+              label={t(isDriver ? 'trips.offerRide' : 'trips.findRide')}
+              onPress={() =>
+                navigation.navigate(isDriver ? 'OfferRide' : 'RouteSearch')
+              }
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
