@@ -69,7 +69,8 @@ export function integer(min: number, max: number): Field<number> {
   const schema = { type: 'integer', minimum: min, maximum: max };
   return numericField(schema, (clean) => {
     const ungrouped = clean.replace(/^(\d{1,3})[,٬ ](\d{3})$/, '$1$2');
-    if (!/^-?\d+([.٫]0+)?$/.test(ungrouped)) return fault('not_a_whole_number');
+    if (!/^-?\d+([.٫]00?)?$/.test(ungrouped))
+      return fault('not_a_whole_number');
     const value = Number.parseInt(ungrouped, 10);
     return value < min || value > max
       ? fault('out_of_range', { min, max })

@@ -1,0 +1,102 @@
+import { expect, it } from '@jest/globals';
+import { findRides, MINUTE, toInstant, toIso } from '@carpool/common';
+import * as fc from 'fast-check';
+import { COMMUTE, signUp, signUpDriver } from './support/people.ts';
+import { useServer } from './support/use-server.ts';
+
+const server = useServer();
+const times = (trips) => trips.map(({ localTime }) => localTime);
+
+it('takes the window inclusively and across midnight, closest first', async () => {
+  const [driver, rider] = [await signUpDriver(server), await signUp(server)];
+  for (const at of [
+    '20T23:19',
+    '20T23:20',
+    '20T23:55',
+    '21T00:10',
+    '21T00:21',
+  ]) {
+    await driver.publish({ departAt: `2027-01-${at}` });
+  }
+  expect(times(await rider.search({ date: '2027-01-20T23:50' }))).toEqual([
+    '23:55',
+    '00:10',
+    '23:20',
+  ]);
+  expect(
+    times(await rider.search({ date: '2027-01-20T21:50:00Z', window: 15 })),
+  ).toEqual(['23:55']);
+  const { body } = await rider.get('/trips/search', {
+    ...COMMUTE,
+    date: '2027-01-20',
+    window: 121,
+  });
+  expect(Object.keys(body.fields).sort()).toEqual(['date', 'window']);
+});
+
+it('leaves out your own, full, cancelled, started and departed trips', async () => {
+  const [driver, rider] = [
+    await signUpDriver(server),
+    await signUpDriver(server),
+  ];
+  const at = (time, input = {}) =>
+    driver.publish({ departAt: `2027-01-10T${time}`, ...input });
+  await rider.publish();
+  await driver.seat(await signUp(server), await at('07:31', { seats: 1 }));
+  await driver.ok.post(`/trips/${(await at('07:32')).id}/cancel`);
+  const started = await at('07:33');
+  await at('07:10');
+  await rider.ask(await at('07:34'));
+  server.clock.set('2027-01-10T07:10');
+  await driver.ok.post(`/trips/${started.id}/start`);
+  expect(await rider.search()).toMatchObject([
+    { localTime: '07:34', myRequest: { status: 'pending' } },
+  ]);
+});
+
+it('gives what the pure rule gives, page by page', async () => {
+  const [driver, rider] = [await signUpDriver(server), await signUp(server)];
+  const noon = toInstant('2027-02-01T12:00');
+  const near = (degrees) =>
+    fc.integer({ min: -1300, max: 1300 }).map((nudge) => degrees + nudge / 1e5);
+  const journey = fc.record({
+    fromLat: near(COMMUTE.fromLat),
+    fromLng: near(COMMUTE.fromLng),
+    toLat: near(COMMUTE.toLat),
+    toLng: near(COMMUTE.toLng),
+    at: fc
+      .integer({ min: -12, max: 12 })
+      .map((steps) => noon + steps * 5 * MINUTE),
+  });
+  const trips = await Promise.all(
+    fc
+      .sample(journey, { seed: 7, numRuns: 120 })
+      .map(async ({ at, ...ends }) => ({
+        ...(await driver.publish({ ...ends, departAt: toIso(at) })),
+        departAt: at,
+      })),
+  );
+  const viewer = { ...rider.user, blockedIds: [], circleIds: [] };
+
+  let found = 0;
+  for (const { at, ...ends } of fc.sample(journey, { seed: 8, numRuns: 30 })) {
+    const ids = [];
+    let cursor;
+    do {
+      const page = await rider.ok.get('/trips/search', {
+        ...ends,
+        date: toIso(at),
+        limit: 10,
+        cursor,
+      });
+      ids.push(...page.items.map(({ id }) => id));
+      cursor = page.nextCursor;
+    } while (cursor);
+    const search = { ...ends, wantedAt: at, windowMinutes: 30 };
+    expect(ids).toEqual(
+      findRides(trips, search, viewer, server.clock.now()).map(({ id }) => id),
+    );
+    found += ids.length;
+  }
+  expect(found).toBeGreaterThan(300);
+});
