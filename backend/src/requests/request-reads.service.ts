@@ -1,10 +1,15 @@
 import {
+  holdsSeat,
+  type IncomingRequest,
   isPartyTo,
   type Page,
   presentRequest,
+  presentRiders,
   refuse,
   type RequestSource,
+  type RiderTies,
   type SeatRequest,
+  type TripRider,
 } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
@@ -14,14 +19,19 @@ import { byInstant, toPage } from '../core/http/page.dto.ts';
 import { requestStatusSql } from '../trips/deadlines.sql.ts';
 import { SeatRequestEntity } from '../trips/seat-request.entity.ts';
 import { TripEntity } from '../trips/trip.entity.ts';
+import { TripReadsService } from '../trips/trip-reads.service.ts';
+import { ViewersService } from '../trust/viewers.service.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import type { IncomingRequestsDto } from './dto/request.dto.ts';
+import { isInTabSql, riderTiesSql } from './incoming.sql.ts';
 
 @Injectable()
 export class RequestReadsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly trips: TripReadsService,
+    private readonly viewers: ViewersService,
   ) {}
 
   async get(readerId: string, id: string): Promise<SeatRequest> {
@@ -30,23 +40,49 @@ export class RequestReadsService {
     return presentRequest(source, readerId, this.clock.now());
   }
 
+  /** Two queries, however long the page. */
   async listIncoming(
     driverId: string,
     query: IncomingRequestsDto,
-  ): Promise<Page<SeatRequest>> {
+  ): Promise<Page<IncomingRequest>> {
     const now = this.clock.now();
-    const { tripId, status } = query;
-    const paging = byInstant(query, 'r.depart_at', 'r.id', 'asc');
+    const { tripId, status, tab } = query;
+    const direction = tab === 'history' ? 'desc' : 'asc';
+    const paging = byInstant(query, 'r.depart_at', 'r.id', direction);
     const sources = await this.select(sql`
       r.driver_id = ${driverId} and ${paging.afterCursor}
       and ${tripId ? sql`r.trip_id = ${tripId}` : sql`true`}
       and ${status ? sql`${requestStatusSql(now)} = ${status}` : sql`true`}
+      and ${status === 'pending' ? isInTabSql(status, now) : sql`true`}
+      and ${tab ? isInTabSql(tab, now) : sql`true`}
       ${paging.orderAndLimit}`);
+    const rows = await this.db.rows<RiderTies & { id: string }>(
+      riderTiesSql(
+        driverId,
+        new Set(sources.map(({ passenger }) => passenger.id)),
+      ),
+    );
+    const tiesByRider = new Map(rows.map(({ id, ...ties }) => [id, ties]));
     return toPage(
       sources,
       query,
       ({ request }) => ({ key: request.departAt, id: request.id }),
-      (source) => presentRequest(source, driverId, now),
+      (source) => ({
+        ...presentRequest(source, driverId, now),
+        ...(tiesByRider.get(source.passenger.id) as RiderTies),
+      }),
+    );
+  }
+
+  async listRiders(readerId: string, tripId: string): Promise<TripRider[]> {
+    const { driverId, myRequest } = await this.trips.get(readerId, tripId);
+    const isAboard =
+      driverId === readerId || (myRequest && holdsSeat(myRequest));
+    if (!isAboard) refuse('forbidden');
+    return presentRiders(
+      await this.select(sql`r.trip_id = ${tripId} and r.reason is null`),
+      await this.viewers.get(readerId),
+      this.clock.now(),
     );
   }
 

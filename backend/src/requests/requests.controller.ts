@@ -1,8 +1,15 @@
-import type { Page, RequestAction, SeatRequest } from '@carpool/common';
+import type {
+  BulkResult,
+  IncomingRequest,
+  Page,
+  RequestAction,
+  SeatRequest,
+} from '@carpool/common';
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { CallerId } from '../core/http/access.ts';
 import { IdParam } from '../core/http/input.ts';
 import {
+  BulkDecisionDto,
   DecisionDto,
   IncomingRequestsDto,
   RequestDto,
@@ -35,8 +42,18 @@ export class RequestsController {
   list(
     @CallerId() userId: string,
     @Query() query: IncomingRequestsDto,
-  ): Promise<Page<SeatRequest>> {
+  ): Promise<Page<IncomingRequest>> {
     return this.reads.listIncoming(userId, query);
+  }
+
+  /** Decides up to 100 requests, each alone and in order, accepts first. */
+  @Post('requests/decide')
+  @HttpCode(200)
+  async decide(
+    @CallerId() userId: string,
+    @Body() input: BulkDecisionDto,
+  ): Promise<Page<BulkResult>> {
+    return { items: await this.requests.decide(userId, input) };
   }
 
   /** One request, for its rider or its driver. */

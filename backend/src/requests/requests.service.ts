@@ -1,7 +1,12 @@
 import {
   askForSeats,
+  type BulkInput,
+  type BulkResult,
+  decideMany,
+  idsToDecide,
   isPartyTo,
   refuse,
+  reorderPickups,
   REQUEST_RULES,
   type RequestAction,
   type RequestInput,
@@ -37,6 +42,32 @@ export class RequestsService {
     await this.ledgers.run(
       { userIds: [request.passengerId], tripIds: [request.tripId] },
       (ledger) => REQUEST_RULES[action](ledger, userId, id, message),
+    );
+  }
+
+  /** One ledger for all, so that the locks are taken once and in order. */
+  async decide(driverId: string, input: BulkInput): Promise<BulkResult[]> {
+    const requests = await this.em.find(SeatRequestEntity, {
+      id: idsToDecide(input),
+      $or: [{ driverId }, { passengerId: driverId }],
+    });
+    return this.ledgers.run(
+      {
+        userIds: requests.map(({ passengerId }) => passengerId),
+        tripIds: requests.map(({ tripId }) => tripId),
+      },
+      (ledger) => decideMany(ledger, driverId, input),
+    );
+  }
+
+  reorder(
+    driverId: string,
+    tripId: string,
+    requestIds: string[],
+  ): Promise<void> {
+    return this.ledgers.run(
+      { userIds: [driverId], tripIds: [tripId] },
+      (ledger) => reorderPickups(ledger, driverId, tripId, requestIds),
     );
   }
 }

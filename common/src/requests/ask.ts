@@ -32,6 +32,14 @@ export function checkPickup(route: RoutePoints, pickup?: Point | null): void {
   }
 }
 
+/** A shown request's own pickup point, or nothing if it is just the trip's start. */
+export function chosenPickup(
+  { pickup }: { pickup?: Point },
+  route: RoutePoints,
+): Point | undefined {
+  return pickup && distanceM(pickup, startOf(route)) > 0 ? pickup : undefined;
+}
+
 function checkMayAskAgain(earlier: RequestRecord[]): void {
   if (earlier.some(isOpenRequest)) refuse('already_requested');
   if (earlier.some(({ reason }) => reason === 'removed')) refuse('removed');
