@@ -1,0 +1,31 @@
+import type { TripVehicle } from '@carpool/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../ui/app-text';
+import { Column, Row } from '../ui/layout';
+import { PlateBadge } from './plate-badge';
+
+/** What a rider looks for in the street: make, colour and plate. */
+export function VehicleLine({
+  vehicle,
+}: {
+  vehicle: TripVehicle;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Column grow gap="none">
+        <AppText bold colour="heading">
+          {t('vehicles.name', { make: vehicle.make, model: vehicle.model })}
+        </AppText>
+        <AppText variant="meta">
+          {t('vehicles.details', {
+            colour: vehicle.colour,
+            seats: t('common.seats', { count: vehicle.seats }),
+          })}
+        </AppText>
+      </Column>
+      <PlateBadge plate={vehicle} />
+    </Row>
+  );
+}
