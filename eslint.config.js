@@ -57,4 +57,16 @@ export default defineConfig(
       ],
     },
   },
+  {
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await fc.assert, or the property cannot fail its test.',
+        },
+      ],
+    },
+  },
 );

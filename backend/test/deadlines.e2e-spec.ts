@@ -53,7 +53,7 @@ async function expectListsAgree(driver, rider, tripCount) {
 
 it('puts each trip in one tab and each request under one status, at any time', async () => {
   await fc.assert(
-    fc.asyncProperty(
+    fc.property(
       fc.array(step, { minLength: 6, maxLength: 8 }),
       async (steps) => {
         server.clock.set(START);

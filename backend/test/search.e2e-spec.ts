@@ -69,17 +69,20 @@ it('gives what the pure rule gives, page by page', async () => {
       .map((steps) => noon + steps * 5 * MINUTE),
   });
   const trips = await Promise.all(
-    fc
-      .sample(journey, { seed: 7, numRuns: 120 })
-      .map(async ({ at, ...ends }) => ({
+    (await fc.sample(journey, { seed: 7, numRuns: 120 })).map(
+      async ({ at, ...ends }) => ({
         ...(await driver.publish({ ...ends, departAt: toIso(at) })),
         departAt: at,
-      })),
+      }),
+    ),
   );
   const viewer = { ...rider.user, blockedIds: [], circleIds: [] };
 
   let found = 0;
-  for (const { at, ...ends } of fc.sample(journey, { seed: 8, numRuns: 30 })) {
+  for (const { at, ...ends } of await fc.sample(journey, {
+    seed: 8,
+    numRuns: 30,
+  })) {
     const ids = [];
     let cursor;
     do {

@@ -29,7 +29,7 @@ it('counts weekdays from Sunday', () => {
   expect(['2027-01-10', '2027-01-16'].map(weekdayOf)).toEqual([0, 6]);
 });
 
-it('finds an instant again from its wall clock, or the first of a repeated hour', () => {
+it('finds an instant again from its wall clock, or the first of a repeated hour', async () => {
   const repeated = Date.parse('2027-10-28T21:00Z');
   const nearChange = fc
     .tuple(
@@ -37,7 +37,7 @@ it('finds an instant again from its wall clock, or the first of a repeated hour'
       fc.integer({ min: -2000, max: 2000 }),
     )
     .map(([change, minutes]) => change + minutes * MINUTE);
-  fc.assert(
+  await fc.assert(
     fc.property(nearChange, (instant) => {
       const { localDate, localTime } = toCairo(instant);
       const isSecondPass = instant >= repeated && instant < repeated + HOUR;

@@ -52,7 +52,7 @@ it.each([
   expect(field.parse(typed).fault?.code).toBe(code);
 });
 
-it('answers any input, and takes its own answer unchanged', () => {
+it('answers any input, and takes its own answer unchanged', async () => {
   const fields = [
     cost,
     label,
@@ -64,7 +64,7 @@ it('answers any input, and takes its own answer unchanged', () => {
     flagField,
     idField,
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...fields), fc.jsonValue(), (field, raw) => {
       const { value, fault } = field.parse(raw);
       if (fault) expect(fault.message).not.toMatch(/undefined|{{/);

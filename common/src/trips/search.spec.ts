@@ -26,7 +26,7 @@ it('measures a degree of latitude', () => {
   );
 });
 
-it('has every matching route in one of the cell pairs that it looks in', () => {
+it('has every matching route in one of the cell pairs that it looks in', async () => {
   const between = (min, max) =>
     fc.integer({ min: min * 1e5, max: max * 1e5 }).map((value) => value / 1e5);
   const [lat, lng, nudge] = [
@@ -34,7 +34,7 @@ it('has every matching route in one of the cell pairs that it looks in', () => {
     between(EGYPT.west, 37),
     between(-0.022, 0.022),
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.tuple(lat, lng, lat, lng),
       fc.tuple(nudge, nudge, nudge, nudge),

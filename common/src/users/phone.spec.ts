@@ -32,8 +32,8 @@ it.each([
   expect(phoneField.parse(typed).fault?.code).toBe(code);
 });
 
-it('reads back any number that it shows, in either digits', () => {
-  fc.assert(
+it('reads back any number that it shows, in either digits', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^\+201[0125]\d{8}$/), (phone) => {
       expect(phoneField.parse(formatPhone(phone)).value).toBe(phone);
       expect(phoneField.parse(toArabicDigits(formatPhone(phone))).value).toBe(

@@ -38,8 +38,8 @@ it('keeps letters and digits to their own fields', () => {
   expect(plateLettersField.parse('ب1').fault?.code).toBe('plate_letters');
 });
 
-it('reads back any plate that it shows', () => {
-  fc.assert(
+it('reads back any plate that it shows', async () => {
+  await fc.assert(
     fc.property(
       fc.stringMatching(/^[ء-غف-ي]{1,3}\d{1,4}$/),
       fc.constantFrom('en', 'ar'),
