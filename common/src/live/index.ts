@@ -1,1 +1,3 @@
-export {};
+export * from './access.ts';
+export * from './eta.ts';
+export * from './ping.ts';

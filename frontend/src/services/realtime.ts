@@ -1,24 +1,24 @@
-import type { Notice, TripStatusEvent } from '@carpool/common';
-
-export interface Ping {
-  tripId: string;
-  lat: number;
-  lng: number;
-  heading?: number;
-  speed?: number;
-  ts: number;
-}
+import type {
+  JoinAnswer,
+  Notice,
+  Ping,
+  TripStatusEvent,
+} from '@carpool/common';
 
 export interface RealtimeEvents {
   /** On each connection, the first and every one after a break. */
   connect: undefined;
+  /** The server no longer takes the token. */
+  unauthorized: undefined;
   notice: Notice;
   'notice:withdrawn': { id: string };
   'trip:status': TripStatusEvent;
   ping: Ping & { userId: string };
+  'sharing:stopped': { tripId: string; userId: string };
 }
 
 export interface Realtime {
+  /** Stays connected, through any break, until `disconnect`. */
   connect(token: string): void;
   disconnect(): void;
   /** Returns the function that stops listening. */
@@ -26,8 +26,11 @@ export interface Realtime {
     name: Name,
     listener: (payload: RealtimeEvents[Name]) => void,
   ): () => void;
-  join(tripId: string): Promise<{ ok: boolean; code?: string }>;
+  /** Rejects if no answer comes. A new connection is in no room. */
+  join(tripId: string): Promise<JoinAnswer>;
   leave(tripId: string): void;
   /** Dropped, never queued, while there is no connection. */
   ping(ping: Ping): void;
+  /** Takes the user's marker off the others' maps. They go on seeing the others. */
+  stopSharing(tripId: string): void;
 }

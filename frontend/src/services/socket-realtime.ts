@@ -1,23 +1,59 @@
 import { io } from 'socket.io-client';
+import { createBackoff } from '../utils/backoff';
+import { Unreachable } from './api-client';
 import type { Realtime } from './realtime';
 
 const JOIN_TIMEOUT_MS = 10_000;
 
+function isBadToken(error: Error): boolean {
+  return error.message === 'unauthorized';
+}
+
 export function createSocketRealtime(url: string): Realtime {
   const socket = io(url, { autoConnect: false, transports: ['websocket'] });
+  // Socket.IO mends a broken link by itself, but gives up once a server turns it away.
+  const again = createBackoff(() => socket.connect());
+  socket.on('connect', again.reset);
+  socket.on('connect_error', (error) => {
+    if (!socket.active && !isBadToken(error)) again.retry();
+  });
+  socket.on('disconnect', (reason) => {
+    socket.sendBuffer = [];
+    // The next handshake tells a revoked session from a server that is going down.
+    if (reason === 'io server disconnect') again.retry();
+  });
+
+  // Not `volatile`, which also drops the second of two events sent together.
+  const sendNow = (event: string, payload: object): void => {
+    if (socket.connected) socket.emit(event, payload);
+  };
+
   return {
     connect(token) {
       socket.auth = { token };
       socket.connect();
     },
-    disconnect: () => void socket.disconnect(),
+    disconnect() {
+      again.reset();
+      socket.disconnect();
+    },
     on(name, listener) {
-      socket.on(name as string, listener);
-      return () => void socket.off(name as string, listener);
+      const [event, handler] =
+        name === 'unauthorized'
+          ? [
+              'connect_error',
+              (error: Error) => isBadToken(error) && (listener as () => void)(),
+            ]
+          : [name as string, listener];
+      socket.on(event, handler);
+      return () => void socket.off(event, handler);
     },
     join: (tripId) =>
-      socket.timeout(JOIN_TIMEOUT_MS).emitWithAck('trip:join', { tripId }),
-    leave: (tripId) => void socket.volatile.emit('trip:leave', { tripId }),
-    ping: (ping) => void socket.volatile.emit('ping', ping),
+      socket.connected
+        ? socket.timeout(JOIN_TIMEOUT_MS).emitWithAck('trip:join', { tripId })
+        : Promise.reject(new Unreachable()),
+    leave: (tripId) => sendNow('trip:leave', { tripId }),
+    ping: (ping) => sendNow('ping', ping),
+    stopSharing: (tripId) => sendNow('sharing:stop', { tripId }),
   };
 }
