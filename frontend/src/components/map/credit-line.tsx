@@ -1,0 +1,37 @@
+import type { GeoCredit } from '@carpool/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '../../styles/theme';
+import { SPACE } from '../../styles/tokens';
+import { AppText } from '../ui/app-text';
+
+interface Props {
+  credits: GeoCredit[];
+  bottom: number;
+}
+
+/** Names the data's sources in a corner of the map. */
+export function CreditLine({ credits, bottom }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.corner, { bottom }]}>
+      <AppText variant="caption" allowFontScaling={false} style={styles.text}>
+        {credits.map((credit) => t(`map.credits.${credit}`)).join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  corner: {
+    position: 'absolute',
+    end: 0,
+    paddingHorizontal: SPACE.s,
+    borderTopStartRadius: SPACE.xs,
+    backgroundColor: colours.surface,
+    pointerEvents: 'none',
+  },
+  text: { fontSize: 10 },
+}));

@@ -1,0 +1,38 @@
+import type { LatLng } from '@carpool/common';
+import { useState } from 'react';
+import type { Bounds, MapLine, MapMarker } from './map-props';
+
+const GREATER_CAIRO = { south: 29.9, west: 31.1, north: 30.17, east: 31.45 };
+/** In degrees: a lone point is shown with its neighbourhood. */
+const MIN_SPAN = 0.02;
+
+function span(values: number[]): [number, number] {
+  const low = values.reduce((a, b) => Math.min(a, b));
+  const high = values.reduce((a, b) => Math.max(a, b));
+  const growth = Math.max(0, MIN_SPAN - (high - low)) / 2;
+  return [low - growth, high + growth];
+}
+
+function boundsOf(points: LatLng[]): Bounds {
+  if (!points.length) return GREATER_CAIRO;
+  const [south, north] = span(points.map(({ lat }) => lat));
+  const [west, east] = span(points.map(({ lng }) => lng));
+  return { south, west, north, east };
+}
+
+/** What the camera should show. It stays the same object while markers only move. */
+export function useFrame(
+  markers: MapMarker[],
+  line: MapLine | undefined,
+  focus: LatLng[] | undefined,
+): Bounds {
+  const bounds = boundsOf(focus ?? [...markers, ...(line?.points ?? [])]);
+  const key = JSON.stringify(
+    focus
+      ? bounds
+      : [markers.map(({ id }) => id).sort(), line && boundsOf(line.points)],
+  );
+  const [frame, setFrame] = useState({ key, bounds });
+  if (key !== frame.key) setFrame({ key, bounds });
+  return frame.bounds;
+}
