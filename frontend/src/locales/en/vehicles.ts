@@ -27,7 +27,8 @@ export const vehicles = {
   deleted: 'Car deleted',
   replace: 'Replace',
   replaceNamed: 'Replace {{car}}',
-  replaceTitle: 'Replace {{car}}',
+  replaceTitle: 'Replace a car',
+  replaceAndDelete: 'Replace and delete',
   replaceHint:
     'The car that you choose takes over all its future trips and schedules. Riders are told the new plate.',
   replaceFirst:
@@ -35,8 +36,4 @@ export const vehicles = {
   replaceWith: 'Replace with',
   replaceAction: 'Replace on all future trips',
   replaced: 'Your future trips now use {{car}}',
-  tripsAhead_one: '{{count}} trip ahead',
-  tripsAhead_other: '{{count}} trips ahead',
-  schedules_one: '{{count}} schedule',
-  schedules_other: '{{count}} schedules',
 };

@@ -1,0 +1,76 @@
+import type { Vehicle } from '@carpool/common';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/ui/banner';
+import { Button } from '../../components/ui/button';
+import { Card } from '../../components/ui/card';
+import { Screen } from '../../components/ui/screen';
+import { CarField } from '../../components/vehicles/car-field';
+import { VehicleLine } from '../../components/vehicles/vehicle-line';
+import {
+  useRemoveVehicle,
+  useReplaceVehicle,
+  useVehicles,
+} from '../../hooks/use-vehicles';
+import { showToast } from '../../services/toasts';
+import type { ScreenProps } from '../../utils/routes';
+
+export function ReplaceVehicleScreen({
+  route,
+}: ScreenProps<'ReplaceVehicle'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { vehicleId, thenDelete } = route.params;
+  const current = useVehicles().data?.find(({ id }) => id === vehicleId);
+  const [next, setNext] = useState<Vehicle>();
+  const replace = useReplaceVehicle();
+  const remove = useRemoveVehicle();
+
+  function submit({ id, make, model }: Vehicle): void {
+    const finish = (): void => {
+      const car = t('vehicles.name', { make, model });
+      showToast(t('vehicles.replaced', { car }));
+      navigation.goBack();
+    };
+    replace.run(
+      { id: vehicleId, vehicleId: id },
+      {
+        onDone: thenDelete
+          ? () => remove.run(vehicleId, { onDone: finish })
+          : finish,
+      },
+    );
+  }
+
+  return (
+    <Screen
+      title={t('vehicles.replaceTitle')}
+      footer={
+        <Button
+          label={t(
+            thenDelete ? 'vehicles.replaceAndDelete' : 'vehicles.replaceAction',
+          )}
+          onPress={() => next && submit(next)}
+          disabled={!next}
+          busy={replace.isPending || remove.isPending}
+          writes
+        />
+      }
+    >
+      {thenDelete && <Banner text={t('vehicles.replaceFirst')} />}
+      {current && (
+        <Card>
+          <VehicleLine vehicle={current} />
+        </Card>
+      )}
+      <CarField
+        label={t('vehicles.replaceWith')}
+        hint={t('vehicles.replaceHint')}
+        except={vehicleId}
+        value={next?.id ?? null}
+        onChange={setNext}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/button';
+import { QueryList } from '../../components/ui/query-list';
+import { Screen } from '../../components/ui/screen';
+import { EmptyState } from '../../components/ui/states';
+import { VehicleCard } from '../../components/vehicles/vehicle-card';
+import { useVehicles } from '../../hooks/use-vehicles';
+
+export function VehiclesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const vehicles = useVehicles();
+  return (
+    <Screen
+      fill
+      title={t('vehicles.title')}
+      footer={
+        <Button
+          kind="add"
+          icon="add"
+          label={t('vehicles.add')}
+          onPress={() => navigation.navigate('VehicleForm')}
+          writes
+        />
+      }
+    >
+      <QueryList
+        query={vehicles}
+        items={vehicles.data}
+        renderItem={(vehicle) => <VehicleCard vehicle={vehicle} />}
+        empty={
+          <EmptyState
+            icon="car-sport-outline"
+            title={t('vehicles.none')}
+            hint={t('vehicles.noneHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
