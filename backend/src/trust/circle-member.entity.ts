@@ -6,6 +6,7 @@ import { CircleEntity } from './circle.entity.ts';
 
 @Entity({ tableName: 'circle_member' })
 @Index({ properties: ['userId', 'circleId'] })
+@Index({ properties: ['circleId', 'createdAt', 'userId'] })
 export class CircleMemberEntity {
   @ReferenceColumn(() => CircleEntity, { primary: true, deleteRule: 'cascade' })
   circleId!: string;

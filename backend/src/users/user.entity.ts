@@ -20,5 +20,6 @@ export class UserEntity implements UserRecord {
   @Property({ type: 'boolean' }) sharePhone!: boolean;
   @Property({ type: 'uuid', nullable: true }) photoId!: string | null;
   @Property({ type: 'integer' }) tripsCompleted!: number;
+  @InstantColumn({ nullable: true }) suspendedAt!: Instant | null;
   @InstantColumn() createdAt!: Instant;
 }

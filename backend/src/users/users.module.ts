@@ -1,5 +1,9 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
+import { APP_INTERCEPTOR } from '@nestjs/core';
+import { ActingUserInterceptor } from './acting-user.ts';
+import { FormerNumberEntity } from './former-number.entity.ts';
+import { FormerNumbersService } from './former-numbers.service.ts';
 import { PhotoEntity } from './photo.entity.ts';
 import { PhotosController } from './photos.controller.ts';
 import { PhotosService } from './photos.service.ts';
@@ -8,9 +12,16 @@ import { UsersController } from './users.controller.ts';
 import { UsersService } from './users.service.ts';
 
 @Module({
-  imports: [MikroOrmModule.forFeature([UserEntity, PhotoEntity])],
+  imports: [
+    MikroOrmModule.forFeature([UserEntity, PhotoEntity, FormerNumberEntity]),
+  ],
   controllers: [UsersController, PhotosController],
-  providers: [UsersService, PhotosService],
-  exports: [UsersService, PhotosService],
+  providers: [
+    UsersService,
+    PhotosService,
+    FormerNumbersService,
+    { provide: APP_INTERCEPTOR, useClass: ActingUserInterceptor },
+  ],
+  exports: [UsersService, PhotosService, FormerNumbersService],
 })
 export class UsersModule {}

@@ -14,6 +14,8 @@ import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
 import { Database, sqlIds } from '../core/database/database.ts';
 import { newId } from '../core/ids.ts';
+import { actingUserId } from './acting-user.ts';
+import { FormerNumbersService } from './former-numbers.service.ts';
 import { UserEntity } from './user.entity.ts';
 
 @Injectable()
@@ -22,6 +24,7 @@ export class UsersService {
     private readonly em: EntityManager,
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly formerNumbers: FormerNumbersService,
   ) {}
 
   async create(phone: string, profile: ProfileInput): Promise<UserRecord> {
@@ -39,6 +42,17 @@ export class UsersService {
 
   findByPhone(phone: string): Promise<UserRecord | null> {
     return this.em.findOne(UserEntity, { phone });
+  }
+
+  /** Call it in the transaction that opens the session, which a suspension then waits for. */
+  async checkMaySignIn(phone: string): Promise<void> {
+    const accounts = await this.db.rows<{ isSuspended: boolean }>(sql`
+      select suspended_at is not null as "isSuspended" from app_user
+      where phone = ${phone} or id = ${await this.formerNumbers.userIdOf(phone)}
+      for share`);
+    if (accounts.some(({ isSuspended }) => isSuspended)) {
+      refuse('account_suspended');
+    }
   }
 
   async get(id: string): Promise<UserRecord> {
@@ -65,12 +79,17 @@ export class UsersService {
   /**
    * The first step of the lock order. A user's lock guards all that they own and
    * the seats that they hold. It lets rows that refer to them be written.
+   * A call whose own account was deleted or suspended on its way ends here.
    */
   async lock(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    await this.db.rows(sql`
-      select from app_user where id = any(${sqlIds(ids)})
+    const users = await this.db.rows<{ id: string; isClosed: boolean }>(sql`
+      select id, phone is null or suspended_at is not null as "isClosed"
+      from app_user where id = any(${sqlIds(ids)})
       order by id for no key update`);
+    if (users.some(({ id, isClosed }) => isClosed && id === actingUserId())) {
+      refuse('unauthorized');
+    }
   }
 
   /** Adds one for each time that an id is listed. The users must be locked. */

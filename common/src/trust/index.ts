@@ -1,1 +1,4 @@
+export * from './circle.ts';
+export * from './invite-code.ts';
+export * from './report.ts';
 export * from './visibility.ts';

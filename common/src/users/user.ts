@@ -32,6 +32,7 @@ export interface UserRecord extends Required<ProfileInput> {
   /** Changes with the photo, so that its address can be cached. */
   photoId: string | null;
   tripsCompleted: number;
+  suspendedAt: Instant | null;
   createdAt: Instant;
 }
 
@@ -57,7 +58,10 @@ export interface SignInResult {
   user?: User;
 }
 
-export type PersonRecord = Omit<UserRecord, 'language' | 'theme' | 'createdAt'>;
+export type PersonRecord = Omit<
+  UserRecord,
+  'language' | 'theme' | 'suspendedAt' | 'createdAt'
+>;
 
 export function presentPerson(
   user: PersonRecord,
@@ -100,6 +104,7 @@ export function newUser(
     sharePhone: profile.sharePhone ?? false,
     photoId: null,
     tripsCompleted: 0,
+    suspendedAt: null,
     createdAt: now,
   };
 }

@@ -1,0 +1,46 @@
+import { createHmac } from 'node:crypto';
+import { EntityManager } from '@mikro-orm/core';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import { AppConfig } from '../core/config.ts';
+import { Database } from '../core/database/database.ts';
+import { FormerNumberEntity } from './former-number.entity.ts';
+
+/** Keeps a block or a suspension from being shed by deleting the account. */
+@Injectable()
+export class FormerNumbersService {
+  constructor(
+    private readonly em: EntityManager,
+    private readonly db: Database,
+    private readonly config: AppConfig,
+  ) {}
+
+  async userIdOf(phone: string): Promise<string | null> {
+    const former = await this.em.findOne(FormerNumberEntity, {
+      phoneHash: this.hash(phone),
+    });
+    return former?.userId ?? null;
+  }
+
+  async keep(phone: string, userId: string): Promise<void> {
+    await this.em.insert(FormerNumberEntity, {
+      phoneHash: this.hash(phone),
+      userId,
+    });
+  }
+
+  /** Drops the numbers that no block and no suspension needs any more. */
+  async forgetUnneeded(): Promise<void> {
+    await this.db.rows(sql`
+      delete from former_number f using app_user u
+      where u.id = f.user_id and u.suspended_at is null
+        and not exists (select from block where blocked_id = f.user_id)`);
+  }
+
+  /** Keyed, since a plain hash of a mobile number is reversed by trying them all. */
+  private hash(phone: string): string {
+    return createHmac('sha256', this.config.jwtSecret)
+      .update(`former number ${phone}`)
+      .digest('base64url');
+  }
+}
