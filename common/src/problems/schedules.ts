@@ -1,1 +1,16 @@
-export const scheduleProblems = {} as const;
+export const scheduleProblems = {
+  ends_before_start: [400, 'The last day cannot come before the first.'],
+  date_in_the_past: [400, 'Choose today or a later date.'],
+  invalid_month: [400, 'Enter a month, as YYYY-MM.'],
+  overrides_overlap: [400, 'Two time changes cannot share a day.'],
+  no_days_in_range: [400, 'None of the chosen weekdays falls in these dates.'],
+  return_at_departure: [400, 'Choose a return time other than the departure.'],
+  same_vehicle: [400, 'Choose another car.'],
+  vehicle_too_small: [400, 'Choose a car with {{min}} seats or more.'],
+  vehicle_in_use: [409, 'Coming trips or schedules need this car as it is.'],
+  already_has_return: [409, 'This schedule already has a return leg.'],
+  schedule_paused: [409, 'The driver has paused this schedule.'],
+  schedule_ended: [409, 'This schedule has ended.'],
+  day_skipped: [409, 'The driver is not going on this day.'],
+  new_time_passed: [409, 'The new time has already passed on this day.'],
+} as const;

@@ -1,2 +1,3 @@
 export * from './plate.ts';
 export * from './vehicle.ts';
+export * from './usage.ts';

@@ -1,1 +1,16 @@
-export const scheduleProblems = {};
+export const scheduleProblems = {
+  ends_before_start: 'آخر يوم مينفعش ييجي قبل أول يوم.',
+  date_in_the_past: 'التاريخ لازم يكون النهارده أو بعده.',
+  invalid_month: 'الشهر يتكتب بالشكل ده: YYYY-MM.',
+  overrides_overlap: 'مينفعش تغييرين للميعاد في نفس اليوم.',
+  no_days_in_range: 'مفيش ولا يوم من الأيام المختارة في الفترة دي.',
+  return_at_departure: 'ميعاد الرجوع لازم يكون غير ميعاد الذهاب.',
+  same_vehicle: 'لازم اختيار عربية تانية.',
+  vehicle_too_small: 'عدد مقاعد العربية لازم يكون {{min}} أو أكتر.',
+  vehicle_in_use: 'فيه رحلات جاية أو جداول محتاجة العربية دي زي ما هي.',
+  already_has_return: 'الجدول ده له رجوع بالفعل.',
+  schedule_paused: 'الجدول ده واقف مؤقتاً.',
+  schedule_ended: 'الجدول ده خلص.',
+  day_skipped: 'مفيش رحلة في اليوم ده.',
+  new_time_passed: 'الميعاد الجديد فات في اليوم ده.',
+};

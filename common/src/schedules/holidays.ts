@@ -1,0 +1,47 @@
+import type { LocalDate } from '../core/calendar.ts';
+import type { Language } from '../users/user.ts';
+import {
+  type DateRange,
+  datesIn,
+  isScheduleDay,
+  isSkipped,
+  type Timetable,
+} from './timetable.ts';
+
+/** `GET /holidays` lists those of the coming year, soonest first. */
+export interface Holiday extends DateRange {
+  /** Such as `labour-day-2027`. */
+  id: string;
+  /** Ramadan is no holiday: it is the preset for a dated time change. */
+  kind: 'holiday' | 'ramadan';
+  name: Record<Language, string>;
+  /** It follows the moon, and the operator has not fixed its dates. */
+  estimated: boolean;
+}
+
+export interface HolidayOffer {
+  holiday: Holiday;
+  /** What to skip: the holiday, from today on. */
+  range: DateRange;
+  /** The schedule's days in that range. */
+  dates: LocalDate[];
+  skipped: boolean;
+}
+
+/** The coming holidays that fall on a schedule's days, published or not. */
+export function holidayOffers(
+  timetable: Pick<Timetable, 'weekdays' | 'startDate' | 'endDate' | 'skips'>,
+  holidays: Holiday[],
+  today: LocalDate,
+): HolidayOffer[] {
+  return holidays
+    .filter(({ kind }) => kind === 'holiday')
+    .map((holiday) => {
+      const from = holiday.from < today ? today : holiday.from;
+      const range = { from, to: holiday.to };
+      const dates = datesIn(range).filter((d) => isScheduleDay(timetable, d));
+      const skipped = dates.every((date) => isSkipped(timetable, date));
+      return { holiday, range, dates, skipped };
+    })
+    .filter(({ dates }) => dates.length > 0);
+}

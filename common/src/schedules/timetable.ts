@@ -1,0 +1,149 @@
+// On which dates a schedule runs, and at what time. It needs no zone data, so phones use it too.
+import {
+  addDays,
+  aYearAfter,
+  daysBetween,
+  type LocalDate,
+  type LocalTime,
+  weekdayOf,
+} from '../core/calendar.ts';
+
+/** Trips exist for today and the 13 days after it. */
+export const HORIZON_DAYS = 14;
+export const REMIND_DAYS_BEFORE_END = 7;
+const EXTEND_BY_DAYS = 13 * 7;
+
+/** Both ends are included. */
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export interface TimeOverride extends DateRange {
+  departTime: LocalTime;
+}
+
+/** By weekday, such as `{ "4": "06:30" }` for Thursdays. */
+export type WeekdayTimes = Record<string, LocalTime>;
+
+export interface DepartureTimes {
+  departTime: LocalTime;
+  weekdayTimes: WeekdayTimes;
+  overrides: TimeOverride[];
+}
+
+export interface Timetable extends DepartureTimes {
+  /** 0 is Sunday. */
+  weekdays: number[];
+  startDate: LocalDate;
+  endDate: LocalDate;
+  skips: DateRange[];
+  active: boolean;
+}
+
+export type ScheduleState = 'running' | 'paused' | 'ended';
+
+export function horizonEnd(today: LocalDate): LocalDate {
+  return addDays(today, HORIZON_DAYS - 1);
+}
+
+export function isInRange(date: LocalDate, { from, to }: DateRange): boolean {
+  return from <= date && date <= to;
+}
+
+export function datesIn({ from, to }: DateRange): LocalDate[] {
+  const length = Math.max(0, daysBetween(from, to) + 1);
+  return Array.from({ length }, (_, days) => addDays(from, days));
+}
+
+export function shiftRange({ from, to }: DateRange, days: number): DateRange {
+  return { from: addDays(from, days), to: addDays(to, days) };
+}
+
+export function shiftWeekdays(weekdays: number[], days: number): number[] {
+  return weekdays.map((weekday) => (weekday + days + 7) % 7).sort();
+}
+
+/** One of its weekdays between its start and its end, skipped or not. */
+export function isScheduleDay(
+  timetable: Pick<Timetable, 'weekdays' | 'startDate' | 'endDate'>,
+  date: LocalDate,
+): boolean {
+  return (
+    timetable.startDate <= date &&
+    date <= timetable.endDate &&
+    timetable.weekdays.includes(weekdayOf(date))
+  );
+}
+
+export function isSkipped(
+  { skips }: Pick<Timetable, 'skips'>,
+  date: LocalDate,
+): boolean {
+  return skips.some((skip) => isInRange(date, skip));
+}
+
+export function runsOn(timetable: Timetable, date: LocalDate): boolean {
+  return (
+    timetable.active &&
+    isScheduleDay(timetable, date) &&
+    !isSkipped(timetable, date)
+  );
+}
+
+/** A dated change comes first, then the weekday's own time, then the usual one. */
+export function departTimeOn(
+  times: DepartureTimes,
+  date: LocalDate,
+): LocalTime {
+  return (
+    times.overrides.find((range) => isInRange(date, range))?.departTime ??
+    times.weekdayTimes[weekdayOf(date)] ??
+    times.departTime
+  );
+}
+
+export function scheduleStateOn(
+  { active, endDate }: Pick<Timetable, 'active' | 'endDate'>,
+  today: LocalDate,
+): ScheduleState {
+  if (endDate < today) return 'ended';
+  return active ? 'running' : 'paused';
+}
+
+/** The end date that one tap on "Extend" gives. */
+export function extendedEndDate(
+  endDate: LocalDate,
+  today: LocalDate,
+): LocalDate {
+  const extended = addDays(endDate < today ? today : endDate, EXTEND_BY_DAYS);
+  const latest = aYearAfter(today);
+  return extended < latest ? extended : latest;
+}
+
+export function byStart(a: DateRange, b: DateRange): number {
+  return daysBetween(b.from, a.from);
+}
+
+/** In order, with those that overlap joined. */
+export function joinRanges(ranges: DateRange[]): DateRange[] {
+  const joined: DateRange[] = [];
+  for (const { from, to } of [...ranges].sort(byStart)) {
+    const last = joined.at(-1);
+    if (!last || last.to < from) joined.push({ from, to });
+    else if (last.to < to) last.to = to;
+  }
+  return joined;
+}
+
+/** Taking days out of the middle of a range splits it. */
+export function withoutRange(ranges: DateRange[], gap: DateRange): DateRange[] {
+  return ranges.flatMap((range) =>
+    range.to < gap.from || gap.to < range.from
+      ? [range]
+      : [
+          { from: range.from, to: addDays(gap.from, -1) },
+          { from: addDays(gap.to, 1), to: range.to },
+        ].filter(({ from, to }) => from <= to),
+  );
+}
