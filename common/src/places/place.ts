@@ -81,7 +81,10 @@ export function placeAt<Spot extends LatLng>(
 export function fitLabel(words: string, max = LABEL_LENGTH): string {
   const letters = [...withoutInvisibleMarks(words).trim()];
   return letters.length > max
-    ? `${letters.slice(0, max - 1).join('').trimEnd()}…`
+    ? `${letters
+        .slice(0, max - 1)
+        .join('')
+        .trimEnd()}…`
     : letters.join('');
 }
 

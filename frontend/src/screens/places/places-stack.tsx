@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime, Point } from '@carpool/common';
+import type { LocalDate, LocalTime, PlaceKind, Point } from '@carpool/common';
 import { Stack } from '../stack';
 import { SavedScreen } from './saved-screen';
 
@@ -7,6 +7,19 @@ declare global {
     interface RootParamList {
       /** A tab for passengers; drivers open it from Home and Settings. */
       SavedPage: undefined;
+      PlaceForm: { placeId?: string; kind?: PlaceKind } | undefined;
+      SavedRoute: { routeId: string };
+      /** Changes the route `routeId`, or starts a new one from the rest. */
+      RouteForm:
+        | {
+            routeId?: string;
+            from?: Point;
+            to?: Point;
+            time?: LocalTime;
+            weekdays?: number[];
+            alert?: boolean;
+          }
+        | undefined;
       RouteSearch:
         | { from?: Point; to?: Point; date?: LocalDate; time?: LocalTime }
         | undefined;

@@ -1,0 +1,73 @@
+import type { LatLng, Point } from '@carpool/common';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useSavedPlaceAt } from '../../hooks/use-places';
+import { type ColourName, SPACE } from '../../styles/tokens';
+import { AppText } from '../ui/app-text';
+import { Icon, type IconName } from '../ui/icon';
+import { Column } from '../ui/layout';
+import { Tappable } from '../ui/tappable';
+import { PlacePicker } from './place-picker';
+
+export interface PointProps {
+  label: string;
+  value: Point | null;
+  onChange: (point: Point) => void;
+  near?: LatLng | null;
+}
+
+interface Props extends PointProps {
+  placeholder: string;
+  icon: IconName;
+  colour: ColourName;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows a point, by its saved name if it has one, and opens the picker. */
+export function PointButton({
+  label,
+  value,
+  onChange,
+  near,
+  placeholder,
+  icon,
+  colour,
+  style,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setPicking] = useState(false);
+  const name = useSavedPlaceAt(value)?.label ?? value?.address;
+  return (
+    <>
+      <Tappable
+        aria-label={name ? t('places.fieldValue', { label, name }) : label}
+        onPress={() => setPicking(true)}
+        style={style}
+      >
+        <Icon name={icon} colour={colour} />
+        <Column grow gap="none" style={styles.words}>
+          <AppText numberOfLines={2} colour={name ? 'text' : 'placeholder'}>
+            {name ?? placeholder}
+          </AppText>
+          {value && name !== value.address && (
+            <AppText variant="caption" numberOfLines={1}>
+              {value.address}
+            </AppText>
+          )}
+        </Column>
+      </Tappable>
+      {isPicking && (
+        <PlacePicker
+          title={label}
+          value={value}
+          near={near}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ words: { paddingVertical: SPACE.xs } });
