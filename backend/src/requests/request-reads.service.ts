@@ -17,13 +17,14 @@ import { Clock } from '../core/clock.ts';
 import { Database, type Sql } from '../core/database/database.ts';
 import { byInstant, toPage } from '../core/http/page.dto.ts';
 import { requestStatusSql } from '../trips/deadlines.sql.ts';
+import { loadRiderTies } from '../trips/rider-ties.ts';
 import { SeatRequestEntity } from '../trips/seat-request.entity.ts';
 import { TripEntity } from '../trips/trip.entity.ts';
 import { TripReadsService } from '../trips/trip-reads.service.ts';
 import { ViewersService } from '../trust/viewers.service.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import type { IncomingRequestsDto } from './dto/request.dto.ts';
-import { isInTabSql, riderTiesSql } from './incoming.sql.ts';
+import { isInTabSql } from './incoming.sql.ts';
 
 @Injectable()
 export class RequestReadsService {
@@ -56,13 +57,11 @@ export class RequestReadsService {
       and ${status === 'pending' ? isInTabSql(status, now) : sql`true`}
       and ${tab ? isInTabSql(tab, now) : sql`true`}
       ${paging.orderAndLimit}`);
-    const rows = await this.db.rows<RiderTies & { id: string }>(
-      riderTiesSql(
-        driverId,
-        new Set(sources.map(({ passenger }) => passenger.id)),
-      ),
+    const tiesByRider = await loadRiderTies(
+      this.db,
+      driverId,
+      sources.map(({ passenger }) => passenger.id),
     );
-    const tiesByRider = new Map(rows.map(({ id, ...ties }) => [id, ties]));
     return toPage(
       sources,
       query,
