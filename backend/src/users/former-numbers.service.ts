@@ -3,7 +3,7 @@ import { EntityManager } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { AppConfig } from '../core/config.ts';
-import { Database } from '../core/database/database.ts';
+import { Database, sqlIds } from '../core/database/database.ts';
 import { FormerNumberEntity } from './former-number.entity.ts';
 
 /** Keeps a block or a suspension from being shed by deleting the account. */
@@ -29,11 +29,11 @@ export class FormerNumbersService {
     });
   }
 
-  /** Drops the numbers that no block and no suspension needs any more. */
-  async forgetUnneeded(): Promise<void> {
+  /** Drops those of these users' numbers that no block and no suspension needs any more. */
+  async forgetUnneeded(userIds: string[]): Promise<void> {
     await this.db.rows(sql`
       delete from former_number f using app_user u
-      where u.id = f.user_id and u.suspended_at is null
+      where u.id = any(${sqlIds(userIds)}) and u.id = f.user_id and u.suspended_at is null
         and not exists (select from block where blocked_id = f.user_id)`);
   }
 

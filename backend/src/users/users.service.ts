@@ -92,6 +92,13 @@ export class UsersService {
     }
   }
 
+  /** For something that one user does about another. Returns the other. */
+  async lockWithOther(userId: string, otherId: string): Promise<UserRecord> {
+    if (userId === otherId) refuse('not_yourself');
+    await this.lock([userId, otherId]);
+    return this.get(otherId);
+  }
+
   /** Adds one for each time that an id is listed. The users must be locked. */
   async countCompletedTrips(ids: string[]): Promise<void> {
     if (ids.length === 0) return;

@@ -1,4 +1,4 @@
-import type { Instant } from '../core/calendar.ts';
+import { type Instant, toIso } from '../core/calendar.ts';
 import { idField, oneOf, text } from '../core/fields.ts';
 
 export const REPORT_REASONS = [
@@ -39,4 +39,14 @@ export interface ReportRecord {
 export interface Report extends Required<ReportInput> {
   id: string;
   createdAt: string;
+}
+
+export function presentReport(report: ReportRecord): Report {
+  return {
+    id: report.id,
+    userId: report.reportedId,
+    reason: report.reason,
+    message: report.message,
+    createdAt: toIso(report.createdAt),
+  };
 }
