@@ -1,5 +1,11 @@
-import { presentUser, type SignInResult } from '@carpool/common';
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import {
+  type Language,
+  LANGUAGES,
+  presentUser,
+  type SignInResult,
+} from '@carpool/common';
+import { Body, Controller, HttpCode, Post, Req } from '@nestjs/common';
+import type { Request } from 'express';
 import {
   BeforeProfile,
   type Caller,
@@ -7,9 +13,19 @@ import {
   Public,
 } from '../core/http/access.ts';
 import { UsersService } from '../users/users.service.ts';
+import { addressOf } from './address.ts';
 import { CodesService } from './codes.service.ts';
 import { CodeCheckDto, CodeRequestDto } from './dto/sign-in.dto.ts';
 import { SessionsService } from './sessions.service.ts';
+
+function askedLanguage(request: Request): Language | undefined {
+  return request
+    .acceptsLanguages()
+    .map((tag) =>
+      LANGUAGES.find((known) => known === tag.toLowerCase().split('-')[0]),
+    )
+    .find(Boolean);
+}
 
 @Controller('auth')
 export class AuthController {
@@ -19,11 +35,19 @@ export class AuthController {
     private readonly users: UsersService,
   ) {}
 
-  /** Sends a one-time code to an Egyptian mobile. */
+  /** Sends a one-time code to an Egyptian mobile, in the `Accept-Language`. */
   @Public()
   @Post('otp/request')
   @HttpCode(200)
-  requestCode(@Body() { phone }: CodeRequestDto): { phone: string } {
+  async requestCode(
+    @Body() { phone }: CodeRequestDto,
+    @Req() request: Request,
+  ): Promise<{ phone: string }> {
+    const language =
+      askedLanguage(request) ??
+      (await this.users.findByPhone(phone))?.language ??
+      'ar';
+    await this.codes.send(phone, addressOf(request), language);
     return { phone };
   }
 
@@ -34,8 +58,10 @@ export class AuthController {
   async verifyCode(
     @Body() { phone, code }: CodeCheckDto,
   ): Promise<SignInResult> {
-    this.codes.check(code);
-    const token = await this.sessions.open(phone);
+    const token = await this.codes.redeem(phone, code, async () => {
+      await this.users.checkMaySignIn(phone);
+      return this.sessions.open(phone);
+    });
     const user = await this.users.findByPhone(phone);
     return user
       ? { token, isNew: false, user: presentUser(user) }

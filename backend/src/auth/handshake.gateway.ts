@@ -1,12 +1,16 @@
 import { JwtService } from '@nestjs/jwt';
-import { type OnGatewayInit, WebSocketGateway } from '@nestjs/websockets';
+import {
+  type OnGatewayConnection,
+  type OnGatewayInit,
+  WebSocketGateway,
+} from '@nestjs/websockets';
 import type { Server, Socket } from 'socket.io';
 import { sessionRoom, userRoom } from '../core/broadcaster.ts';
 import { SessionsService, type TokenClaims } from './sessions.service.ts';
 
 /** Admits signed-in users' sockets, and leaves their `Caller` in `socket.data`. */
 @WebSocketGateway()
-export class HandshakeGateway implements OnGatewayInit {
+export class HandshakeGateway implements OnGatewayInit, OnGatewayConnection {
   constructor(
     private readonly jwt: JwtService,
     private readonly sessions: SessionsService,
@@ -19,6 +23,16 @@ export class HandshakeGateway implements OnGatewayInit {
         () => next(new Error('service_unavailable')),
       );
     });
+  }
+
+  /** A sign-out during the handshake finds no socket to cut yet, so look once more. */
+  async handleConnection(socket: Socket): Promise<void> {
+    try {
+      const sid: string = socket.data.sessionId;
+      if (!(await this.sessions.callerFor({ sid }))) socket.disconnect(true);
+    } catch {
+      socket.conn.close();
+    }
   }
 
   private async admit(socket: Socket): Promise<boolean> {

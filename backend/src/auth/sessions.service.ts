@@ -1,17 +1,21 @@
+import { DAY } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { sql } from 'kysely';
 import { Broadcaster, sessionRoom } from '../core/broadcaster.ts';
 import { Clock } from '../core/clock.ts';
-import { Database } from '../core/database/database.ts';
+import { Database, sqlInstant } from '../core/database/database.ts';
 import type { Caller } from '../core/http/access.ts';
 import { newId } from '../core/ids.ts';
+import { Jobs } from '../core/jobs.ts';
 import { SessionEntity } from './session.entity.ts';
 
 export interface TokenClaims {
   sid: string;
 }
+
+const UNFINISHED_KEPT_FOR = 7 * DAY;
 
 @Injectable()
 export class SessionsService {
@@ -21,7 +25,16 @@ export class SessionsService {
     private readonly jwt: JwtService,
     private readonly clock: Clock,
     private readonly broadcaster: Broadcaster,
-  ) {}
+    jobs: Jobs,
+  ) {
+    // Someone who never saved a profile has no account to delete.
+    jobs.every('forget-unfinished-sign-ups', '20 3 * * *', async () => {
+      await db.rows(sql`
+        delete from session s
+        where created_at <= ${sqlInstant(clock.now() - UNFINISHED_KEPT_FOR)}
+          and not exists (select from app_user u where u.phone = s.phone)`);
+    });
+  }
 
   /** Returns the token. */
   async open(phone: string): Promise<string> {

@@ -1,8 +1,12 @@
 import { Command } from 'commander';
+import { addLocalCommands } from './local.command.ts';
+import { addServeCommand } from './serve.command.ts';
 
 export function createProgram(): Command {
   const program = new Command('carpool')
     .description('Runs and looks after a Shared Ride Carpool server.')
     .showHelpAfterError();
+  addLocalCommands(program);
+  addServeCommand(program);
   return program;
 }

@@ -1,5 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { dataDir, localSecret, lockDataDir } from './data-folder.ts';
+import { openApp } from './open-app.ts';
+import { Settings } from './settings.ts';
 
 /**
  * Runs a command on the server's own services, without listening: on PostgreSQL
@@ -8,21 +10,21 @@ import { dataDir, localSecret, lockDataDir } from './data-folder.ts';
 export async function withApp<Result>(
   work: (app: INestApplicationContext) => Promise<Result>,
 ): Promise<Result> {
-  const databaseUrl = process.env.DATABASE_URL;
   const dir = dataDir();
-  const release = databaseUrl ? undefined : await lockDataDir(dir);
-  const { createApp } = await import('../create-app.ts');
-  const app = await createApp({
-    databaseUrl,
-    dataDir: dir,
-    jwtSecret: databaseUrl ? String(process.env.JWT_SECRET) : localSecret(dir),
-    codeDelivery: { kind: 'printed' },
-    runsTimedJobs: false,
-  });
+  const isLocal = !process.env.DATABASE_URL;
+  if (isLocal) lockDataDir(dir);
+  const app = await openApp(
+    Settings.read((settings) => ({
+      ...(isLocal ? { jwtSecret: localSecret(dir) } : settings.database()),
+      dataDir: dir,
+      codeDelivery: { kind: 'printed' },
+      limits: settings.limits(),
+      runsTimedJobs: false,
+    })),
+  );
   try {
     return await work(await app.init());
   } finally {
     await app.close();
-    await release?.();
   }
 }

@@ -13,9 +13,14 @@ import { IdempotencyKeyEntity } from './http/idempotency-key.entity.ts';
 import { IdempotencyInterceptor } from './http/idempotency.interceptor.ts';
 import { InputPipe } from './http/input.ts';
 import { Jobs } from './jobs.ts';
+import { SocketMessageEntity } from './sockets/socket-message.entity.ts';
 
 @Global()
-@Module({ imports: [MikroOrmModule.forFeature([IdempotencyKeyEntity])] })
+@Module({
+  imports: [
+    MikroOrmModule.forFeature([IdempotencyKeyEntity, SocketMessageEntity]),
+  ],
+})
 export class CoreModule {
   static forRoot(config: AppConfig, clock: Clock): DynamicModule {
     return {

@@ -1,8 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import { refuse } from '@carpool/common';
 import { Controller, Get } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Database } from './database/database.ts';
 import { Public } from './http/access.ts';
+
+const PATIENCE_MS = 3000;
 
 @Controller('health')
 export class HealthController {
@@ -12,9 +15,13 @@ export class HealthController {
   @Public()
   @Get()
   async check(): Promise<{ status: 'ok' }> {
-    await this.db
-      .rows(sql`select 1`)
-      .catch(() => refuse('service_unavailable'));
-    return { status: 'ok' };
+    const answers = await Promise.race([
+      this.db.rows(sql`select 1`).then(
+        () => true,
+        () => false,
+      ),
+      setTimeout(PATIENCE_MS, false, { ref: false }),
+    ]);
+    return answers ? { status: 'ok' } : refuse('service_unavailable');
   }
 }

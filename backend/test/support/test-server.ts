@@ -9,6 +9,12 @@ import pg from 'pg';
 /** Sunday 10 January 2027, an hour and a half before the usual test trip. */
 export const START = '2027-01-10T06:00';
 
+export const NO_LIMITS = {
+  callsPerMinute: 1e9,
+  codesPerAddressPerHour: 1e9,
+  codesPerDay: 1e9,
+};
+
 export class TestClock {
   instant = toInstant(START);
 
@@ -52,6 +58,7 @@ export async function launch(backend, { embedded = false, ...overrides } = {}) {
     dataDir: mkdtempSync(join(tmpdir(), 'carpool-test-')),
     jwtSecret: 'a secret that only tests use, 32 or longer',
     codeDelivery: { kind: 'fixed', code: '000000' },
+    limits: NO_LIMITS,
     runsTimedJobs: false,
     ...overrides,
   };

@@ -6,6 +6,7 @@ import {
   Logger,
 } from '@nestjs/common';
 import type { Response } from 'express';
+import { isOutage } from '../database/connection.ts';
 
 const CODE_BY_STATUS: Record<number, ProblemCode> = {
   401: 'unauthorized',
@@ -21,7 +22,9 @@ export class ErrorFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const { status, body } = this.toRefusal(error);
-    host.switchToHttp().getResponse<Response>().status(status).json(body);
+    const response = host.switchToHttp().getResponse<Response>();
+    if (response.headersSent) response.destroy();
+    else response.status(status).json(body);
   }
 
   private toRefusal(error: unknown): Refusal {
@@ -42,6 +45,8 @@ export class ErrorFilter implements ExceptionFilter {
       );
     }
     this.logger.error(error);
-    return new Refusal(problem('server_error'));
+    return new Refusal(
+      problem(isOutage(error) ? 'service_unavailable' : 'server_error'),
+    );
   }
 }

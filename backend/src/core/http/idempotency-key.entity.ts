@@ -13,7 +13,7 @@ export class IdempotencyKeyEntity {
   /** A hash of the caller, the key and the route. */
   @PrimaryKey({ type: 'text' }) id!: string;
   @Property({ type: 'text' }) bodyHash!: string;
-  /** JSON text, kept as it was sent. */
+  /** JSON, sealed with the caller's key, which is not stored: replies hold phones and addresses. */
   @Property({ type: 'text' }) reply!: string;
   @InstantColumn() createdAt!: Instant;
 }

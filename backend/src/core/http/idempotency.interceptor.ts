@@ -15,6 +15,7 @@ import { Database, sqlInstant } from '../database/database.ts';
 import { Jobs } from '../jobs.ts';
 import { callerOf } from './access.ts';
 import { IdempotencyKeyEntity } from './idempotency-key.entity.ts';
+import { seal, unseal } from './seal.ts';
 
 const KEPT_FOR = DAY;
 
@@ -26,7 +27,7 @@ function hash(value: unknown): string {
         )
       : child;
   return createHash('sha256')
-    .update(JSON.stringify(value ?? {}, withSortedKeys))
+    .update(JSON.stringify(value, withSortedKeys))
     .digest('base64url');
 }
 
@@ -58,20 +59,22 @@ export class IdempotencyInterceptor implements NestInterceptor {
     }
     // The profile's own POST spans the moment at which the user gets an id.
     const owner = path === '/me' ? caller.sessionId : caller.userId;
-    const id = hash([owner, key, path]);
-    return from(this.db.transact(() => this.once(id, hash(body), next)));
+    const secret = hash([owner, key, path]);
+    return from(this.db.transact(() => this.once(secret, body, next)));
   }
 
   private async once(
-    id: string,
-    bodyHash: string,
+    secret: string,
+    body: unknown,
     next: CallHandler,
   ): Promise<unknown> {
+    const id = hash(secret);
+    const bodyHash = hash([secret, body ?? {}]);
     const now = this.clock.now();
     // A twin in flight holds this row, so the insert waits for its outcome.
     const claimed = await this.db.ids(sql`
       insert into idempotency_key (id, body_hash, reply, created_at)
-      values (${id}, ${bodyHash}, 'null', ${sqlInstant(now)})
+      values (${id}, ${bodyHash}, '', ${sqlInstant(now)})
       on conflict (id) do update
         set body_hash = excluded.body_hash, created_at = excluded.created_at
         where idempotency_key.created_at <= ${sqlInstant(now - KEPT_FOR)}
@@ -79,12 +82,14 @@ export class IdempotencyInterceptor implements NestInterceptor {
     if (claimed.length) {
       const reply: unknown = await lastValueFrom(next.handle());
       await this.em.nativeUpdate(IdempotencyKeyEntity, id, {
-        reply: JSON.stringify(reply ?? null),
+        reply: seal(JSON.stringify(reply ?? null), secret),
       });
       return reply;
     }
     const first = await this.em.findOneOrFail(IdempotencyKeyEntity, id);
-    const reply = JSON.parse(first.reply) as { id?: string } | null;
+    const reply = JSON.parse(unseal(first.reply, secret)) as {
+      id?: string;
+    } | null;
     if (first.bodyHash === bodyHash) return reply;
     return refuse('key_reused', reply?.id ? { id: reply.id } : undefined);
   }

@@ -9,7 +9,6 @@ import {
 } from '@carpool/common';
 import {
   applyDecorators,
-  type ArgumentMetadata,
   Param,
   type Type as Class,
   ValidationPipe,
@@ -97,16 +96,6 @@ function faultsOf(errors: ValidationError[], prefix = ''): [string, Problem][] {
   });
 }
 
-function isDeeperThan(value: unknown, depth: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return (
-    depth === 0 ||
-    Object.values(value).some((child) => isDeeperThan(child, depth - 1))
-  );
-}
-
-const MAX_DEPTH = 8;
-
 export class InputPipe extends ValidationPipe {
   constructor() {
     super({
@@ -115,16 +104,5 @@ export class InputPipe extends ValidationPipe {
       exceptionFactory: (errors) =>
         invalidFields(Object.fromEntries(faultsOf(errors))),
     });
-  }
-
-  override transform(value: unknown, meta: ArgumentMetadata): Promise<unknown> {
-    // class-validator passes an array unchecked, and recurses without limit.
-    if (
-      meta.type === 'body' &&
-      (Array.isArray(value) || isDeeperThan(value, MAX_DEPTH))
-    ) {
-      refuse('malformed_request');
-    }
-    return super.transform(value, meta);
   }
 }
