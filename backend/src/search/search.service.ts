@@ -1,66 +1,77 @@
 import {
   cellPairsNear,
-  EARTH_RADIUS_M,
   MINUTE,
   type Page,
   presentTrip,
-  SEARCH_RADIUS_M,
+  type RideSearch,
   toInstant,
+  toIso,
   type Trip,
 } from '@carpool/common';
-import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
-import { Database, type Sql, sqlInstant } from '../core/database/database.ts';
-import { toPage } from '../core/http/page.dto.ts';
-import {
-  toTripSource,
-  type TripRow,
-  tripRowColumns,
-} from '../trips/trip-source.sql.ts';
-import { isOfferedToSql } from '../trust/visibility.sql.ts';
+import { Database } from '../core/database/database.ts';
+import { type PageDto, toPage } from '../core/http/page.dto.ts';
+import { toTripSource, type TripRow } from '../trips/trip-source.sql.ts';
 import type { SearchDto } from './dto/search.dto.ts';
+import {
+  SEARCH_PARAMETERS,
+  type SearchParameter,
+  searchSql,
+} from './search.sql.ts';
 
-const RADIUS_HAVERSINE = Math.sin(SEARCH_RADIUS_M / EARTH_RADIUS_M / 2) ** 2;
+const BEFORE_ANY_ROW = { key: -1, id: '00000000-0000-0000-0000-000000000000' };
 
-function isNear(end: 'from' | 'to', lat: number, lng: number): Sql {
-  const [tripLat, tripLng] = [`t.${end}_lat`, `t.${end}_lng`].map(sql.raw);
-  return sql`sin(radians(${tripLat} - ${lat}) / 2) ^ 2
-    + cos(radians(${lat})) * cos(radians(${tripLat})) * sin(radians(${tripLng} - ${lng}) / 2) ^ 2
-    <= ${RADIUS_HAVERSINE}`;
-}
-
-/** Answers `findRides` in common from one index: cell pair, then time. */
 @Injectable()
-export class SearchService {
+export class SearchService implements OnModuleInit {
+  private query!: (
+    values: Record<SearchParameter, unknown>,
+  ) => Promise<TripRow[]>;
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
   ) {}
 
-  async find(userId: string, query: SearchDto): Promise<Page<Trip>> {
-    const now = this.clock.now();
-    const wantedAt = toInstant(query.date);
-    const reach = query.window * MINUTE;
-    const gap = sql`abs(round(date_part('epoch', t.depart_at) * 1000) - ${wantedAt})`;
-    const { cursor } = query;
+  onModuleInit(): void {
+    this.query = this.db.prepare([...SEARCH_PARAMETERS], (given) =>
+      searchSql(this.db, given),
+    );
+  }
 
-    const rows = await this.db.rows<TripRow>(sql`
-      select ${tripRowColumns(this.db, userId)} from trip t
-      where t.cell_pair = any(${cellPairsNear(query)}::float8[])
-        and t.depart_at between ${sqlInstant(Math.max(wantedAt - reach, now + 1))}
-          and ${sqlInstant(wantedAt + reach)}
-        and t.status = 'scheduled' and t.seats_taken < t.seats and t.driver_id <> ${userId}
-        and ${isNear('from', query.fromLat, query.fromLng)}
-        and ${isNear('to', query.toLat, query.toLng)}
-        and ${isOfferedToSql('t', sql`${userId}::uuid`)}
-        and ${cursor ? sql`(${gap}, t.id) > (${cursor.key}, ${cursor.id}::uuid)` : sql`true`}
-      order by ${gap}, t.id limit ${query.limit + 1}`);
+  async find(userId: string, input: SearchDto): Promise<Page<Trip>> {
+    const wantedAt = toInstant(input.date);
+    const search = { ...input, wantedAt, windowMinutes: input.window };
+    const now = this.clock.now();
     return toPage(
-      rows,
-      query,
+      await this.findRows(userId, search, input),
+      input,
       ({ departAt, id }) => ({ key: Math.abs(departAt - wantedAt), id }),
       (row) => presentTrip(toTripSource(row), now),
     );
+  }
+
+  /** Up to one row more than the page's limit. */
+  findRows(
+    viewerId: string,
+    search: RideSearch,
+    { limit, cursor = BEFORE_ANY_ROW }: PageDto,
+  ): Promise<TripRow[]> {
+    const { fromLat, fromLng, toLat, toLng, wantedAt } = search;
+    const reach = search.windowMinutes * MINUTE;
+    return this.query({
+      viewerId,
+      fromLat,
+      fromLng,
+      toLat,
+      toLng,
+      wantedAt,
+      cellPairs: cellPairsNear(search),
+      earliest: toIso(Math.max(wantedAt - reach, this.clock.now() + 1)),
+      latest: toIso(wantedAt + reach),
+      afterGap: cursor.key,
+      afterId: cursor.id,
+      rowLimit: limit + 1,
+    });
   }
 }

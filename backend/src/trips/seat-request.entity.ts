@@ -26,6 +26,11 @@ import { TripEntity } from './trip.entity.ts';
   properties: ['departAt'],
   where: `status = 'pending'`,
 })
+@Index({
+  name: 'seat_request_picked_up_index',
+  properties: ['passengerId', 'driverId'],
+  where: `status = 'pickedUp'`,
+})
 @Unique({
   name: 'seat_request_one_open_unique',
   properties: ['tripId', 'passengerId'],

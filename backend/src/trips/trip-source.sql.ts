@@ -16,7 +16,7 @@ export type TripRow = TripRecord & {
 };
 
 /** Selects a `TripRow` for each trip `t`: all that showing it to the reader takes. */
-export function tripRowColumns(db: Database, readerId: string): Sql {
+export function tripRowColumns(db: Database, readerId: Sql | string): Sql {
   return sql`${db.columns(TripEntity, 't')},
     (select ${db.object(UserEntity, 'u')} from app_user u where u.id = t.driver_id) as driver,
     (select ${db.object(SeatRequestEntity, 'mine')} from seat_request mine

@@ -124,6 +124,9 @@ export class Migration0001Core extends Migration {
       `create index "seat_request_trip_id_passenger_id_index" on "seat_request" ("trip_id", "passenger_id");`,
     );
     this.addSql(
+      `create index "seat_request_picked_up_index" on "seat_request" ("passenger_id", "driver_id") where status = 'pickedUp';`,
+    );
+    this.addSql(
       `create unique index "seat_request_one_open_unique" on "seat_request" ("trip_id", "passenger_id") where reason is null;`,
     );
     this.addSql(`create table "photo" (
