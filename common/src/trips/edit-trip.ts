@@ -36,7 +36,7 @@ export function changesBetween(a: TripRecord, b: TripRecord): TripChange[] {
   );
 }
 
-function checkBookedLimits(
+export function checkBookedLimits(
   ledger: Ledger,
   before: TripRecord,
   after: TripRecord,
