@@ -32,6 +32,7 @@ export type NoticeKind =
   | 'standing_seat_ended'
   | 'standing_seat_unbooked'
   | 'standing_seat_needs_confirming'
+  | 'circle_left'
   | 'ride_alert';
 
 export type TripChange = 'time' | 'route' | 'vehicle';
@@ -49,6 +50,9 @@ export interface NoticeDetails {
   reason?: ProblemCode | 'not_started';
   /** The actor's own words. */
   message?: string;
+  circleName?: string;
+  /** The reader is the driver, on a kind that either side can get. */
+  toDriver?: boolean;
   requestId?: string;
   scheduleId?: string;
   standingSeatId?: string;

@@ -5,8 +5,9 @@ import {
   type LatLng,
   type Point,
   type RoutePoints,
+  startOf,
 } from '../core/point.ts';
-import type { RequestStatus } from '../trips/records.ts';
+import type { TripRider } from '../requests/riders.ts';
 import { DRIVING_SPEED } from './ping.ts';
 
 /** Streets are about this much longer than the straight line. */
@@ -14,15 +15,9 @@ const DETOUR = 1.3;
 /** Metres a second, for a car that is standing or gives no speed: 25 km/h. */
 const TOWN_SPEED = 25 / 3.6;
 
-interface Rider {
-  passengerId: string;
-  status: RequestStatus;
-  pickup: Point;
-}
-
-export interface NextStop<Seat> {
+export interface NextStop {
   /** Who is picked up there. Absent for the destination. */
-  rider?: Seat;
+  rider?: TripRider;
   point: Point;
   /** Absent until the car's position is known. */
   minutes?: number;
@@ -45,19 +40,20 @@ function minutesThrough(
  * The stop that matters to this user: their own pickup, else the driver's next
  * one, else the destination. `riders` are in pickup order.
  */
-export function nextStopFor<Seat extends Rider>(
+export function nextStopFor(
   userId: string,
   trip: RoutePoints & { driverId: string },
-  riders: Seat[],
+  riders: TripRider[],
   car: (LatLng & { speed?: number }) | undefined,
-): NextStop<Seat> {
+): NextStop {
   const waiting = riders.filter(({ status }) => status === 'accepted');
   const rider =
     userId === trip.driverId
       ? waiting[0]
-      : waiting.find(({ passengerId }) => passengerId === userId);
-  const point = rider?.pickup ?? endOf(trip);
+      : waiting.find(({ passenger }) => passenger.id === userId);
+  const pickupOf = ({ pickup }: TripRider): Point => pickup ?? startOf(trip);
+  const point = rider ? pickupOf(rider) : endOf(trip);
   const earlier = rider ? waiting.slice(0, waiting.indexOf(rider)) : waiting;
-  const stops = [...earlier.map(({ pickup }) => pickup), point];
+  const stops = [...earlier.map(pickupOf), point];
   return { rider, point, minutes: car && minutesThrough(car, stops) };
 }

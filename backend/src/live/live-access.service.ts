@@ -1,0 +1,48 @@
+import {
+  type Instant,
+  liveRefusal,
+  type LiveSeat,
+  type LiveTrip,
+  type ProblemCode,
+  sharingEndsAt,
+} from '@carpool/common';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import { Clock } from '../core/clock.ts';
+import { Database, sqlIds } from '../core/database/database.ts';
+
+export type Access =
+  | { refusal: ProblemCode; until?: undefined }
+  | { refusal?: undefined; until: Instant };
+
+type Row = LiveTrip & { id: string; seats: LiveSeat[] };
+
+@Injectable()
+export class LiveAccessService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Reads the trips once, and gives a function that judges any user on any of them. */
+  async judge(
+    tripIds: Iterable<string>,
+  ): Promise<(tripId: string, userId: string) => Access> {
+    const rows = await this.db.rows<Row>(sql`
+      select t.id, t.driver_id as "driverId", t.status,
+        round(date_part('epoch', t.started_at) * 1000) as "startedAt",
+        (select coalesce(json_agg(json_build_object(
+            'passengerId', r.passenger_id, 'status', r.status)), '[]')
+          from seat_request r where r.trip_id = t.id) as seats
+      from trip t where t.id = any(${sqlIds(tripIds)})`);
+    const trips = new Map(rows.map((row) => [row.id, row]));
+    return (tripId, userId) => {
+      const trip = trips.get(tripId);
+      if (!trip) return { refusal: 'not_found' };
+      const refusal = liveRefusal(trip, trip.seats, userId, this.clock.now());
+      return refusal
+        ? { refusal }
+        : { until: sharingEndsAt(trip.startedAt as Instant) };
+    };
+  }
+}

@@ -1,0 +1,114 @@
+import {
+  type CutOff,
+  cutOffsIn,
+  type Instant,
+  type JoinAnswer,
+} from '@carpool/common';
+import { Injectable } from '@nestjs/common';
+import type { Socket } from 'socket.io';
+import { Broadcaster, userRoom } from '../core/broadcaster.ts';
+import { Clock } from '../core/clock.ts';
+import { Database } from '../core/database/database.ts';
+import { LedgerService } from '../trips/ledger.service.ts';
+import { LiveAccessService } from './live-access.service.ts';
+
+const tripRoom = (tripId: string): string => `trip:${tripId}`;
+/** Holds a socket while its join is checked. Nothing is sent to it. */
+const doorway = (tripId: string): string => `joining:${tripId}`;
+
+export function userOf(socket: Socket): string {
+  return socket.data.userId;
+}
+
+/** Who is in each active trip's room. Only joining and `recheck` read the database. */
+@Injectable()
+export class LiveRoomsService {
+  /** For each socket here, the trips that it joined and when each runs out. */
+  private readonly passes = new WeakMap<Socket, Map<string, Instant>>();
+
+  constructor(
+    private readonly access: LiveAccessService,
+    private readonly broadcaster: Broadcaster,
+    private readonly clock: Clock,
+    db: Database,
+    ledgers: LedgerService,
+  ) {
+    ledgers.onChanges((changes) => {
+      for (const cutOff of cutOffsIn(changes)) {
+        db.afterCommit(() => this.evict(cutOff));
+      }
+    });
+  }
+
+  /**
+   * A removal that commits before the read is seen by it, and a later one finds
+   * the socket in the doorway. A socket's joins must not overlap.
+   */
+  async join(socket: Socket, tripId: string): Promise<JoinAnswer> {
+    void socket.join(doorway(tripId));
+    try {
+      const judge = await this.access.judge([tripId]);
+      const { refusal, until } = judge(tripId, userOf(socket));
+      if (refusal || !socket.rooms.has(doorway(tripId))) {
+        this.leave(socket, tripId);
+        return { ok: false, code: refusal ?? 'not_found' };
+      }
+      void socket.join(tripRoom(tripId));
+      const passes = this.passes.get(socket) ?? new Map<string, Instant>();
+      this.passes.set(socket, passes.set(tripId, until));
+      return { ok: true };
+    } finally {
+      void socket.leave(doorway(tripId));
+    }
+  }
+
+  leave(socket: Socket, tripId: string): void {
+    void socket.leave(tripRoom(tripId));
+    this.passes.get(socket)?.delete(tripId);
+  }
+
+  /** Sends to the trip's other members, if the socket is one itself. */
+  async relay(
+    socket: Socket,
+    event: string,
+    payload: { tripId: string },
+  ): Promise<void> {
+    // The PostgreSQL adapter would send a NOTIFY even with no other server to hear it.
+    const isAlone = (await socket.nsp.adapter.serverCount()) === 1;
+    const room = tripRoom(payload.tripId);
+    const until = this.passes.get(socket)?.get(payload.tripId) ?? 0;
+    if (!socket.rooms.has(room) || this.clock.now() >= until) return;
+    (isAlone ? socket.local : socket.broadcast)
+      .to(room)
+      .emit(event, { ...payload, userId: userOf(socket) });
+  }
+
+  /** Checks all members here again, in case another server's eviction was lost on its way. */
+  async recheck(): Promise<void> {
+    const members = [
+      ...this.broadcaster.server.sockets.sockets.values(),
+    ].flatMap((socket) =>
+      [...(this.passes.get(socket)?.keys() ?? [])].map((tripId) => ({
+        socket,
+        tripId,
+      })),
+    );
+    if (members.length === 0) return;
+    const judge = await this.access.judge(
+      new Set(members.map(({ tripId }) => tripId)),
+    );
+    for (const { socket, tripId } of members) {
+      if (judge(tripId, userOf(socket)).refusal) this.leave(socket, tripId);
+    }
+  }
+
+  private evict({ tripId, userId }: CutOff): void {
+    const rooms = [tripRoom(tripId), doorway(tripId)];
+    const sockets = this.broadcaster.server.in(
+      userId ? userRoom(userId) : rooms,
+    );
+    // The adapter acts on this server only after it has told the others.
+    sockets.local.socketsLeave(rooms);
+    sockets.socketsLeave(rooms);
+  }
+}
