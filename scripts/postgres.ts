@@ -1,13 +1,17 @@
 // A throwaway PostgreSQL on loopback, for tests and benchmarks.
 import { execFileSync } from 'node:child_process';
-import { chownSync, globSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { IS_ROOT, postgresProgram } from './tools.ts';
 
 export interface Postgres {
   /** Of the `postgres` database. */
   url: string;
+  /** Stops it as a crash would, keeping its files. */
+  crash: () => void;
+  start: () => void;
   stop: () => void;
 }
 
@@ -24,14 +28,12 @@ export async function freePort(): Promise<number> {
 export async function startPostgres(
   settings: string[] = ['fsync=off', 'max_connections=300'],
 ): Promise<Postgres> {
-  const bin = globSync('/usr/lib/postgresql/*/bin').sort().at(-1) ?? '';
   const dir = mkdtempSync(join(tmpdir(), 'carpool-pg-'));
   // PostgreSQL refuses to run as root.
-  const owner =
-    process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
+  const owner = IS_ROOT ? { uid: NOBODY, gid: NOBODY } : undefined;
   if (owner) chownSync(dir, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]): void => {
-    execFileSync(join(bin, program), ['-D', dir, ...args], {
+    execFileSync(postgresProgram(program), ['-D', dir, ...args], {
       ...owner,
       cwd: dir,
       stdio: 'pipe',
@@ -56,18 +58,16 @@ export async function startPostgres(
     '--no-locale',
     '--no-sync',
   );
-  run(
-    'pg_ctl',
-    '-l',
-    'log',
-    '-o',
-    options.map((option) => `-c ${option}`).join(' '),
-    'start',
-  );
+  const flags = options.map((option) => `-c ${option}`).join(' ');
+  const start = (): void => run('pg_ctl', '-l', 'log', '-o', flags, 'start');
+  const crash = (): void => run('pg_ctl', '-m', 'immediate', 'stop');
+  start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    crash,
+    start,
     stop: () => {
-      run('pg_ctl', '-m', 'immediate', 'stop');
+      crash();
       rmSync(dir, { recursive: true });
     },
   };

@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { Refusal } from '@carpool/common';
 import { CommandError } from './command-error.ts';
 import { createProgram } from './program.ts';

@@ -1,0 +1,92 @@
+// `npm test`: every check, or one with `npm test -- <part> [its arguments]`.
+import { availableParallelism } from 'node:os';
+import { buildServer, buildWebApp } from './builds.ts';
+import { secondsSince, SetupError, succeeds } from './shell.ts';
+import {
+  chromiumPath,
+  needArabicFont,
+  needPython,
+  postgresProgram,
+} from './tools.ts';
+
+interface Part {
+  needs?: (() => unknown)[];
+  /** Left out when the user gives arguments. */
+  args?: string[];
+}
+
+const needPostgres = (): string => postgresProgram('initdb');
+// Jest would leave one of two cores idle.
+const JEST_WORKERS = [`--maxWorkers=${Math.min(4, availableParallelism())}`];
+const CAN_COMPILE_HERMES =
+  process.platform !== 'linux' || process.arch === 'x64';
+
+export const BROWSER_NEEDS = [
+  needPostgres,
+  chromiumPath,
+  needArabicFont,
+  buildServer,
+  buildWebApp,
+];
+export const SERVER_NEEDS = [needPostgres, buildServer];
+
+/** Each runs the npm script `test:<name>`. The quickest come first. */
+const PARTS: Record<string, Part> = {
+  types: {},
+  lint: {},
+  imports: {},
+  unused: {},
+  rules: { args: JEST_WORKERS },
+  api: { needs: [needPostgres, needPython], args: JEST_WORKERS },
+  app: { args: JEST_WORKERS },
+  browser: { needs: BROWSER_NEEDS },
+  system: {
+    needs: [needPostgres, buildServer, buildWebApp],
+    args: ['--maxWorkers=2'],
+  },
+  bundles: { args: CAN_COMPILE_HERMES ? [] : ['--no-bytecode'] },
+};
+
+function passes(name: string, givenArgs: string[]): boolean {
+  const { needs = [], args = [] } = PARTS[name] as Part;
+  try {
+    for (const need of needs) need();
+  } catch (error) {
+    if (!(error instanceof SetupError)) throw error;
+    console.error(error.message);
+    return false;
+  }
+  return succeeds('npm', [
+    'run',
+    '-s',
+    `test:${name}`,
+    '--',
+    ...(givenArgs.length ? givenArgs : args),
+  ]);
+}
+
+/** A failed part does not stop the rest, so one run shows all that is wrong. */
+export function runChecks([only, ...args]: string[]): boolean {
+  if (only && !Object.hasOwn(PARTS, only)) {
+    throw new SetupError(
+      `There is no part "${only}". The parts: ${Object.keys(PARTS).join(', ')}.`,
+    );
+  }
+  const results = (only ? [only] : Object.keys(PARTS)).map((name) => {
+    console.log(`\n=== ${name} ===`);
+    const start = performance.now();
+    return { name, passed: passes(name, args), took: secondsSince(start) };
+  });
+  console.log();
+  for (const { name, passed, took } of results) {
+    console.log(`${passed ? 'ok    ' : 'FAILED'} ${name.padEnd(8)} ${took}`);
+  }
+  if (!CAN_COMPILE_HERMES) {
+    console.log(
+      'Hermes has no compiler for Linux on Arm, so bundles stop at JavaScript.',
+    );
+  }
+  const failed = results.filter(({ passed }) => !passed).length;
+  console.log(`Parts: ${results.length - failed} passed, ${failed} failed`);
+  return failed === 0;
+}
