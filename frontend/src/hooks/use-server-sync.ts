@@ -1,17 +1,32 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsRestoring,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { realtime } from '../services/backend';
 import { syncClock } from '../services/clock-service';
 import { fetchProfile } from '../services/profile-service';
-import { refreshGroups, RIDE_GROUPS } from '../services/query-cache';
+import {
+  type QueryGroup,
+  refreshGroups,
+  RIDE_GROUPS,
+} from '../services/query-cache';
 import { useSession } from '../stores/session.store';
 
 const BURST_MS = 100;
+const ON_NEWS: QueryGroup[] = [...RIDE_GROUPS, 'inbox', 'me'];
+const GROUPS_BY_EVENT = {
+  connect: [...ON_NEWS, 'clock', 'trust', 'places', 'routes', 'vehicles'],
+  notice: [...ON_NEWS, 'trust'],
+  'notice:withdrawn': ON_NEWS,
+  'trip:status': ON_NEWS,
+} satisfies Record<string, QueryGroup[]>;
 
 /** Keeps a signed-in app up to date without the user refreshing. */
 export function useServerSync(): void {
   const queries = useQueryClient();
-  const token = useSession((session) => session.token);
+  const isRestoring = useIsRestoring();
 
   useQuery({ queryKey: ['clock'], queryFn: syncClock });
   const { data: user } = useQuery({ queryKey: ['me'], queryFn: fetchProfile });
@@ -21,27 +36,29 @@ export function useServerSync(): void {
   }, [user]);
 
   useEffect(() => {
-    if (!token) return undefined;
+    if (isRestoring) return undefined;
+    // What the phone kept is out of date however young it is, as no socket was listening.
+    void queries.invalidateQueries(undefined, { cancelRefetch: false });
+
     let timer: ReturnType<typeof setTimeout> | undefined;
+    const due = new Set<QueryGroup>();
     // One change to a schedule sends an event for each of its trips.
-    const refreshSoon = (): void => {
+    const refreshSoon = (groups: QueryGroup[]): void => {
+      for (const group of groups) due.add(group);
       timer ??= setTimeout(() => {
         timer = undefined;
-        void refreshGroups(queries, [...RIDE_GROUPS, 'inbox', 'me', 'clock']);
+        void refreshGroups(queries, [...due]);
+        due.clear();
       }, BURST_MS);
     };
-    const events = [
-      'connect',
-      'notice',
-      'notice:withdrawn',
-      'trip:status',
-    ] as const;
-    const stops = events.map((event) => realtime.on(event, refreshSoon));
-    realtime.connect(token);
+    const stops = Object.entries(GROUPS_BY_EVENT).map(([event, groups]) =>
+      realtime.on(event as keyof typeof GROUPS_BY_EVENT, () =>
+        refreshSoon(groups),
+      ),
+    );
     return () => {
       clearTimeout(timer);
-      for (const stop of stops) stop();
-      realtime.disconnect();
+      stops.forEach((stop) => stop());
     };
-  }, [queries, token]);
+  }, [queries, isRestoring]);
 }

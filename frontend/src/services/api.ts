@@ -2,6 +2,7 @@ import { LIMITS, type Page, Refusal } from '@carpool/common';
 import { useSession } from '../stores/session.store';
 import type { ApiCall } from './api-client';
 import { client } from './backend';
+import { reportFailedCall } from './crash-reports';
 import { forgetSession } from './saved-session';
 
 async function send<Reply>(call: ApiCall): Promise<Reply> {
@@ -9,6 +10,7 @@ async function send<Reply>(call: ApiCall): Promise<Reply> {
   try {
     return await client<Reply>(call);
   } catch (error) {
+    reportFailedCall(call, error);
     // A late reply to an earlier session must not end this one.
     const isCurrent = token === useSession.getState().token;
     if (error instanceof Refusal && error.status === 401 && isCurrent) {

@@ -26,4 +26,15 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  ...require('./phone').modules.location,
+}));
+jest.mock('expo-notifications', () => require('./phone').modules.notifications);
+jest.mock(
+  'expo-background-task',
+  () => require('./phone').modules.backgroundTask,
+);
+jest.mock('expo-task-manager', () => require('./phone').modules.taskManager);
+jest.mock('expo-widgets', () => require('./phone').modules.widgets);
 require('@shopify/flash-list/jestSetup');

@@ -1,0 +1,2 @@
+/** A browser wakes no closed page. */
+export async function setBackgroundCheck(_isOn: boolean): Promise<void> {}

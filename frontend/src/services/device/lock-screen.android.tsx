@@ -1,0 +1,48 @@
+import { AUTO_COMPLETE_AFTER } from '@carpool/common';
+import { Column, Text } from '@expo/ui/jetpack-compose';
+import { createCustomNotification } from 'expo-widgets';
+import {
+  LIVE_STATUS_URL,
+  type LiveStatus,
+  type LockScreen,
+} from './live-status';
+
+// The layout is run apart from the app, from its source text: it sees only its props and @expo/ui.
+const notification = createCustomNotification(
+  'TripStatus',
+  (trip: LiveStatus, system) => {
+    'widget';
+    const color = system.colorScheme === 'dark' ? '#f2f2f2' : '#000000';
+    const headline = [trip.status, trip.eta, trip.seats]
+      .filter(Boolean)
+      .join(' · ');
+    return {
+      collapsed: (
+        <Column>
+          <Text color={color} style={{ fontWeight: 'bold' }} maxLines={1}>
+            {headline}
+          </Text>
+          <Text color={color} maxLines={1}>
+            {trip.next}
+          </Text>
+        </Column>
+      ),
+    };
+  },
+);
+
+/** An ongoing notification. Posting with the same id replaces it without a sound. */
+export const lockScreen: LockScreen = {
+  async show(status) {
+    await notification.post(status, {
+      id: 'trip',
+      title: status.status,
+      text: status.next,
+      ongoing: true,
+      url: LIVE_STATUS_URL,
+      // In case the app is killed and never ends it.
+      timeoutAfter: AUTO_COMPLETE_AFTER,
+    });
+  },
+  clear: () => notification.cancelAll(),
+};

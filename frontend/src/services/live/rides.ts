@@ -1,0 +1,102 @@
+// Keeps the phone in the rooms of the user's active trips, and notes the others' positions.
+import { isOver, type ProblemCode, sharingEndsAt } from '@carpool/common';
+import { cairoNow } from '../../stores/clock.store';
+import {
+  type Ride,
+  setPosition,
+  usePositions,
+  useRides,
+} from '../../stores/live.store';
+import { createBackoff } from '../../utils/backoff';
+import { realtime } from '../backend';
+import { fetchRiders } from '../requests-service';
+import { fetchMyTrips } from '../trips-service';
+
+const PASSING: (ProblemCode | undefined)[] = [
+  'service_unavailable',
+  'too_many_requests',
+];
+
+function startOf({ trip }: Ride): number {
+  return Date.parse(trip.startedAt ?? trip.departAt);
+}
+
+function isFollowed(tripId: string): boolean {
+  return useRides.getState().rides.some(({ trip }) => trip.id === tripId);
+}
+
+function setRides(rides: Ride[]): void {
+  const before = useRides.getState().rides;
+  useRides.setState({ rides });
+  for (const { trip } of before.filter(({ trip }) => !isFollowed(trip.id))) {
+    realtime.leave(trip.id);
+    usePositions.setState({ [trip.id]: undefined });
+  }
+}
+
+export function dropRide(tripId: string): void {
+  setRides(useRides.getState().rides.filter(({ trip }) => trip.id !== tripId));
+}
+
+/** The phone stops by itself, whether or not it can reach the server. */
+export function dropOverrunRides(): void {
+  for (const ride of useRides.getState().rides) {
+    if (cairoNow().now >= sharingEndsAt(startOf(ride))) dropRide(ride.trip.id);
+  }
+}
+
+async function fetchRides(): Promise<Ride[]> {
+  const { items } = await fetchMyTrips('active');
+  const rides = await Promise.all(
+    items.map(async (trip) => ({ trip, riders: await fetchRiders(trip.id) })),
+  );
+  return rides.sort((a, b) => startOf(b) - startOf(a));
+}
+
+/** Returns the function that stops it. It needs no screen, as Android keeps sharing after the app is swiped away. */
+export function followRides(): () => void {
+  /** Only the latest refresh may act. */
+  let latest = 0;
+  const again = createBackoff(() => void refresh());
+
+  async function refresh(): Promise<void> {
+    const mine = ++latest;
+    try {
+      const rides = await fetchRides();
+      if (mine !== latest) return;
+      setRides(rides);
+      useRides.setState(({ hiddenOn }) => ({
+        hiddenOn: hiddenOn.filter(isFollowed),
+      }));
+      for (const { trip } of rides) {
+        const { ok, code } = await realtime.join(trip.id);
+        if (mine !== latest) return;
+        if (PASSING.includes(code)) return again.retry();
+        if (!ok) dropRide(trip.id);
+      }
+      again.reset();
+    } catch {
+      if (mine === latest) again.retry();
+    }
+  }
+
+  const stops = [
+    realtime.on('connect', refresh),
+    realtime.on('trip:status', ({ tripId, status }) => {
+      if (status !== 'active' && !isFollowed(tripId)) return;
+      if (isOver({ status })) dropRide(tripId);
+      void refresh();
+    }),
+    realtime.on('ping', ({ tripId, userId, ...fix }) => {
+      if (isFollowed(tripId)) setPosition(tripId, userId, fix);
+    }),
+    realtime.on('sharing:stopped', ({ tripId, userId }) =>
+      setPosition(tripId, userId),
+    ),
+  ];
+  return () => {
+    latest++;
+    again.reset();
+    stops.forEach((stop) => stop());
+  };
+}

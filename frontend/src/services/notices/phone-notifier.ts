@@ -1,0 +1,24 @@
+import { createTurns } from '../../utils/in-turn';
+import { lockScreen } from '../device/lock-screen';
+import type { Notifier } from './notifier';
+import { notifyUser } from './notify-user';
+
+export function createPhoneNotifier(): Notifier {
+  const inTurn = createTurns();
+  /** Unknown after a restart, when any trip's end clears what is left. */
+  let shownTripId: string | undefined;
+  return {
+    notify: notifyUser,
+    updateLiveStatus: (tripId, state) =>
+      inTurn(() => {
+        shownTripId = tripId;
+        return lockScreen.show(state);
+      }),
+    endLiveStatus: (tripId) =>
+      inTurn(async () => {
+        if ((shownTripId ?? tripId) !== tripId) return;
+        shownTripId = undefined;
+        await lockScreen.clear();
+      }),
+  };
+}

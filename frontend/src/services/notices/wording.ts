@@ -1,0 +1,145 @@
+// Notices and reminders in the user's language. Dates are written out, as the words may be read days later.
+import {
+  formatPlate,
+  type LocalDate,
+  type Notice,
+  type NoticeDetails,
+  type Trip,
+} from '@carpool/common';
+import { useSettings } from '../../stores/settings.store';
+import { formatDate, formatTime } from '../../utils/format';
+import { about, i18n } from '../i18n';
+
+const DATES_NAMED = 4;
+
+export interface Wording {
+  title: string;
+  lines: string[];
+}
+
+function day(date: LocalDate): string {
+  const { language } = useSettings.getState();
+  const pattern = language === 'ar' ? 'EEEE d MMMM' : 'EEE d MMM';
+  return formatDate(date, pattern, language);
+}
+
+function whenLine({ localDate, localTime }: NoticeDetails): string | undefined {
+  const time =
+    localTime && formatTime(localTime, useSettings.getState().language);
+  return localDate && time
+    ? i18n.t('common.dayAndTime', { day: day(localDate), time })
+    : time;
+}
+
+function datesLine({ dates = [] }: NoticeDetails): string | undefined {
+  if (dates.length === 0) return undefined;
+  const items = dates.slice(0, DATES_NAMED).map(day);
+  const count = dates.length - items.length;
+  if (count) items.push(i18n.t('notices.moreDays', { count }));
+  return i18n.t('common.list', { items });
+}
+
+function routeLine({
+  fromAddress,
+  toAddress,
+}: NoticeDetails): string | undefined {
+  return (
+    fromAddress && i18n.t('common.route', { from: fromAddress, to: toAddress })
+  );
+}
+
+function changesLine({
+  changes = [],
+  plate,
+}: NoticeDetails): string | undefined {
+  if (changes.length === 0) return undefined;
+  const { language } = useSettings.getState();
+  const items = changes.map((change) =>
+    change === 'vehicle' && plate
+      ? i18n.t('notices.changedCar', { plate: formatPlate(plate, language) })
+      : i18n.t(`notices.changed.${change}`),
+  );
+  return i18n.t('notices.changes', { items });
+}
+
+/** Other reasons go unsaid: `unavailable` may be a block. */
+function reasonLine({ reason }: NoticeDetails): string | undefined {
+  const said = (
+    [
+      'not_started',
+      'trip_full',
+      'not_enough_seats',
+      'trip_departed',
+      'trip_ended',
+      'booked_elsewhere',
+      'rider_double_booked',
+    ] as const
+  ).find((known) => known === reason);
+  return said && i18n.t(`notices.reason.${said}`);
+}
+
+function titleOf(notice: Notice): string {
+  const { kind, actor, reason, localDate, circleName } = notice;
+  if (reason === 'unavailable' && kind !== 'standing_seat_unbooked') {
+    return i18n.t('notices.unavailable');
+  }
+  if (reason === 'not_started') return i18n.t('notices.neverStarted');
+  return i18n.t(`notices.title.${kind}`, {
+    ...about(actor),
+    name: actor?.displayName || i18n.t('common.deletedAccount'),
+    day: localDate && day(localDate),
+    circleName,
+  });
+}
+
+function hintLine({ kind }: Notice): string | undefined {
+  const hinted = (
+    [
+      'seat_freed',
+      'schedule_ending',
+      'standing_seat_unbooked',
+      'standing_seat_needs_confirming',
+      'circle_left',
+    ] as const
+  ).find((known) => known === kind);
+  return hinted && i18n.t(`notices.hint.${hinted}`);
+}
+
+function present(lines: (string | undefined)[]): string[] {
+  return lines.filter((line): line is string => Boolean(line));
+}
+
+export function wordNotice(notice: Notice): Wording {
+  const { message } = notice;
+  return {
+    title: titleOf(notice),
+    lines: present([
+      datesLine(notice) ?? whenLine(notice),
+      routeLine(notice),
+      changesLine(notice),
+      reasonLine(notice),
+      hintLine(notice),
+      message && i18n.t('notices.quote', { message }),
+    ]),
+  };
+}
+
+export function wordReminder(trip: Trip): Wording {
+  const { language } = useSettings.getState();
+  const { driver, vehicle, seatsTaken, myRequest } = trip;
+  return {
+    title: i18n.t('notices.reminder.title', {
+      time: formatTime(trip.localTime, language),
+    }),
+    lines: present([
+      routeLine({ fromAddress: trip.fromAddress, toAddress: trip.toAddress }),
+      myRequest
+        ? i18n.t('notices.reminder.with', {
+            name: driver.displayName,
+            car: `${vehicle.make} ${vehicle.model}`,
+            plate: formatPlate(vehicle, language),
+          })
+        : i18n.t('trips.seatsTaken', { taken: seatsTaken, seats: trip.seats }),
+    ]),
+  };
+}
