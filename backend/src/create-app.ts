@@ -41,7 +41,7 @@ export async function createApp(
   app.set('trust proxy', config.trustProxy ?? false);
   app.disable('x-powered-by').disable('etag');
   if (log?.isLevelEnabled('info')) app.use(requestLog(log));
-  app.use(securityHeaders(), noStore, jsonBody());
+  app.use(securityHeaders(config.crashReportOrigin), noStore, jsonBody());
   // Bundles and map data. The API's own replies are left to the TLS proxy.
   app.use(['/app', '/api', '/geo'], compression());
   serveApiDocs(app);

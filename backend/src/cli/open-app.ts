@@ -35,7 +35,12 @@ export async function openApp(
   const { createApp } = await import('../create-app.ts');
   const { NewerDatabase } = await import('../core/database/migrate.ts');
   try {
-    return await createApp({ ...config, webDir: WEB_DIR });
+    return await createApp({
+      ...config,
+      webDir: WEB_DIR,
+      crashReportOrigin: URL.parse(process.env.EXPO_PUBLIC_SENTRY_DSN ?? '')
+        ?.origin,
+    });
   } catch (error) {
     throw error instanceof NewerDatabase
       ? new CommandError(error.message)

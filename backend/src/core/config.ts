@@ -26,6 +26,8 @@ export abstract class AppConfig {
   trustProxy?: boolean | number | string;
   /** The exported web app. */
   webDir?: string;
+  /** Where the web app may send crash reports. */
+  crashReportOrigin?: string;
   /** Without it, as in tests, errors go to the console whole. */
   log?: Logger;
   /** Off in tests, which move the clock and then run them by hand. */

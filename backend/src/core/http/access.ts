@@ -1,10 +1,12 @@
 // Who is calling, and which routes need less than a full account.
 import {
+  applyDecorators,
   createParamDecorator,
   type CustomDecorator,
   type ExecutionContext,
   SetMetadata,
 } from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 
 export const ACCESS = Symbol('access');
@@ -17,8 +19,9 @@ export interface Caller {
   userId: string | null;
 }
 
-export const Public = (): CustomDecorator<symbol> =>
-  SetMetadata(ACCESS, 'public');
+// An empty requirement is how OpenAPI says that no token is needed.
+export const Public = (): MethodDecorator =>
+  applyDecorators(SetMetadata(ACCESS, 'public'), ApiSecurity({}));
 
 /** Needs a token, but no profile yet. */
 export const BeforeProfile = (): CustomDecorator<symbol> =>

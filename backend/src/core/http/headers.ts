@@ -1,13 +1,15 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-export function securityHeaders(): RequestHandler {
+export function securityHeaders(crashReportOrigin = ''): RequestHandler {
   return helmet({
     contentSecurityPolicy: {
       directives: {
         // A picked photo is a blob or data URL, and the map runs in a worker.
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', crashReportOrigin].filter(
+          Boolean,
+        ),
         workerSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", 'data:'],
