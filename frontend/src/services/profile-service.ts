@@ -19,3 +19,7 @@ export function uploadPhoto(photo: PickedPhoto): Promise<User> {
   form.append('photo', toUploadPart(photo));
   return api.put('/me/photo', form);
 }
+
+export function removePhoto(): Promise<User> {
+  return api.delete('/me/photo');
+}

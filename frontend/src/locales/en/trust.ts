@@ -48,7 +48,7 @@ export const trust = {
     hint: 'Anyone with the code or its link can join.',
     share: 'Share invite',
     message:
-      'Join “{{name}}” on Shared Ride to share the commute:\n{{link}}\nOr type the code {{code}}',
+      'Join “{{name}}” on Shared Ride to share the commute. Type the code {{code}} or open this link:',
     copy: 'Copy code',
     copied: 'Code copied.',
     messageCopied: 'Invite copied. Paste it into a chat.',

@@ -1,4 +1,6 @@
 import { Stack } from '../stack';
+import { DeleteAccountScreen } from './delete-account-screen';
+import { EditProfileScreen } from './edit-profile-screen';
 import { SettingsScreen } from './settings-screen';
 
 declare global {
@@ -7,6 +9,7 @@ declare global {
       /** A tab for passengers; drivers open it from Home. */
       SettingsPage: undefined;
       EditProfile: undefined;
+      DeleteAccount: undefined;
     }
   }
 }
@@ -14,5 +17,7 @@ declare global {
 export const settingsStack = (
   <Stack.Group>
     <Stack.Screen name="SettingsPage" component={SettingsScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );
