@@ -74,16 +74,14 @@ export class CirclesService {
     return this.db.transact(async () => {
       await this.users.lock([ownerId]);
       const id = newId();
-      await this.db.save(CircleEntity, [
-        {
-          id,
-          ownerId,
-          name,
-          inviteCode: newInviteCode(),
-          removedIds: [],
-          createdAt: this.clock.now(),
-        },
-      ]);
+      await this.em.insert(CircleEntity, {
+        id,
+        ownerId,
+        name,
+        inviteCode: newInviteCode(),
+        removedIds: [],
+        createdAt: this.clock.now(),
+      });
       return this.addMember(ownerId, id);
     });
   }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/form/choice-field';
 import { SwitchField } from '../../components/form/switch-field';
 import { MapCredits } from '../../components/map/map-credits';
+import { DeviceSettings } from '../../components/notices/device-settings';
 import { LanguageField } from '../../components/profile/language-field';
 import { ProfileHeader } from '../../components/profile/profile-header';
 import { AppText } from '../../components/ui/app-text';
@@ -128,6 +129,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title={t('settings.sections.privacy')}>
         <PhoneSharing />
+        <DeviceSettings />
       </Section>
       <Section title={t('settings.sections.account')}>
         <AccountRows />
