@@ -1,4 +1,14 @@
-/** How many requests wait for the driver, for the tab's badge. */
+import { useSettings } from '../stores/settings.store';
+import { useOpenRequests } from './use-requests';
+import { useStandingSeats } from './use-standing-seats';
+
+/** How many requests wait for the driver. Counting them also readies the inbox. */
 export function usePendingCount(): number {
-  return 0;
+  const isDriver = useSettings((settings) => settings.role === 'driver');
+  const requests = useOpenRequests('pending', isDriver);
+  const weekly = useStandingSeats(
+    { role: 'driver', status: 'pending' },
+    isDriver,
+  );
+  return (requests.data?.length ?? 0) + (weekly.data?.length ?? 0);
 }

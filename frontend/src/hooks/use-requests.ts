@@ -40,8 +40,8 @@ export function useOpenRequests(
   });
 }
 
-export function useRequestHistory(): Paged<IncomingRequest> {
-  return usePaged(['requests', 'history'], fetchRequestHistory);
+export function useRequestHistory(enabled: boolean): Paged<IncomingRequest> {
+  return usePaged(['requests', 'history'], fetchRequestHistory, { enabled });
 }
 
 /** Confirmed riders in pickup order. Only the driver and those riders may ask. */

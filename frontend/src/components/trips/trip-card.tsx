@@ -15,6 +15,7 @@ import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
 import { Row } from '../ui/layout';
+import { OfferFacts } from './offer-facts';
 import { PersonLine } from './person-line';
 import { RouteLine } from './route-line';
 import { RequestStatusFact, TripStatusFact } from './statuses';
@@ -67,11 +68,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
             }
           />
         )}
-        {trip.scheduleId && <Fact icon="repeat" text={t('trips.repeats')} />}
-        {trip.womenOnly && <Fact icon="female" text={t('trips.womenOnly')} />}
-        {trip.circleIds.length > 0 && (
-          <Fact icon="lock-closed-outline" text={t('trips.circlesOnly')} />
-        )}
+        <OfferFacts trip={trip} />
       </Row>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { Stack } from '../stack';
+import { TripRidersScreen } from './trip-riders-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,8 @@ declare global {
   }
 }
 
-export const requestsStack = <Stack.Group>{null}</Stack.Group>;
+export const requestsStack = (
+  <Stack.Group>
+    <Stack.Screen name="TripRiders" component={TripRidersScreen} />
+  </Stack.Group>
+);

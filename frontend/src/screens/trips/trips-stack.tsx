@@ -1,4 +1,5 @@
 import { Stack } from '../stack';
+import { TripDetailScreen } from './trip-detail-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,8 @@ declare global {
   }
 }
 
-export const tripsStack = <Stack.Group>{null}</Stack.Group>;
+export const tripsStack = (
+  <Stack.Group>
+    <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,140 @@
+import {
+  costShare,
+  DAY,
+  freeSeats,
+  type IncomingRequest,
+  MINUTE,
+} from '@carpool/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Decisions } from '../../hooks/use-decisions';
+import { useFormat } from '../../hooks/use-format';
+import { useNow } from '../../hooks/use-now';
+import type { Selection } from '../../hooks/use-selection';
+import type { Grouping } from '../../utils/request-rows';
+import { RequestStatusFact } from '../trips/statuses';
+import { Card } from '../ui/card';
+import { Fact } from '../ui/fact';
+import { Column, Row } from '../ui/layout';
+import { DecisionButtons } from './decision-buttons';
+import { RiderLine } from './rider-line';
+import { Facts, PickupFact, TiesFacts, Words } from './request-facts';
+import { SelectBox } from './select-box';
+import { SwipeToDecide } from './swipe-to-decide';
+import { TripButton } from './trip-button';
+
+interface Props {
+  request: IncomingRequest;
+  /** What the heading above it already shows. */
+  grouping: Grouping;
+  decisions: Decisions;
+  selection?: Selection<IncomingRequest>;
+}
+
+const URGENT_WITHIN = 60 * MINUTE;
+
+function TimeLeftFact({ until }: { until: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const left = Date.parse(until) - useNow().now;
+  const time =
+    left < DAY
+      ? format.duration(left / MINUTE)
+      : t('requests.days', { count: Math.floor(left / DAY) });
+  return (
+    <Fact
+      icon="hourglass-outline"
+      colour={left < URGENT_WITHIN ? 'pin' : undefined}
+      text={t('requests.timeLeft', { time })}
+    />
+  );
+}
+
+/** All that a driver needs in order to decide, or what came of it. */
+export function RequestCard({
+  request,
+  grouping,
+  decisions,
+  selection,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { passenger, trip, seats } = request;
+  const name = format.name(passenger);
+  const isPending = request.status === 'pending';
+  const fits = seats <= freeSeats(trip);
+  const share = format.money(costShare(trip.fuelCost, trip.seatsTaken + seats));
+  const accept = (): void => void decisions.accept([request]);
+
+  const card = (
+    <Card testID="request-card">
+      <Row gap="none">
+        {grouping === 'trip' ? (
+          <RiderLine rider={passenger} />
+        ) : (
+          <TripButton trip={trip} />
+        )}
+        {isPending && selection && (
+          <SelectBox
+            name={grouping === 'trip' ? name : format.departure(trip)}
+            requests={[request]}
+            selection={selection}
+          />
+        )}
+      </Row>
+      <Column gap="xs">
+        {grouping === 'trip' && <TiesFacts ties={request} rider={passenger} />}
+        <PickupFact pickup={request.pickup} route={trip} />
+        <Words text={request.note} />
+        <Facts>
+          <Fact
+            icon="person-outline"
+            text={t('common.seats', { count: seats })}
+          />
+          {request.standingSeatId && (
+            <Fact icon="repeat" text={t('requests.regular')} />
+          )}
+          {isPending ? (
+            <TimeLeftFact until={trip.departAt} />
+          ) : (
+            <RequestStatusFact request={request} />
+          )}
+        </Facts>
+        <Words text={request.message} />
+        {isPending &&
+          (fits ? (
+            <Fact
+              icon="cash-outline"
+              colour="primary"
+              text={t('requests.shareBecomes', { share })}
+            />
+          ) : (
+            <Fact
+              icon="alert-circle"
+              colour="danger"
+              text={t('requests.doesNotFit')}
+            />
+          ))}
+      </Column>
+      {isPending && (
+        <DecisionButtons
+          of={name}
+          inFlight={decisions.inFlight(request)}
+          cannotAccept={!fits}
+          onAccept={accept}
+          onDecline={() => decisions.declining.open([request])}
+        />
+      )}
+    </Card>
+  );
+  return isPending ? (
+    <SwipeToDecide
+      onAccept={accept}
+      onDecline={() => decisions.decline([request])}
+    >
+      {card}
+    </SwipeToDecide>
+  ) : (
+    card
+  );
+}

@@ -1,0 +1,91 @@
+// The details that requests and standing seats show alike.
+import {
+  chosenPickup,
+  distanceM,
+  type Gender,
+  type Point,
+  type RiderTies,
+  type RoutePoints,
+  startOf,
+} from '@carpool/common';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/use-format';
+import { about } from '../../services/i18n';
+import { SPACE } from '../../styles/tokens';
+import { Fact } from '../ui/fact';
+import { Row } from '../ui/layout';
+import { inReadersLanguage } from './quick-reasons';
+
+export function Facts({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="m" style={styles.facts}>
+      {children}
+    </Row>
+  );
+}
+
+export function TiesFacts({
+  ties: { ridesTogether, sharedCircles, isTrusted },
+  rider,
+}: {
+  ties: RiderTies;
+  rider: { gender: Gender };
+}): ReactElement {
+  const { t } = useTranslation();
+  const circles = sharedCircles.map(({ name }) => name);
+  return (
+    <Facts>
+      <Fact
+        icon="car-outline"
+        text={
+          ridesTogether
+            ? t('requests.ridesTogether', { count: ridesTogether })
+            : t('requests.firstRide')
+        }
+      />
+      {circles.length > 0 && (
+        <Fact
+          icon="people-circle-outline"
+          text={t('common.list', { items: circles })}
+        />
+      )}
+      {isTrusted && (
+        <Fact
+          icon="shield-checkmark"
+          colour="success"
+          text={t('requests.trusted', about(rider))}
+        />
+      )}
+    </Facts>
+  );
+}
+
+export function PickupFact({
+  pickup,
+  route,
+}: {
+  pickup?: Point;
+  route: RoutePoints;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const point = chosenPickup({ pickup }, route);
+  const text = point
+    ? t('requests.pickupAway', {
+        address: point.address,
+        distance: format.distance(distanceM(point, startOf(route))),
+      })
+    : t('requests.pickupAtStart');
+  return <Fact icon="location-outline" text={text} />;
+}
+
+/** A person's own words, if there are any. */
+export function Words({ text }: { text?: string }): ReactElement | null {
+  return text ? (
+    <Fact icon="chatbubble-outline" text={inReadersLanguage(text)} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({ facts: { rowGap: SPACE.xs } });

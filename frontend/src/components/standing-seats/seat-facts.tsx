@@ -1,0 +1,119 @@
+import type {
+  StandingLeg,
+  StandingSeat,
+  StandingSeatStatus,
+} from '@carpool/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
+import { Facts, PickupFact, Words } from '../requests/request-facts';
+import { AppText } from '../ui/app-text';
+import { Fact, type FactProps } from '../ui/fact';
+import { Column } from '../ui/layout';
+
+const LOOKS: Record<StandingSeatStatus, Omit<FactProps, 'text'>> = {
+  pending: { icon: 'hourglass-outline', colour: 'pin' },
+  accepted: { icon: 'checkmark-circle', colour: 'success' },
+  declined: { icon: 'close-circle-outline', colour: 'danger' },
+  cancelled: { icon: 'remove-circle-outline', colour: 'textSecondary' },
+};
+
+export function SeatStatusFact({
+  seat: { status, reason },
+}: {
+  seat: Pick<StandingSeat, 'status' | 'reason'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const word = t(`standingSeats.status.${status}`);
+  const text =
+    reason && reason !== 'declined'
+      ? `${word} · ${t(`standingSeats.reason.${reason}`)}`
+      : word;
+  return <Fact {...LOOKS[status]} text={text} />;
+}
+
+function LegTimes({
+  leg,
+  isReturn,
+}: {
+  leg: StandingLeg;
+  isReturn: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { departTime, weekdayTimes } = leg.schedule;
+  const usual = {
+    days: format.weekdays(leg.weekdays),
+    time: format.time(departTime),
+  };
+  const others = leg.weekdays.flatMap((day) => {
+    const time = weekdayTimes[day];
+    return time && time !== departTime
+      ? t('standingSeats.otherTime', {
+          days: format.weekday(day),
+          time: format.time(time),
+        })
+      : [];
+  });
+  return (
+    <>
+      <AppText bold colour="heading">
+        {t(
+          isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes',
+          usual,
+        )}
+      </AppText>
+      {others.length > 0 && (
+        <AppText variant="meta">{t('common.list', { items: others })}</AppText>
+      )}
+    </>
+  );
+}
+
+/** What a standing seat covers: its days and times, route, pickup, seats and share. */
+export function SeatTerms({ seat }: { seat: StandingSeat }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { schedule } = seat.legs[0] as StandingLeg;
+  const share = format.money(
+    Math.max(...seat.legs.map((leg) => leg.costShare)),
+  );
+  return (
+    <Column gap="xs">
+      <Column gap="none">
+        {seat.legs.map((leg, index) => (
+          <LegTimes key={leg.schedule.id} leg={leg} isReturn={index > 0} />
+        ))}
+        <AppText variant="meta">{format.route(schedule)}</AppText>
+      </Column>
+      <PickupFact pickup={seat.pickup} route={schedule} />
+      <Words text={seat.note} />
+      {!seat.reason && (
+        <Facts>
+          <Fact
+            icon="person-outline"
+            text={t('common.seats', { count: seat.seats })}
+          />
+          <Fact
+            icon="calendar-outline"
+            text={t('standingSeats.until', {
+              date: format.date(schedule.endDate),
+            })}
+          />
+          <Fact
+            icon="cash-outline"
+            colour="primary"
+            text={t('standingSeats.share', { share })}
+          />
+          {schedule.state === 'paused' && (
+            <Fact
+              icon="pause-circle-outline"
+              colour="pin"
+              text={t('standingSeats.paused')}
+            />
+          )}
+        </Facts>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStandingSeats } from '../../hooks/use-standing-seats';
+import { needsAttention } from '../../utils/standing-days';
+import { Card } from '../ui/card';
+import { LinkRow } from '../ui/link-row';
+
+/** For My Trips. It shows once the user has asked for a standing seat. */
+export function StandingSeatsLink(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const seats = useStandingSeats({ role: 'rider' }).data ?? [];
+  if (seats.length === 0) return null;
+  const open = seats.filter(({ reason }) => !reason);
+  const isUrgent = open.some(needsAttention);
+  const detail = isUrgent
+    ? t('standingSeats.needsAttention')
+    : t(`standingSeats.status.${(open[0] ?? seats[0])?.status ?? 'cancelled'}`);
+  return (
+    <Card>
+      <LinkRow
+        icon={isUrgent ? 'alert-circle' : 'repeat'}
+        colour={isUrgent ? 'pin' : undefined}
+        label={t('standingSeats.title')}
+        detail={
+          open.length > 1 && !isUrgent
+            ? t('standingSeats.count', { count: open.length })
+            : detail
+        }
+        onPress={() => navigation.navigate('StandingSeats')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import type {
+  ScheduleOffer,
+  ScheduleRegulars,
+  StandingSeat,
+  StandingSeatInput,
+  StandingSeatQuery,
+} from '@carpool/common';
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { HAS_SERVER } from '../services/backend';
+import { KEPT_OFFLINE, RIDE_GROUPS } from '../services/query-cache';
+import {
+  actOnStandingSeat,
+  fetchRegulars,
+  fetchScheduleOffer,
+  fetchStandingSeat,
+  fetchStandingSeats,
+  postStandingSeat,
+  type StandingSeatDecision,
+} from '../services/standing-seats-service';
+import { useWrite, type Write } from './use-write';
+
+/** What a rider can ask for every week. Undefined where there is no such thing. */
+export function useScheduleOffer(
+  scheduleId: string | undefined,
+): ScheduleOffer | undefined {
+  const { data, isError } = useQuery({
+    queryKey: ['standing-seats', 'offer', scheduleId],
+    queryFn:
+      HAS_SERVER && scheduleId
+        ? () => fetchScheduleOffer(scheduleId)
+        : skipToken,
+    staleTime: 0,
+  });
+  return isError ? undefined : data;
+}
+
+export function useRegulars(
+  scheduleId: string,
+): UseQueryResult<ScheduleRegulars> {
+  return useQuery({
+    queryKey: ['standing-seats', 'regulars', scheduleId],
+    queryFn: () => fetchRegulars(scheduleId),
+  });
+}
+
+export function useStandingSeats(
+  query: StandingSeatQuery,
+  enabled = true,
+): UseQueryResult<StandingSeat[]> {
+  return useQuery({
+    queryKey: ['standing-seats', 'list', query],
+    queryFn: () => fetchStandingSeats(query),
+    enabled: HAS_SERVER && enabled,
+    meta: query.role === 'rider' ? KEPT_OFFLINE : undefined,
+  });
+}
+
+export function useStandingSeat(id: string): UseQueryResult<StandingSeat> {
+  return useQuery({
+    queryKey: ['standing-seats', 'one', id],
+    queryFn: () => fetchStandingSeat(id),
+    staleTime: 0,
+  });
+}
+
+export function useAskForStandingSeat(): Write<
+  StandingSeatInput & { scheduleId: string },
+  StandingSeat
+> {
+  return useWrite(postStandingSeat, RIDE_GROUPS);
+}
+
+export function useStandingSeatAction(): Write<
+  StandingSeatDecision,
+  StandingSeat
+> {
+  return useWrite(actOnStandingSeat, RIDE_GROUPS);
+}

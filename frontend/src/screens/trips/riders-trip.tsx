@@ -1,0 +1,182 @@
+import {
+  type AskOption,
+  askOptionFor,
+  chosenPickup,
+  holdsSeat,
+  type ScheduleOffer,
+  type Trip,
+  weekdaysWithRoom,
+} from '@carpool/common';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type HowOften,
+  RequestSheet,
+} from '../../components/requests/request-sheet';
+import { DriverCard } from '../../components/trips/driver-card';
+import { MyRequestCard } from '../../components/trips/my-request-card';
+import { RidersCard } from '../../components/trips/riders-card';
+import { TripOverview } from '../../components/trips/trip-overview';
+import { Banner } from '../../components/ui/banner';
+import { Button } from '../../components/ui/button';
+import { Card } from '../../components/ui/card';
+import { LinkRow } from '../../components/ui/link-row';
+import { useMe } from '../../hooks/use-me';
+import { useNow } from '../../hooks/use-now';
+import { useAskAgain } from '../../hooks/use-requests';
+import { useSheetSubject } from '../../hooks/use-sheet-subject';
+import { useScheduleOffer } from '../../hooks/use-standing-seats';
+import { about } from '../../services/i18n';
+import { showToast } from '../../services/toasts';
+import { LiveMapButton, TripFrame } from './trip-frame';
+
+function AskAgainButtons({
+  requestId,
+  onChange,
+}: {
+  requestId: string;
+  onChange: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { run, isPending } = useAskAgain();
+  const onDone = ({ status }: { status: string }): void =>
+    showToast(
+      t(status === 'accepted' ? 'tripDetail.seated' : 'tripDetail.sent'),
+    );
+  return (
+    <>
+      <Button
+        writes
+        label={t('tripDetail.askAgain')}
+        busy={isPending}
+        onPress={() => run(requestId, { onDone })}
+      />
+      <Button
+        writes
+        kind="link"
+        label={t('tripDetail.askDifferently')}
+        onPress={onChange}
+      />
+    </>
+  );
+}
+
+function StandingSeatLink({
+  seat,
+}: {
+  seat: NonNullable<ScheduleOffer['myStandingSeat']>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <LinkRow
+        icon="repeat"
+        label={t('standingSeats.one')}
+        detail={t(`standingSeats.status.${seat.status}`)}
+        onPress={() =>
+          navigation.navigate(
+            'StandingSeat',
+            { standingSeatId: seat.id },
+            { pop: true },
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+function mayAskWeekly(offer: ScheduleOffer): boolean {
+  return (
+    offer.state === 'running' &&
+    !offer.myStandingSeat &&
+    weekdaysWithRoom(offer, 1).length > 0
+  );
+}
+
+/** Trip Detail for anyone but its driver. `isGone` is for a kept copy of a trip now hidden. */
+export function RidersTrip({
+  trip,
+  isGone,
+}: {
+  trip: Trip;
+  isGone: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { now } = useNow();
+  const sheet = useSheetSubject<HowOften>();
+  const offer = useScheduleOffer(trip.scheduleId);
+  const { myRequest } = trip;
+  const option: AskOption = isGone ? 'closed' : askOptionFor(trip, now);
+  const mayAskOnce = option === 'ask' || option === 'again';
+  const weeklyOffer = offer && mayAskWeekly(offer) ? offer : undefined;
+  const isAboard = myRequest !== undefined && holdsSeat(myRequest);
+
+  function footer(): ReactElement | undefined {
+    const askOnce = (): void => sheet.open('once');
+    if (isAboard && trip.status === 'active')
+      return <LiveMapButton tripId={trip.id} />;
+    if (option === 'ask')
+      return (
+        <Button writes label={t('tripDetail.requestSeat')} onPress={askOnce} />
+      );
+    if (option === 'again' && myRequest)
+      return <AskAgainButtons requestId={myRequest.id} onChange={askOnce} />;
+    if (weeklyOffer) {
+      return (
+        <Button
+          writes
+          kind="outline"
+          icon="repeat"
+          label={t('tripDetail.askWeekly')}
+          onPress={() => sheet.open('weekly')}
+        />
+      );
+    }
+    if (myRequest) return undefined;
+    const why = t(
+      option === 'full' ? 'tripDetail.full' : 'tripDetail.departed',
+    );
+    return <Button disabled label={why} onPress={askOnce} />;
+  }
+
+  return (
+    <TripFrame
+      trip={trip}
+      pickup={
+        myRequest && !myRequest.reason
+          ? chosenPickup(myRequest, trip)
+          : undefined
+      }
+      footer={footer()}
+    >
+      {isGone && <Banner text={t('tripDetail.gone')} />}
+      {myRequest && (
+        <MyRequestCard
+          trip={trip}
+          request={myRequest}
+          isSeatFreed={mayAskOnce && myRequest.reason === 'trip_full'}
+        />
+      )}
+      {offer?.myStandingSeat && (
+        <StandingSeatLink seat={offer.myStandingSeat} />
+      )}
+      <TripOverview trip={trip} isDriving={false} />
+      <DriverCard trip={trip} isDriving={false} />
+      {isAboard && (
+        <RidersCard
+          tripId={trip.id}
+          title={t('tripDetail.fellowRiders', about(me))}
+        />
+      )}
+      <RequestSheet
+        trip={trip}
+        sheet={sheet}
+        mayAskOnce={mayAskOnce}
+        offer={weeklyOffer}
+      />
+    </TripFrame>
+  );
+}

@@ -1,0 +1,12 @@
+import type { StandingDay, StandingSeat } from '@carpool/common';
+
+/** The days on which a regular has no seat, and hasn't asked for one. */
+export function unbookedDays({ days }: StandingSeat): StandingDay[] {
+  return days.filter(
+    ({ state, requestId }) => state === 'unbooked' && !requestId,
+  );
+}
+
+export function needsAttention(seat: StandingSeat): boolean {
+  return seat.needsConfirming || unbookedDays(seat).length > 0;
+}
