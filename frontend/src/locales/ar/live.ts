@@ -16,7 +16,6 @@ export const live = {
   cancelMessage: 'العربية في الطريق فعلًا، وهنبلّغ السائق.',
   cancelMessage_female: 'العربية في الطريق فعلًا، وهنبلّغ السائقة.',
   cancelSeat: 'إلغاء الحجز',
-  seatCancelled: 'الحجز اتلغى.',
   details: 'تفاصيل الرحلة',
   order: 'ترتيب الركوب',
   noRiders: 'مفيش حد حاجز في الرحلة دي.',

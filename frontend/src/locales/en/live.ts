@@ -14,7 +14,6 @@ export const live = {
   cancelTitle: 'Cancel your seat?',
   cancelMessage: 'The driver is already on the way, and will be told.',
   cancelSeat: 'Cancel seat',
-  seatCancelled: 'Your seat is cancelled.',
   details: 'Trip details',
   order: 'Pickup order',
   noRiders: 'Nobody has a seat on this trip.',

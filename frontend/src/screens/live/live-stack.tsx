@@ -1,4 +1,6 @@
 import { Stack } from '../stack';
+import { ActiveTripScreen } from './active-trip-screen';
+import { InboxScreen } from './inbox-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -9,4 +11,9 @@ declare global {
   }
 }
 
-export const liveStack = <Stack.Group>{null}</Stack.Group>;
+export const liveStack = (
+  <Stack.Group>
+    <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
+    <Stack.Screen name="Inbox" component={InboxScreen} />
+  </Stack.Group>
+);

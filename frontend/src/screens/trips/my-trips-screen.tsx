@@ -2,6 +2,7 @@ import { TRIP_SCOPES, type TripScope } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoticesBanner } from '../../components/notices/notices-banner';
 import { TripCard } from '../../components/trips/trip-card';
 import { Button } from '../../components/ui/button';
 import { QueryList } from '../../components/ui/query-list';
@@ -32,6 +33,7 @@ export function MyTripsScreen(): ReactElement {
         key={scope}
         query={trips}
         items={trips.data}
+        header={<NoticesBanner />}
         renderItem={(trip) => <TripCard trip={trip} />}
         empty={
           <EmptyState

@@ -1,5 +1,11 @@
 // Keeps the phone in the rooms of the user's active trips, and notes the others' positions.
-import { isOver, type ProblemCode, sharingEndsAt } from '@carpool/common';
+import {
+  type Instant,
+  isOver,
+  type ProblemCode,
+  sharingEndsAt,
+  type Trip,
+} from '@carpool/common';
 import { cairoNow } from '../../stores/clock.store';
 import {
   type Ride,
@@ -17,8 +23,12 @@ const PASSING: (ProblemCode | undefined)[] = [
   'too_many_requests',
 ];
 
-function startOf({ trip }: Ride): number {
+function startedAt(trip: Trip): Instant {
   return Date.parse(trip.startedAt ?? trip.departAt);
+}
+
+export function hasOverrun(trip: Trip, now: Instant): boolean {
+  return now >= sharingEndsAt(startedAt(trip));
 }
 
 function isFollowed(tripId: string): boolean {
@@ -40,8 +50,8 @@ export function dropRide(tripId: string): void {
 
 /** The phone stops by itself, whether or not it can reach the server. */
 export function dropOverrunRides(): void {
-  for (const ride of useRides.getState().rides) {
-    if (cairoNow().now >= sharingEndsAt(startOf(ride))) dropRide(ride.trip.id);
+  for (const { trip } of useRides.getState().rides) {
+    if (hasOverrun(trip, cairoNow().now)) dropRide(trip.id);
   }
 }
 
@@ -50,7 +60,7 @@ async function fetchRides(): Promise<Ride[]> {
   const rides = await Promise.all(
     items.map(async (trip) => ({ trip, riders: await fetchRiders(trip.id) })),
   );
-  return rides.sort((a, b) => startOf(b) - startOf(a));
+  return rides.sort((a, b) => startedAt(b.trip) - startedAt(a.trip));
 }
 
 /** Returns the function that stops it. It needs no screen, as Android keeps sharing after the app is swiped away. */

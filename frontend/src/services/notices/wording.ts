@@ -73,8 +73,11 @@ function reasonLine({ reason }: NoticeDetails): string | undefined {
       'trip_ended',
       'booked_elsewhere',
       'rider_double_booked',
+      'schedule_paused',
+      'schedule_ended',
+      'day_skipped',
     ] as const
-  ).find((known) => known === reason);
+  ).find((known) => known === (reason as string));
   return said && i18n.t(`notices.reason.${said}`);
 }
 

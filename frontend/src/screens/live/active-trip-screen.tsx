@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import {
+  CancelSeatButton,
+  EndTripButton,
+} from '../../components/live/leave-buttons';
+import { LiveMap } from '../../components/live/live-map';
+import { NextStop } from '../../components/live/next-stop';
+import { PickupList } from '../../components/live/pickup-list';
+import { SharingControl } from '../../components/live/sharing-control';
+import { Button } from '../../components/ui/button';
+import { IconButton } from '../../components/ui/icon-button';
+import { Screen } from '../../components/ui/screen';
+import { EmptyState, PendingState } from '../../components/ui/states';
+import { VehicleLine } from '../../components/vehicles/vehicle-line';
+import { useMe } from '../../hooks/use-me';
+import { useRide } from '../../hooks/use-ride';
+import { themedStyles } from '../../styles/theme';
+import { SPACE } from '../../styles/tokens';
+import type { ScreenProps } from '../../utils/routes';
+
+export function ActiveTripScreen({
+  route,
+}: ScreenProps<'ActiveTrip'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const me = useMe();
+  const { tripId } = route.params;
+  const state = useRide(tripId);
+
+  if (!('ride' in state)) {
+    return (
+      <Screen title={t('live.title')}>
+        {'ending' in state ? (
+          <EmptyState
+            icon={state.ending === 'completed' ? 'flag-outline' : 'car-outline'}
+            title={t(`live.over.${state.ending}`)}
+            hint={t('live.overHint')}
+          >
+            <Button
+              label={t('common.done')}
+              onPress={() => navigation.goBack()}
+            />
+          </EmptyState>
+        ) : (
+          <PendingState query={state.waitingFor} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { ride } = state;
+  const { trip } = ride;
+  const awaitedSeat = trip.myRequest?.status === 'accepted' && trip.myRequest;
+  return (
+    <Screen
+      fill
+      title={t('live.title')}
+      actions={
+        <IconButton
+          icon="information-circle-outline"
+          name={t('live.details')}
+          onPress={() => navigation.navigate('TripDetail', { tripId })}
+        />
+      }
+      footer={
+        trip.driverId === me.id ? (
+          <EndTripButton ride={ride} />
+        ) : (
+          awaitedSeat && (
+            <CancelSeatButton trip={trip} requestId={awaitedSeat.id} />
+          )
+        )
+      }
+    >
+      <LiveMap ride={ride} />
+      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+        <NextStop ride={ride} />
+        {awaitedSeat && <VehicleLine vehicle={trip.vehicle} />}
+        <SharingControl trip={trip} />
+        <PickupList ride={ride} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  panel: {
+    flexGrow: 0,
+    maxHeight: '52%',
+    borderTopWidth: 1,
+    borderTopColor: colours.divider,
+    backgroundColor: colours.surface,
+  },
+  content: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    gap: SPACE.m,
+  },
+}));
