@@ -139,7 +139,8 @@ export class Database {
         }),
       ),
     );
-    const table = sql.table(meta.tableName);
+    // With its schema, since `circle` alone would name a built-in type.
+    const table = sql.id('public', meta.tableName);
     const updates = meta.props.map(
       ({ fieldNames: [column] }) => `"${column}" = excluded."${column}"`,
     );

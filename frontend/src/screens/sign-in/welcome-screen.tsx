@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/form/text-field';
 import { LANGUAGE_NAMES } from '../../components/profile/language-field';
+import { PendingInviteBanner } from '../../components/trust/pending-invite';
 import { AppText } from '../../components/ui/app-text';
 import { BrandDisc } from '../../components/ui/brand-disc';
 import { Button } from '../../components/ui/button';
@@ -52,6 +53,7 @@ export function WelcomeScreen(): ReactElement {
           {t('signIn.tagline')}
         </AppText>
       </Column>
+      <PendingInviteBanner />
       <FormTextField
         control={form.control}
         name="phone"
