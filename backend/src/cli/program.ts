@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { addGeoCommands } from './geo.command.ts';
 import { addLocalCommands } from './local.command.ts';
 import { addServeCommand } from './serve.command.ts';
 
@@ -8,5 +9,6 @@ export function createProgram(): Command {
     .showHelpAfterError();
   addLocalCommands(program);
   addServeCommand(program);
+  addGeoCommands(program);
   return program;
 }

@@ -1,0 +1,127 @@
+// One place often comes several times: from two sources, as a point and an area, or as a street's many pieces.
+import { GEO_KINDS, type GeoKind, type LatLng } from '@carpool/common';
+import { type Entry, isArea, type Names } from './entry.ts';
+import {
+  closestTo,
+  flatDistanceM,
+  meanOf,
+  pointsOf,
+  toPlane,
+} from './plane.ts';
+import { romanise, skeletonOf } from './search/sounds.ts';
+import { isGeneric, synonymsOf } from './search/synonyms.ts';
+import { wordsOf } from './search/words.ts';
+
+/** Two places of one name are the same if their reaches touch. */
+const REACH_M: Record<GeoKind, number> = {
+  city: 12_000,
+  town: 5000,
+  district: 3000,
+  village: 1000,
+  landmark: 600,
+  street: 500,
+  station: 200,
+  spot: 60,
+};
+const CELL_M = { area: 24_000, street: 1000, point: 1200 };
+
+export function isArabic(name: string): boolean {
+  return /\p{Script=Arabic}/u.test(name);
+}
+
+function familyOf(entry: Entry): keyof typeof CELL_M {
+  if (isArea(entry)) return 'area';
+  return entry.kind === 'street' ? 'street' : 'point';
+}
+
+function keysOf(entry: Entry): Set<string> {
+  const family = familyOf(entry);
+  const keys = Object.values(entry.names).flatMap((name) => {
+    const words = wordsOf(name).filter(
+      (word) => family === 'point' || !isGeneric(word),
+    );
+    const meaning = words.map((word) => synonymsOf(word)[0]).join('');
+    const sound = words.map((word) => skeletonOf(romanise(word))).join('');
+    // Sources transliterate a town's name each in its own way.
+    return family === 'area' && sound.length > 2
+      ? [meaning, `~${sound}`]
+      : [meaning];
+  });
+  return new Set(keys.filter(Boolean).map((key) => `${family} ${key}`));
+}
+
+/** A street's pieces meet at their ends. */
+function anchorsOf(entry: Entry): LatLng[] {
+  const ends = (entry.lines ?? []).flatMap((line) =>
+    pointsOf([...line.slice(0, 2), ...line.slice(-2)]),
+  );
+  return [entry, ...ends];
+}
+
+function combine(group: Entry[]): Entry {
+  const [first] = group as [Entry];
+  if (group.length === 1) return first;
+  const all = group.map((entry) => entry.names);
+  const names: Names = {
+    en: all.find(({ en }) => !isArabic(en))?.en ?? first.names.en,
+    ar: all.find(({ ar }) => isArabic(ar))?.ar ?? first.names.ar,
+  };
+  const aliases = new Set(
+    group.flatMap((entry) => [...Object.values(entry.names), ...entry.aliases]),
+  );
+  aliases.delete(names.en);
+  aliases.delete(names.ar);
+  const merged = { ...first, names, aliases: [...aliases] };
+  const lines = group.flatMap((entry) => entry.lines ?? []);
+  if (!lines.length) return merged;
+  const course = lines.flatMap(pointsOf);
+  return { ...merged, ...closestTo(meanOf(course), course), lines };
+}
+
+/** Of places that are the same, the earliest gives its id, kind and position, and all give their names. */
+export function mergeDuplicates(entries: Entry[]): Entry[] {
+  const parents = entries.map((_, index) => index);
+  const rootOf = (index: number): number => {
+    let root = index;
+    while (parents[root] !== root) root = parents[root] ?? root;
+    parents[index] = root;
+    return root;
+  };
+  const cells = new Map<
+    string,
+    { index: number; at: LatLng; reach: number }[]
+  >();
+
+  for (const [index, entry] of entries.entries()) {
+    const [reach, size] = [REACH_M[entry.kind], CELL_M[familyOf(entry)]];
+    for (const key of keysOf(entry)) {
+      for (const at of anchorsOf(entry)) {
+        const [x = 0, y = 0] = toPlane(at).map((m) => Math.floor(m / size));
+        const around = [-1, 0, 1].flatMap((dx) =>
+          [-1, 0, 1].flatMap(
+            (dy) => cells.get(`${key} ${x + dx} ${y + dy}`) ?? [],
+          ),
+        );
+        for (const other of around) {
+          if (flatDistanceM(at, other.at) > reach + other.reach) continue;
+          const roots = [rootOf(index), rootOf(other.index)];
+          parents[Math.max(...roots)] = Math.min(...roots);
+        }
+        const cell = `${key} ${x} ${y}`;
+        cells.set(cell, [...(cells.get(cell) ?? []), { index, at, reach }]);
+      }
+    }
+  }
+
+  const groups = new Map<number, Entry[]>();
+  for (const [index, entry] of entries.entries()) {
+    const root = rootOf(index);
+    if (root === index) groups.set(root, [entry]);
+    else groups.get(root)?.push(entry);
+  }
+  return [...groups.values()].map(combine);
+}
+
+export function byProminence(a: Entry, b: Entry): number {
+  return GEO_KINDS.indexOf(a.kind) - GEO_KINDS.indexOf(b.kind);
+}
