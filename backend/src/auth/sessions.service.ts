@@ -19,6 +19,8 @@ const UNFINISHED_KEPT_FOR = 7 * DAY;
 
 @Injectable()
 export class SessionsService {
+  private readonly findCaller: (claims: TokenClaims) => Promise<Caller[]>;
+
   constructor(
     private readonly em: EntityManager,
     private readonly db: Database,
@@ -27,6 +29,13 @@ export class SessionsService {
     private readonly broadcaster: Broadcaster,
     jobs: Jobs,
   ) {
+    this.findCaller = db.prepare(
+      ['sid'],
+      ({ sid }) => sql`
+        select s.id as "sessionId", s.phone, u.id as "userId"
+        from session s left join app_user u on u.phone = s.phone
+        where s.id = ${sid}`,
+    );
     // Someone who never saved a profile has no account to delete.
     jobs.every('forget-unfinished-sign-ups', '20 3 * * *', async () => {
       await db.rows(sql`
@@ -49,10 +58,7 @@ export class SessionsService {
 
   /** Read on every call, so that revoking takes effect at once on all servers. */
   async callerFor({ sid }: TokenClaims): Promise<Caller | undefined> {
-    const [caller] = await this.db.rows<Caller>(sql`
-      select s.id as "sessionId", s.phone, u.id as "userId"
-      from session s left join app_user u on u.phone = s.phone
-      where s.id = ${sid}`);
+    const [caller] = await this.findCaller({ sid });
     return caller;
   }
 
@@ -64,9 +70,12 @@ export class SessionsService {
       sql`delete from session where ${condition} returning id`,
     );
     this.db.afterCommit(() => {
-      for (const id of ids) {
-        this.broadcaster.server.in(sessionRoom(id)).disconnectSockets(true);
-      }
+      // With no rooms, Socket.IO would cut everyone.
+      if (ids.length === 0) return;
+      const sockets = this.broadcaster.server.in(ids.map(sessionRoom));
+      // The adapter acts on this server only after it has told the others.
+      sockets.local.disconnectSockets(true);
+      sockets.disconnectSockets(true);
     });
   }
 }

@@ -11,15 +11,16 @@ function isDeeperThan(value: unknown, depth: number): boolean {
   );
 }
 
-/** Parses a JSON object of bounded size and depth. */
+/** Parses a JSON object of bounded size and depth, and turns away what no route could take. */
 export function jsonBody(): RequestHandler[] {
   return [
     express.json({ limit: LIMITS.bodyBytes }),
-    ({ body }, _, next) => {
+    ({ body, path }, _, next) => {
       // class-validator passes an array unchecked, and recurses without limit.
       if (Array.isArray(body) || isDeeperThan(body, MAX_DEPTH)) {
         refuse('malformed_request');
       }
+      if (path.includes('%00')) refuse('malformed_request');
       next();
     },
   ];

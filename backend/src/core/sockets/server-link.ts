@@ -1,6 +1,9 @@
 import pg from 'pg';
 import { connectionOptions } from '../database/connection.ts';
 
+/** The adapter's name for the default namespace. */
+const CHANNEL = 'socket.io#/';
+
 const ignore = (): void => undefined;
 
 /**
@@ -26,6 +29,7 @@ export class ServerLink {
     const listener = new pg.Client(connectionOptions(this.databaseUrl));
     this.listener = listener.on('error', ignore);
     await listener.connect();
+    await listener.query(`LISTEN "${CHANNEL}"`);
     this.onListening();
     return Object.assign(listener, { release: ignore });
   }

@@ -25,6 +25,8 @@ export class SocketAdapter extends IoAdapter {
     } as ServerOptions);
     if (!this.databaseUrl) return server;
     this.link = new ServerLink(this.databaseUrl, () => {
+      // Greets the other servers, now that their answers will be heard.
+      void server.sockets.adapter.init();
       // Evictions and notices may have passed unheard. The apps reconnect, and are checked anew.
       for (const socket of server.sockets.sockets.values()) socket.conn.close();
     });
