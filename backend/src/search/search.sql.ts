@@ -1,7 +1,7 @@
 // Answers `findRides` in common from one index: cell pair, then time.
-import { EARTH_RADIUS_M, SEARCH_RADIUS_M } from '@carpool/common';
 import { sql } from 'kysely';
 import type { Database, Sql } from '../core/database/database.ts';
+import { goesTheSameWaySql } from '../trips/same-way.sql.ts';
 import { tripRowColumns } from '../trips/trip-source.sql.ts';
 import { isOfferedToSql } from '../trust/visibility.sql.ts';
 
@@ -22,15 +22,6 @@ export const SEARCH_PARAMETERS = [
 
 export type SearchParameter = (typeof SEARCH_PARAMETERS)[number];
 
-const RADIUS_HAVERSINE = Math.sin(SEARCH_RADIUS_M / EARTH_RADIUS_M / 2) ** 2;
-
-function isNear(end: 'from' | 'to', lat: Sql, lng: Sql): Sql {
-  const [tripLat, tripLng] = [`t.${end}_lat`, `t.${end}_lng`].map(sql.raw);
-  return sql`sin(radians(${tripLat} - ${lat}) / 2) ^ 2
-    + cos(radians(${lat})) * cos(radians(${tripLat})) * sin(radians(${tripLng} - ${lng}) / 2) ^ 2
-    <= ${sql.lit(RADIUS_HAVERSINE)}::float8`;
-}
-
 export function searchSql(
   db: Database,
   given: Record<SearchParameter, Sql>,
@@ -41,12 +32,12 @@ export function searchSql(
   const opaque = (value: Sql, type: string): Sql =>
     sql`(select ${value}::${sql.raw(type)})`;
   return sql`
-    select ${tripRowColumns(db, viewerId)} from trip t
+    select ${tripRowColumns(db, viewerId)} from trip t, (select ${given.fromLat}::float8 from_lat, ${given.fromLng}::float8 from_lng,
+      ${given.toLat}::float8 to_lat, ${given.toLng}::float8 to_lng) wanted
     where t.cell_pair = any(${opaque(given.cellPairs, 'float8[]')}::float8[])
       and t.depart_at between ${opaque(given.earliest, 'timestamptz')} and ${opaque(given.latest, 'timestamptz')}
       and t.status = 'scheduled' and t.seats_taken < t.seats and t.driver_id <> ${viewerId}
-      and ${isNear('from', given.fromLat, given.fromLng)}
-      and ${isNear('to', given.toLat, given.toLng)}
+      and ${goesTheSameWaySql('t', 'wanted')}
       and ${isOfferedToSql('t', viewerId)}
       and (${gap}, t.id) > (${given.afterGap}::float8, ${given.afterId}::uuid)
     order by ${gap}, t.id limit ${opaque(given.rowLimit, 'int')}`;

@@ -24,7 +24,7 @@ export function goesTheSameWaySql(alias: string, other: Ends): Sql {
     const [otherLat, otherLng] = pointOf(other, end);
     return sql`sin(radians(${lat} - ${otherLat}) / 2) ^ 2
       + cos(radians(${otherLat})) * cos(radians(${lat})) * sin(radians(${lng} - ${otherLng}) / 2) ^ 2
-      <= ${RADIUS_HAVERSINE}`;
+      <= ${sql.lit(RADIUS_HAVERSINE)}::float8`;
   });
   return sql`(${starts} and ${ends})`;
 }
