@@ -11,12 +11,11 @@ import {
   SPACE,
 } from '../../styles/tokens';
 import { RouteMap } from '../map/route-map';
-import { AppText } from '../ui/app-text';
-import { Icon, type IconName } from '../ui/icon';
+import type { IconName } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
-import { Tappable } from '../ui/tappable';
 import { MapHint } from './map-hint';
+import { SearchPill } from './search-pill';
 
 interface Props {
   pin: Pin;
@@ -65,15 +64,10 @@ export function PinMap({
         text={t(spot ? 'places.dragHint' : 'places.pressHint')}
       />
       <Row style={styles.controls}>
-        <Tappable onPress={onSearch} style={[styles.floating, styles.pill]}>
-          <AppText grow numberOfLines={1} colour="placeholder">
-            {t('places.picker.search')}
-          </AppText>
-          <View style={styles.cap}>
-            <Icon name="search" colour="onAccent" />
-          </View>
-        </Tappable>
-        <View style={[styles.floating, styles.disc]}>
+        <View style={styles.fill}>
+          <SearchPill label={t('places.picker.search')} onPress={onSearch} />
+        </View>
+        <View style={styles.disc}>
           {pin.isLocating ? (
             <ActivityIndicator
               aria-label={t('places.location.finding')}
@@ -101,8 +95,10 @@ const useStyles = themedStyles((colours) => ({
     end: SPACE.l,
     bottom: SPACE.m,
   },
-  floating: {
-    minHeight: CONTROL_HEIGHT,
+  disc: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    justifyContent: 'center',
     alignItems: 'center',
     borderWidth: 1,
     borderColor: colours.controlBorder,
@@ -110,18 +106,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
     boxShadow: SOFT_SHADOW,
   },
-  pill: {
-    flex: 1,
-    flexDirection: 'row',
-    paddingStart: SPACE.l,
-    overflow: 'hidden',
-  },
-  cap: {
-    alignSelf: 'stretch',
-    width: CONTROL_HEIGHT + SPACE.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colours.primary,
-  },
-  disc: { width: CONTROL_HEIGHT, justifyContent: 'center' },
 }));

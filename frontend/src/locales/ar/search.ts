@@ -1,1 +1,13 @@
-export const search = {};
+export const search = {
+  pressForStart: 'ضغطة طويلة تحدد البداية',
+  pressForEnd: 'ضغطة طويلة تحدد النهاية',
+  when: 'التحرك إمتى؟',
+  date: 'اليوم',
+  time: 'الساعة',
+  window: 'قبلها أو بعدها بحد أقصى',
+  margin: '± {{duration}}',
+  rides: 'الرحلات',
+  none: 'لسه مفيش رحلات على المشوار ده',
+  noneHint: 'المشوار المحفوظ يقدر ينبهك أول ما تظهر رحلة.',
+  widen: 'البحث ساعتين قبلها وبعدها',
+};

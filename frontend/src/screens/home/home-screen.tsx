@@ -1,17 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InboxButton } from '../../components/notices/inbox-button';
+import { SearchPill } from '../../components/places/search-pill';
+import { IconButton } from '../../components/ui/icon-button';
+import { Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { useMe } from '../../hooks/use-me';
-import { NextTrip } from './next-trip';
+import { useSettings } from '../../stores/settings.store';
+import { NextTrip, TripUnderWay } from './next-trip';
+import { PlaceChips } from './place-chips';
 import { RoleSwitch } from './role-switch';
+import { RouteRail } from './route-rail';
+
+/** "Abdel Rahman" is one name, though written as two words. */
+const FIRST_NAME =
+  /^(?:(?:عبد|[أا]بو|[أا]م|abde?l|abdul|abd(?: [ae]l)?|abo?u)\s+)?\S+/iu;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const [firstName] = useMe().displayName.split(/\s/);
+  const navigation = useNavigation();
+  const isDriver = useSettings((settings) => settings.role === 'driver');
+  const name = FIRST_NAME.exec(useMe().displayName)?.[0];
+
+  const actions = (
+    <Row gap="none">
+      {/* A driver's tabs have no room for these two. */}
+      {isDriver && (
+        <>
+          <IconButton
+            icon="bookmark-outline"
+            name={t('common.tabs.Saved')}
+            onPress={() => navigation.navigate('SavedPage')}
+          />
+          <IconButton
+            icon="settings-outline"
+            name={t('common.tabs.Settings')}
+            onPress={() => navigation.navigate('SettingsPage')}
+          />
+        </>
+      )}
+      <InboxButton />
+    </Row>
+  );
   return (
-    <Screen title={t('home.greeting', { name: firstName })}>
+    <Screen title={t('home.greeting', { name })} actions={actions}>
       <RoleSwitch />
-      <NextTrip />
+      <TripUnderWay />
+      <SearchPill
+        icon={isDriver ? 'add' : 'search'}
+        label={t('home.fromTo')}
+        onPress={() =>
+          navigation.navigate(isDriver ? 'OfferRide' : 'RouteSearch')
+        }
+      />
+      <PlaceChips isDriver={isDriver} />
+      <RouteRail isDriver={isDriver} />
+      <NextTrip>{null}</NextTrip>
     </Screen>
   );
 }

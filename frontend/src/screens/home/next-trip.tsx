@@ -1,30 +1,36 @@
 import { isOpenRequest } from '@carpool/common';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionHeading } from '../../components/places/section-heading';
 import { TripCard } from '../../components/trips/trip-card';
-import { AppText } from '../../components/ui/app-text';
 import { Banner } from '../../components/ui/banner';
 import { Column } from '../../components/ui/layout';
 import { PendingState } from '../../components/ui/states';
 import { useMyTrips } from '../../hooks/use-trips';
 
-/** The trip under way, else the next one that is still on. */
-export function NextTrip(): ReactElement {
+export function TripUnderWay(): ReactElement | null {
   const { t } = useTranslation();
-  const active = useMyTrips('active').data?.[0];
+  const trip = useMyTrips('active').data?.[0];
+  return trip ? (
+    <Column>
+      <SectionHeading title={t('home.underWay')} />
+      <TripCard trip={trip} />
+    </Column>
+  ) : null;
+}
+
+/** The next trip that is still on. `children` go under its card. */
+export function NextTrip({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   const upcoming = useMyTrips('upcoming');
-  const trip =
-    active ??
-    upcoming.data?.find(
-      ({ status, myRequest }) =>
-        status === 'scheduled' && (!myRequest || isOpenRequest(myRequest)),
-    );
+  const trip = upcoming.data?.find(
+    ({ status, myRequest }) =>
+      status === 'scheduled' && (!myRequest || isOpenRequest(myRequest)),
+  );
 
   return (
     <Column>
-      <AppText role="heading" variant="title">
-        {t(active ? 'home.underWay' : 'home.nextTrip')}
-      </AppText>
+      <SectionHeading title={t('home.nextTrip')} />
       {trip && <TripCard trip={trip} />}
       {!trip &&
         (upcoming.data ? (
@@ -32,6 +38,7 @@ export function NextTrip(): ReactElement {
         ) : (
           <PendingState query={upcoming} />
         ))}
+      {children}
     </Column>
   );
 }

@@ -1,0 +1,35 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/ui/screen';
+import { EmptyState, PendingState } from '../../components/ui/states';
+
+interface Props<Item> {
+  query: UseQueryResult<Item[]>;
+  /** Absent on the screen for a new one. */
+  id: string | undefined;
+  children: (item: Item | undefined) => ReactElement;
+}
+
+/** Waits for a saved place or route. It stays on screen while the screen leaves after deleting it. */
+export function WithSaved<Item extends { id: string }>({
+  query,
+  id,
+  children,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const current = query.data?.find((item) => item.id === id);
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
+  const item = current ?? last;
+  if (!id || item) return children(item);
+  return (
+    <Screen title={t('common.tabs.Saved')}>
+      {query.data && !query.isFetching ? (
+        <EmptyState icon="bookmark-outline" title={t('places.gone')} />
+      ) : (
+        <PendingState query={query} />
+      )}
+    </Screen>
+  );
+}
