@@ -1,6 +1,7 @@
 // A driver's Requests inbox: its tabs, and what accepting would do.
 import type { SeatRequest } from '../trips/present.ts';
 import { freeSeats, holdsSeat, isOver } from '../trips/records.ts';
+import { SEAT_CLASH_SPAN } from '../trips/seats.ts';
 
 export const REQUEST_TABS = ['pending', 'accepted', 'history'] as const;
 
@@ -21,6 +22,14 @@ export function requestTabOf(request: SeatRequest): RequestTab {
   return holdsSeat(request) && !isOver(request.trip) ? 'accepted' : 'history';
 }
 
+function clashes(a: SeatRequest, b: SeatRequest): boolean {
+  return (
+    a.passengerId === b.passengerId &&
+    Math.abs(Date.parse(a.trip.departAt) - Date.parse(b.trip.departAt)) <
+      SEAT_CLASH_SPAN
+  );
+}
+
 /**
  * The pending requests that would expire, their trip being full, if `chosen`
  * were accepted in order. That includes chosen ones which come too late.
@@ -30,14 +39,18 @@ export function expiredByAccepting<Request extends SeatRequest>(
   pending: Request[],
 ): Request[] {
   const freeByTrip = new Map<string, number>();
-  const seatedIds = new Set<string>();
-  for (const { id, tripId, trip, seats } of chosen) {
-    const free = freeByTrip.get(tripId) ?? freeSeats(trip);
-    if (seats > free) continue;
-    freeByTrip.set(tripId, free - seats);
-    seatedIds.add(id);
+  const closed = new Map<string, 'expired' | 'otherwise'>();
+  for (const request of chosen) {
+    const free =
+      (freeByTrip.get(request.tripId) ?? freeSeats(request.trip)) -
+      request.seats;
+    if (closed.has(request.id) || free < 0) continue;
+    freeByTrip.set(request.tripId, free);
+    for (const other of pending.filter(({ id }) => !closed.has(id))) {
+      if (clashes(request, other)) closed.set(other.id, 'otherwise');
+      else if (free === 0 && other.tripId === request.tripId)
+        closed.set(other.id, 'expired');
+    }
   }
-  return pending.filter(
-    ({ id, tripId }) => freeByTrip.get(tripId) === 0 && !seatedIds.has(id),
-  );
+  return pending.filter(({ id }) => closed.get(id) === 'expired');
 }
