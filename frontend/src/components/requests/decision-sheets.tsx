@@ -9,7 +9,7 @@ import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
 import { Column } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
-import { DECLINE_REASONS } from './quick-reasons';
+import { DECLINE_REASONS } from '../../services/quick-reasons';
 import { ReasonSheet } from './reason-sheet';
 import { Facts } from './request-facts';
 

@@ -9,7 +9,7 @@ import { about } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
 import { Column } from '../ui/layout';
 import { NumberedRow } from '../ui/numbered-row';
-import { REMOVAL_REASONS } from './quick-reasons';
+import { REMOVAL_REASONS } from '../../services/quick-reasons';
 import { ReasonSheet } from './reason-sheet';
 import { RiderRow } from './rider-row';
 

@@ -9,7 +9,7 @@ import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
-import type { QuickReason } from './quick-reasons';
+import type { QuickReason } from '../../services/quick-reasons';
 
 interface Props {
   sheet: { isOpen: boolean; close: () => void };

@@ -16,7 +16,7 @@ import { about } from '../../services/i18n';
 import { SPACE } from '../../styles/tokens';
 import { Fact } from '../ui/fact';
 import { Row } from '../ui/layout';
-import { inReadersLanguage } from './quick-reasons';
+import { inReadersLanguage } from '../../services/quick-reasons';
 
 export function Facts({ children }: { children: ReactNode }): ReactElement {
   return (

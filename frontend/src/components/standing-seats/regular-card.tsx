@@ -7,7 +7,7 @@ import { about } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
 import { CallButton } from '../requests/call-button';
 import { DecisionButtons } from '../requests/decision-buttons';
-import { DECLINE_REASONS, REMOVAL_REASONS } from '../requests/quick-reasons';
+import { DECLINE_REASONS, REMOVAL_REASONS } from '../../services/quick-reasons';
 import { ReasonSheet } from '../requests/reason-sheet';
 import { TiesFacts, Words } from '../requests/request-facts';
 import { RiderLine } from '../requests/rider-line';

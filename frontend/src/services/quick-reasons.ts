@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@carpool/common';
-import { i18n } from '../../services/i18n';
+import { i18n } from './i18n';
 
 export const DECLINE_REASONS = [
   'outOfTheWay',
