@@ -52,7 +52,7 @@ export function client(server: { url: string }, token?: string) {
 export async function signIn(server, phone = newPhone()) {
   const { token } = await client(server).ok.post('/auth/otp/verify', {
     phone,
-    code: '000000',
+    code: (await server.askForCode?.(phone)) ?? '000000',
   });
   return { ...client(server, token), phone };
 }
