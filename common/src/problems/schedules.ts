@@ -6,7 +6,7 @@ export const scheduleProblems = {
   no_days_in_range: [400, 'None of the chosen weekdays falls in these dates.'],
   return_at_departure: [400, 'Choose a return time other than the departure.'],
   same_vehicle: [400, 'Choose another car.'],
-  vehicle_too_small: [400, 'Choose a car with {{min}} seats or more.'],
+  vehicle_too_small: [409, 'Choose a car with {{min}} seats or more.'],
   vehicle_in_use: [409, 'Coming trips or schedules need this car as it is.'],
   already_has_return: [409, 'This schedule already has a return leg.'],
   schedule_paused: [409, 'The driver has paused this schedule.'],

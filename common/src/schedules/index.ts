@@ -1,4 +1,15 @@
+export * from './book.ts';
+export * from './edit.ts';
+export { asPreview } from './effect.ts';
 export * from './fields.ts';
 export * from './holidays.ts';
+export { keptTrips } from './kept.ts';
+export * from './merge-notices.ts';
+export * from './present.ts';
+export * from './publish.ts';
+export * from './records.ts';
+export * from './remove.ts';
 export * from './replies.ts';
+export type { ScheduleResult } from './settle.ts';
 export * from './timetable.ts';
+export * from './top-up.ts';

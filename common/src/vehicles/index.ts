@@ -1,3 +1,4 @@
+export * from './change-vehicle.ts';
 export * from './plate.ts';
 export * from './vehicle.ts';
 export * from './usage.ts';

@@ -1,0 +1,61 @@
+import { addDays } from '../core/calendar.ts';
+import { bookStandingSeats } from '../standing-seats/booking.ts';
+import {
+  reviewTerms,
+  type ScheduleChange,
+  tellRegulars,
+} from '../standing-seats/schedule-changes.ts';
+import type { ScheduleBook } from './book.ts';
+import { checkRegularsFit, checkRoomToRun } from './check.ts';
+import { followSchedule, inDepartureOrder, noEffect } from './effect.ts';
+import { alignTrips, keptTrips } from './kept.ts';
+import { mergeTripNotices } from './merge-notices.ts';
+import type { ScheduleRecord } from './records.ts';
+import type { ScheduleEffect } from './replies.ts';
+import { REMIND_DAYS_BEFORE_END } from './timetable.ts';
+
+export interface ScheduleResult {
+  schedule: ScheduleRecord;
+  effect: ScheduleEffect;
+}
+
+function save(book: ScheduleBook, schedule: ScheduleRecord): ScheduleChange {
+  const before = book.findSchedule(schedule.id);
+  checkRoomToRun(book, schedule);
+  checkRegularsFit(book, schedule);
+  // A driver who has just chosen a near end needs no reminder of it.
+  const choseNearEnd =
+    schedule.endDate !== before?.endDate &&
+    schedule.endDate < addDays(book.today, REMIND_DAYS_BEFORE_END);
+  const after = book.putSchedule({
+    ...schedule,
+    topUpOn: addDays(book.today, 1),
+    remindedOf: choseNearEnd ? schedule.endDate : schedule.remindedOf,
+  });
+  return { before: before ?? after, after };
+}
+
+/**
+ * Saves new or changed schedules, with all that follows for their trips and
+ * their regulars. The result names the first.
+ */
+export function settle(
+  book: ScheduleBook,
+  schedules: [ScheduleRecord, ...ScheduleRecord[]],
+  alignTripIds: string[] = [],
+): ScheduleResult {
+  const effect = noEffect();
+  const changes = schedules.map((schedule) => save(book, schedule));
+  const saved = changes.map(({ after }) => after);
+  const schedule = book.schedule(schedules[0].id);
+
+  for (const each of saved) followSchedule(book, each, effect);
+  alignTrips(book, book.withPair(schedule), alignTripIds, effect);
+  reviewTerms(book, changes, effect);
+  // Terms that were put back release the other leg too.
+  bookStandingSeats(book, book.withPair(schedule));
+  effect.kept = keptTrips(book, saved);
+  tellRegulars(book, changes);
+  mergeTripNotices(book.ledger);
+  return { schedule, effect: inDepartureOrder(effect) };
+}
