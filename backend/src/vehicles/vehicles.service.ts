@@ -33,6 +33,20 @@ export class VehiclesService {
     return this.em.findOne(VehicleEntity, { id, ownerId });
   }
 
+  /** The owner must be locked. */
+  async save(vehicle: VehicleRecord): Promise<void> {
+    await this.db.save(VehicleEntity, [vehicle]);
+  }
+
+  /** The owner must be locked. */
+  async remove({ id }: VehicleRecord): Promise<void> {
+    await this.em.nativeDelete(VehicleEntity, { id });
+  }
+
+  async removeAllOf(ownerId: string): Promise<void> {
+    await this.em.nativeDelete(VehicleEntity, { ownerId });
+  }
+
   add(ownerId: string, input: VehicleInput): Promise<VehicleRecord> {
     return this.db.transact(async () => {
       await this.users.lock([ownerId]);

@@ -14,7 +14,7 @@
  * | `POST /schedules/:id/skips`           | `SkipInput`      | `ChangedSchedule`    |
  * | `POST /schedules/:id/skips/preview`   | `SkipInput`      | `EffectReply`        |
  * | `DELETE /schedules/:id/skips`         | `?from&to&bothLegs` | `ChangedSchedule` |
- * | `POST /schedules/:id/align`           | `{tripIds}`      | `EffectReply`        |
+ * | `POST /schedules/:id/align`           | `{tripIds}`      | `ChangedSchedule`    |
  * | `GET /schedules/:id/kept`             |                  | `Page<KeptTrip>`     |
  * | `GET /schedules/:id/trips`            |                  | `Page<Trip>`         |
  * | `GET /schedules/:id/calendar`         | `?month=2027-01` | `ScheduleCalendar`   |

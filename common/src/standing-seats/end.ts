@@ -46,6 +46,7 @@ export function endSeat(
   tellOfSeat(ledger, side, ended, 'standing_seat_ended', {
     reason,
     message: message || undefined,
+    toDriver: side === 'driver',
   });
   return ended;
 }

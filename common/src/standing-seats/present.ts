@@ -202,24 +202,25 @@ export function presentScheduleOffer(
   };
 }
 
+/** `items` is the schedule's open standing seats. */
 export function presentRegulars(
   book: ScheduleBook,
   { id, seats, weekdays }: ScheduleRecord,
-  people: People,
+  items: StandingSeat[],
 ): ScheduleRegulars {
   return {
     seats,
     weekdays: weekdays.map((weekday) => ({
       weekday,
       seatsTaken: regularSeatsOn(book, id, weekday),
-      regulars: regularsOf(book, id, weekday).map((seat) => ({
-        standingSeatId: seat.id,
-        passenger: personOf(people, seat.passengerId),
-        seats: seat.seats,
-      })),
+      regulars: regularsOf(book, id, weekday)
+        .flatMap((seat) => items.filter((item) => item.id === seat.id))
+        .map((item) => ({
+          standingSeatId: item.id,
+          passenger: item.passenger,
+          seats: item.seats,
+        })),
     })),
-    items: book
-      .openSeatsOn(id)
-      .map((seat) => presentStandingSeat(book, seat, people)),
+    items,
   };
 }

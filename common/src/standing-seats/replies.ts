@@ -20,6 +20,7 @@ import type { LocalDate, LocalTime } from '../core/calendar.ts';
 import type { PageQuery } from '../core/page.ts';
 import type { Point, RoutePoints } from '../core/point.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
+import type { RiderTies } from '../requests/incoming.ts';
 import type { DepartureTimes, ScheduleState } from '../schedules/timetable.ts';
 import type { Person } from '../users/user.ts';
 
@@ -119,6 +120,8 @@ export interface StandingSeat {
   withReturn: boolean;
   passengerId: string;
   passenger: Person;
+  /** For the driver only. */
+  ties?: RiderTies;
   driver: Person;
   seats: number;
   /** Those of the first leg. */

@@ -1,4 +1,5 @@
-import { vehicleFields, type VehicleInput } from '@carpool/common';
+import { idField, vehicleFields, type VehicleInput } from '@carpool/common';
+import { PartialType } from '@nestjs/swagger';
 import { Parse } from '../../core/http/input.ts';
 
 export class VehicleDto implements VehicleInput {
@@ -8,4 +9,11 @@ export class VehicleDto implements VehicleInput {
   @Parse(vehicleFields.seats) seats!: number;
   @Parse(vehicleFields.plateLetters) plateLetters!: string;
   @Parse(vehicleFields.plateDigits) plateDigits!: string;
+}
+
+export class VehiclePatchDto extends PartialType(VehicleDto) {}
+
+export class ReplacementDto {
+  /** Another of your vehicles. */
+  @Parse(idField) vehicleId!: string;
 }
