@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addGeoCommands } from './geo.command.ts';
+import { addHolidaysCommands } from './holidays.command.ts';
 import { addLocalCommands } from './local.command.ts';
 import { addServeCommand } from './serve.command.ts';
 
@@ -10,5 +11,6 @@ export function createProgram(): Command {
   addLocalCommands(program);
   addServeCommand(program);
   addGeoCommands(program);
+  addHolidaysCommands(program);
   return program;
 }

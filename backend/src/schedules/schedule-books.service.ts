@@ -69,9 +69,7 @@ export class ScheduleBooks {
       delete from standing_seat where passenger_id = ${userId} or driver_id = ${userId}`);
   }
 
-  async exportFor(
-    userId: string,
-  ): Promise<{
+  async exportFor(userId: string): Promise<{
     schedules: ScheduleRecord[];
     standingSeats: StandingSeatRecord[];
   }> {

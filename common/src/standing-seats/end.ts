@@ -46,7 +46,6 @@ export function endSeat(
   tellOfSeat(ledger, side, ended, 'standing_seat_ended', {
     reason,
     message: message || undefined,
-    toDriver: side === 'driver',
   });
   return ended;
 }
