@@ -1,16 +1,23 @@
-import type { LocalTime, RoutePoints } from '@carpool/common';
+import type { LocalTime, Schedule } from '@carpool/common';
+import type { RideSeed } from '../../utils/ride-values';
 import { Stack } from '../stack';
+import { EditTripScreen } from './edit-trip-screen';
+import { OfferRideScreen } from './offer-ride-screen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** A `route` fills the form; with `weekdays` it starts as a schedule. */
+      /** A `route` fills the form; with `weekdays` or `copyOf` it starts as a schedule. */
       OfferRide:
-        | { route?: RoutePoints; time?: LocalTime; weekdays?: number[] }
-        | undefined;
+        (RideSeed & { copyOf?: Schedule; returnTime?: LocalTime }) | undefined;
       EditTrip: { tripId: string };
     }
   }
 }
 
-export const offerStack = <Stack.Group>{null}</Stack.Group>;
+export const offerStack = (
+  <Stack.Group>
+    <Stack.Screen name="OfferRide" component={OfferRideScreen} />
+    <Stack.Screen name="EditTrip" component={EditTripScreen} />
+  </Stack.Group>
+);

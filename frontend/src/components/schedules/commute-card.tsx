@@ -1,0 +1,102 @@
+import type { Schedule } from '@carpool/common';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
+import { themedStyles } from '../../styles/theme';
+import { SPACE } from '../../styles/tokens';
+import type { Commute } from '../../utils/commutes';
+import { RouteLine } from '../trips/route-line';
+import { AppText } from '../ui/app-text';
+import { Card } from '../ui/card';
+import { Fact } from '../ui/fact';
+import { Icon } from '../ui/icon';
+import { Column, Row } from '../ui/layout';
+import { StateBanner } from './state-banner';
+
+function LegFacts({ leg }: { leg: Schedule }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { nextTrip, state } = leg;
+  const idle = state === 'running' ? 'noTripSoon' : state;
+  return (
+    <Column grow gap="xs" testID="leg">
+      <Row gap="xs">
+        <Icon
+          name={leg.isReturn ? 'return-down-back' : 'arrow-forward'}
+          size={16}
+        />
+        <AppText bold colour="heading">
+          {format.time(leg.departTime)}
+        </AppText>
+      </Row>
+      {(state !== 'running' || !nextTrip) && (
+        <Fact
+          icon={state === 'paused' ? 'pause-circle-outline' : 'moon-outline'}
+          colour={state === 'running' ? undefined : 'pin'}
+          text={t(`schedules.idle.${idle}`)}
+        />
+      )}
+      {nextTrip && (
+        <>
+          <Fact
+            icon="calendar-outline"
+            text={t('schedules.next', { day: format.day(nextTrip.localDate) })}
+          />
+          <Fact
+            icon="people-outline"
+            colour={nextTrip.seatsTaken ? 'primary' : undefined}
+            text={t('schedules.filled', {
+              taken: nextTrip.seatsTaken,
+              seats: nextTrip.seats,
+            })}
+          />
+        </>
+      )}
+    </Column>
+  );
+}
+
+/** A schedule in the list, side by side with its return. */
+export function CommuteCard({ commute }: { commute: Commute }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [first] = commute.legs;
+  const ending = commute.legs.find(({ endsSoon }) => endsSoon);
+  return (
+    <Column gap="xs">
+      <Card
+        testID="schedule-card"
+        onPress={() =>
+          navigation.navigate('ScheduleDetail', { scheduleId: first.id })
+        }
+      >
+        <Row wrap style={styles.heading}>
+          <AppText variant="title">{format.weekdays(first.weekdays)}</AppText>
+          <AppText variant="meta">
+            {t('schedules.until', { date: format.date(first.endDate) })}
+          </AppText>
+        </Row>
+        <RouteLine route={first} />
+        <Row style={styles.legs}>
+          {commute.legs.map((leg) => (
+            <LegFacts key={leg.id} leg={leg} />
+          ))}
+        </Row>
+      </Card>
+      {ending && <StateBanner schedule={ending} />}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  legs: {
+    alignItems: 'flex-start',
+    paddingTop: SPACE.s,
+    borderTopWidth: 1,
+    borderTopColor: colours.divider,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ScheduleEffect } from '@carpool/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
+import { useScheduleWords } from '../../hooks/use-schedule-words';
+import { AppText } from '../ui/app-text';
+import { Banner } from '../ui/banner';
+import { Icon } from '../ui/icon';
+import { Column, Row } from '../ui/layout';
+import { TripRidersLine } from './trip-riders-line';
+
+const OUTCOMES = [
+  { name: 'updated', icon: 'create-outline', colour: 'primary' },
+  { name: 'created', icon: 'add-circle-outline', colour: 'success' },
+  { name: 'cancelled', icon: 'close-circle-outline', colour: 'danger' },
+] as const;
+
+/** Exactly what an edit would do to the published trips, and to whom. */
+export function EffectSummary({
+  effect,
+}: {
+  effect: ScheduleEffect;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useScheduleWords();
+  const outcomes = OUTCOMES.filter(({ name }) => effect[name].length > 0);
+  return (
+    <>
+      {outcomes.length === 0 && (
+        <AppText centred>{t('schedules.effect.none')}</AppText>
+      )}
+      {outcomes.map(({ name, icon, colour }) => {
+        const dates = [
+          ...new Set(effect[name].map(({ localDate }) => localDate)),
+        ];
+        return (
+          <Row key={name} gap="m">
+            <Icon name={icon} size={24} colour={colour} />
+            <Column grow gap="none">
+              <AppText bold colour="heading">
+                {t(`schedules.effect.${name}`, { count: effect[name].length })}
+              </AppText>
+              {name !== 'updated' && (
+                <AppText variant="meta">
+                  {t('common.list', { items: dates.map(format.date) })}
+                </AppText>
+              )}
+            </Column>
+          </Row>
+        );
+      })}
+      {effect.kept.length > 0 && (
+        <Banner
+          icon="lock-closed-outline"
+          text={t('schedules.effect.kept', { count: effect.kept.length })}
+        >
+          {effect.kept.map((trip) => (
+            <TripRidersLine key={trip.tripId} trip={trip} />
+          ))}
+        </Banner>
+      )}
+      {(['mustConfirm', 'shutOut'] as const)
+        .filter((name) => effect[name].length > 0)
+        .map((name) => (
+          <Banner
+            key={name}
+            icon="alert-circle"
+            colour="pin"
+            text={t(`schedules.effect.${name}`, {
+              names: words.riders(effect[name]),
+            })}
+          />
+        ))}
+    </>
+  );
+}

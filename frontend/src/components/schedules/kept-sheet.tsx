@@ -1,0 +1,140 @@
+import type { KeptTrip } from '@carpool/common';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/use-format';
+import { useAlignTrips } from '../../hooks/use-schedules';
+import { describeProblem } from '../../services/i18n';
+import { showToast } from '../../services/toasts';
+import { SPACE } from '../../styles/tokens';
+import { awaitsDecision } from '../../utils/commutes';
+import { AppText } from '../ui/app-text';
+import { Button } from '../ui/button';
+import { Fact } from '../ui/fact';
+import { Icon } from '../ui/icon';
+import { Column } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Tappable } from '../ui/tappable';
+import { TripRidersLine } from './trip-riders-line';
+
+function Outcome({ trip }: { trip: KeptTrip }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { align, refusal, toLocalTime, differences } = trip;
+  if (align === 'none') {
+    return refusal ? (
+      <Fact icon="lock-closed-outline" text={describeProblem(refusal)} />
+    ) : null;
+  }
+  if (align === 'cancel') {
+    return (
+      <Fact
+        icon="close-circle-outline"
+        colour="danger"
+        text={t('schedules.kept.cancel')}
+      />
+    );
+  }
+  const others = differences.filter(
+    (name) => name !== 'time' && name !== 'date',
+  );
+  return (
+    <>
+      {toLocalTime && differences.includes('time') && (
+        <Fact
+          icon="time-outline"
+          colour="primary"
+          text={t('schedules.kept.move', { time: format.time(toLocalTime) })}
+        />
+      )}
+      {others.length > 0 && (
+        <Fact
+          icon="create-outline"
+          colour="primary"
+          text={t('schedules.kept.update', {
+            what: others.map((name) => t(`schedules.differences.${name}`)),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+interface Props {
+  scheduleId: string;
+  trips: KeptTrip[];
+  onClose: () => void;
+}
+
+/** The second step of an edit: choose which booked trips follow it too. */
+export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const align = useAlignTrips();
+  // A trip that the driver changed alone is meant to differ, so it starts unticked.
+  const [ticked, setTicked] = useState(() =>
+    trips.filter(awaitsDecision).map(({ tripId }) => tripId),
+  );
+  const tripIds = trips
+    .filter((trip) => trip.align !== 'none' && ticked.includes(trip.tripId))
+    .map(({ tripId }) => tripId);
+  const apply = (): void =>
+    align.run(
+      { id: scheduleId, tripIds },
+      {
+        onDone: () => {
+          showToast(t('schedules.aligned'));
+          onClose();
+        },
+      },
+    );
+
+  return (
+    <Sheet isOpen onClose={onClose} title={t('schedules.kept.title')}>
+      <AppText centred>{t('schedules.kept.message')}</AppText>
+      {trips.map((trip) => {
+        const { tripId } = trip;
+        const isTicked = tripIds.includes(tripId);
+        const isFixed = trip.align === 'none';
+        return (
+          <Tappable
+            key={tripId}
+            role="checkbox"
+            aria-checked={isTicked}
+            disabled={isFixed}
+            onPress={() =>
+              setTicked(
+                isTicked
+                  ? ticked.filter((id) => id !== tripId)
+                  : [...ticked, tripId],
+              )
+            }
+            style={styles.row}
+          >
+            <Icon
+              name={isTicked ? 'checkbox' : 'square-outline'}
+              size={24}
+              colour={isFixed ? 'divider' : 'primary'}
+            />
+            <Column grow>
+              <TripRidersLine trip={trip}>
+                <Outcome trip={trip} />
+              </TripRidersLine>
+            </Column>
+          </Tappable>
+        );
+      })}
+      <Button
+        label={t('schedules.kept.apply')}
+        onPress={apply}
+        disabled={tripIds.length === 0}
+        busy={align.isPending}
+        writes
+      />
+      <Button kind="link" label={t('schedules.kept.leave')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+});

@@ -1,0 +1,147 @@
+import {
+  type ChangedSchedule,
+  type EffectReply,
+  type Holiday,
+  HOUR,
+  type KeptTrip,
+  type LocalTime,
+  type Schedule,
+  type ScheduleCalendar,
+  type ScheduleEffect,
+  type ScheduleInput,
+  type SchedulePatch,
+  type SkipInput,
+} from '@carpool/common';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { HAS_SERVER } from '../services/backend';
+import { KEPT_OFFLINE, RIDE_GROUPS } from '../services/query-cache';
+import {
+  addReturn,
+  alignTrips,
+  changeSchedule,
+  fetchCalendar,
+  fetchHolidays,
+  fetchKeptTrips,
+  fetchSchedules,
+  type For,
+  postSchedule,
+  previewChange,
+  previewSchedule,
+  previewSkip,
+  removeSchedule,
+  restoreDates,
+  skipDates,
+} from '../services/schedules-service';
+import { useWrite, type Write } from './use-write';
+
+export function useSchedules(): UseQueryResult<Schedule[]> {
+  return useQuery({
+    queryKey: ['schedules', 'mine'],
+    queryFn: fetchSchedules,
+    meta: KEPT_OFFLINE,
+  });
+}
+
+/** The last month stays in view while the next one loads. */
+export function useCalendar(
+  id: string,
+  month: string,
+): UseQueryResult<ScheduleCalendar> {
+  return useQuery({
+    queryKey: ['schedules', 'calendar', id, month],
+    queryFn: () => fetchCalendar(id, month),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** The trips of both legs that differ from their schedule. */
+export function useKeptTrips(id: string): UseQueryResult<KeptTrip[]> {
+  return useQuery({
+    queryKey: ['schedules', 'kept', id],
+    queryFn: () => fetchKeptTrips(id),
+    enabled: HAS_SERVER,
+  });
+}
+
+export function useHolidays(): Holiday[] {
+  const { data } = useQuery({
+    queryKey: ['holidays'],
+    queryFn: fetchHolidays,
+    enabled: HAS_SERVER,
+    staleTime: HOUR,
+  });
+  return data ?? [];
+}
+
+export type Proposal =
+  | { publish: ScheduleInput }
+  | { change: For<SchedulePatch> }
+  | { skip: For<SkipInput> };
+
+function preview(proposal: Proposal): Promise<EffectReply> {
+  if ('publish' in proposal) return previewSchedule(proposal.publish);
+  return 'change' in proposal
+    ? previewChange(proposal.change)
+    : previewSkip(proposal.skip);
+}
+
+/**
+ * What the server would do. It follows bookings while it shows, and is never reused later.
+ * `isPlaceholderData` marks the answer to an earlier proposal.
+ */
+export function usePreview(
+  proposal: Proposal | undefined,
+): UseQueryResult<ScheduleEffect> {
+  return useQuery({
+    queryKey: ['schedules', 'preview', proposal],
+    queryFn: async () => (await preview(proposal as Proposal)).effect,
+    enabled: HAS_SERVER && proposal !== undefined,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+export function usePublishSchedule(): Write<ScheduleInput, ChangedSchedule> {
+  return useWrite(postSchedule, RIDE_GROUPS);
+}
+
+export function useChangeSchedule(): Write<
+  For<SchedulePatch>,
+  ChangedSchedule
+> {
+  return useWrite(changeSchedule, RIDE_GROUPS);
+}
+
+export function useRemoveSchedule(): Write<
+  For<{ bothLegs?: boolean }>,
+  EffectReply
+> {
+  return useWrite(removeSchedule, RIDE_GROUPS);
+}
+
+export function useAddReturn(): Write<
+  For<{ returnTime: LocalTime }>,
+  ChangedSchedule
+> {
+  return useWrite(addReturn, RIDE_GROUPS);
+}
+
+export function useSkipDates(): Write<For<SkipInput>, ChangedSchedule> {
+  return useWrite(skipDates, RIDE_GROUPS);
+}
+
+export function useRestoreDates(): Write<For<SkipInput>, ChangedSchedule> {
+  return useWrite(restoreDates, RIDE_GROUPS);
+}
+
+export function useAlignTrips(): Write<
+  For<{ tripIds: string[] }>,
+  EffectReply
+> {
+  return useWrite(alignTrips, RIDE_GROUPS);
+}
