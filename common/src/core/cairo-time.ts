@@ -6,6 +6,7 @@ import {
   type LocalDate,
   type LocalTime,
   MINUTE,
+  toIso,
   type WallClock,
   wallClockAtOffset,
 } from './calendar.ts';
@@ -22,6 +23,14 @@ export function cairoOffsetMinutes(instant: Instant): number {
 
 export function toCairo(instant: Instant): WallClock {
   return wallClockAtOffset(instant, cairoOffsetMinutes(instant));
+}
+
+export function cairoClockAt(now: Instant): CairoClock {
+  return {
+    now: toIso(now),
+    ...toCairo(now),
+    offsetMinutes: cairoOffsetMinutes(now),
+  };
 }
 
 /** A time that the clock skips moves on an hour; one that repeats is the first. */

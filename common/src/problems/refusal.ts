@@ -52,3 +52,8 @@ export function refuseField(
 ): never {
   throw invalidFields({ [field]: problem(code, params) });
 }
+
+/** A sign-in code's fault is the reply's own code, and also stands beside the field. */
+export function refuseCode(code: 'wrong_code' | 'code_expired'): never {
+  throw new Refusal({ ...problem(code), fields: { code: problem(code) } });
+}

@@ -1,18 +1,9 @@
 // The seams to the server, real or local, chosen by `EXPO_PUBLIC_SERVICES`.
 import { useSession } from '../stores/session.store';
 import { useSettings } from '../stores/settings.store';
-import type { ApiClient } from './api-client';
-import { createServerGeo, type Geo } from './geo';
-import { createHttpClient, type Credentials } from './http-client';
-import type { Realtime } from './realtime';
+import type { Credentials } from './http-client';
+import { type Backend, createServerBackend } from './seams';
 import { SERVER_URL } from './server-address';
-import { createSocketRealtime } from './socket-realtime';
-
-export interface Backend {
-  client: ApiClient;
-  realtime: Realtime;
-  geo: Geo;
-}
 
 /**
  * False on the local stand-ins, which cover the core calls only. Previews,
@@ -25,13 +16,8 @@ const credentials: Credentials = () => ({
   language: useSettings.getState().language,
 });
 
-function createBackend(): Backend {
-  const client = createHttpClient(SERVER_URL, credentials);
-  return {
-    client,
-    realtime: createSocketRealtime(SERVER_URL),
-    geo: createServerGeo(client),
-  };
-}
-
-export const { client, realtime, geo } = createBackend();
+export const { client, realtime, geo }: Backend =
+  process.env.EXPO_PUBLIC_SERVICES === 'local'
+    ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- The bundler leaves out the branch not taken.
+      require('./local/local-backend').createLocalBackend(credentials)
+    : createServerBackend(SERVER_URL, credentials);

@@ -1,4 +1,4 @@
-import { phoneField } from '@carpool/common';
+import { phoneField, text } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +13,20 @@ import { Column, Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { useFieldsForm } from '../../hooks/use-fields-form';
 import { useWrite } from '../../hooks/use-write';
+import { HAS_SERVER } from '../../services/backend';
 import { switchLanguage } from '../../services/language-service';
 import { requestCode } from '../../services/sign-in-service';
 import { useLanguage } from '../../stores/settings.store';
 import { SPACE } from '../../styles/tokens';
 
+// The stand-in takes any number.
+const PHONE = HAS_SERVER ? phoneField : text(20);
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
-  const form = useFieldsForm({ phone: '' }, { phone: phoneField });
+  const form = useFieldsForm({ phone: '' }, { phone: PHONE });
   const sendCode = useWrite(requestCode);
   const submit = form.handleSubmit(({ phone }) =>
     sendCode.run(phone, {

@@ -1,0 +1,23 @@
+import type { ApiClient } from './api-client';
+import { createServerGeo, type Geo } from './geo';
+import { createHttpClient, type Credentials } from './http-client';
+import type { Realtime } from './realtime';
+import { createSocketRealtime } from './socket-realtime';
+
+export interface Backend {
+  client: ApiClient;
+  realtime: Realtime;
+  geo: Geo;
+}
+
+export function createServerBackend(
+  url: string,
+  credentials: Credentials,
+): Backend {
+  const client = createHttpClient(url, credentials);
+  return {
+    client,
+    realtime: createSocketRealtime(url),
+    geo: createServerGeo(client),
+  };
+}
