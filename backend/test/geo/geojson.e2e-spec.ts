@@ -23,8 +23,9 @@ describe('GeoJSON as editors save it', () => {
     Object.entries({
       clean: CLEAN,
       'a byte-order mark and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}\r\n`,
-      'escaped letters': CLEAN.replace(/[^\n -~]/g, (letter) =>
-        `\\u0${letter.charCodeAt(0).toString(16)}`,
+      'escaped letters': CLEAN.replace(
+        /[^\n -~]/g,
+        (letter) => `\\u0${letter.charCodeAt(0).toString(16)}`,
       ),
       'QGIS’s header': collection([GATE], {
         name: 'gates',
@@ -101,7 +102,10 @@ describe('GeoJSON as editors save it', () => {
     ['{"type": "Topology"}', 'holds no GeoJSON features'],
     [collection([GATE], crs('EPSG:3857')), 'save it in WGS 84'],
     [Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), 'save it as UTF-8'],
-    [Buffer.from(CLEAN.replace('بوابة', '\xc8\xe6'), 'latin1'), 'save it as UTF-8'],
+    [
+      Buffer.from(CLEAN.replace('بوابة', '\xc8\xe6'), 'latin1'),
+      'save it as UTF-8',
+    ],
   ])('refuses bad file %#, naming the cause', async (content, cause) => {
     await expect(read(content)).rejects.toThrow(
       new RegExp(`places.geojson: .*${cause}`),

@@ -68,7 +68,11 @@ function slip(text: string, random: Random): string {
 
 /** Up to two habits that apply, and for every other name a typo as well. */
 export function misspell(name: string, random: Random): string {
-  const clean = name.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f]/g, '').normalize('NFC');
+  const clean = name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC');
   const habits = /[a-z]/.test(clean) ? LATIN_HABITS : ARABIC_HABITS;
   let text = clean;
   for (let round = 0; round < 2; round++) {

@@ -66,9 +66,18 @@ function dataBlock(elements: OsmElement[]) {
   const nodes = elements.filter((element) => element.type === 'node');
   const dense = bytes(
     2,
-    deltas(1, nodes.map(({ id }) => id)),
-    deltas(8, nodes.map(({ lat }) => Math.round(lat * 1e7))),
-    deltas(9, nodes.map(({ lon }) => Math.round(lon * 1e7))),
+    deltas(
+      1,
+      nodes.map(({ id }) => id),
+    ),
+    deltas(
+      8,
+      nodes.map(({ lat }) => Math.round(lat * 1e7)),
+    ),
+    deltas(
+      9,
+      nodes.map(({ lon }) => Math.round(lon * 1e7)),
+    ),
     packed(
       10,
       nodes.flatMap(({ tags = {} }) => [
@@ -86,9 +95,18 @@ function dataBlock(elements: OsmElement[]) {
     return bytes(
       4,
       ...common(element),
-      packed(8, members.map(() => indexOf('outer'))),
-      deltas(9, members.map(({ ref }) => ref)),
-      packed(10, members.map(({ type }) => TYPES.indexOf(type))),
+      packed(
+        8,
+        members.map(() => indexOf('outer')),
+      ),
+      deltas(
+        9,
+        members.map(({ ref }) => ref),
+      ),
+      packed(
+        10,
+        members.map(({ type }) => TYPES.indexOf(type)),
+      ),
     );
   });
   const table = [...strings.keys()].map((text) => bytes(1, Buffer.from(text)));

@@ -31,7 +31,11 @@ export function tinyTown({ south = 29.952 } = {}): OsmElement[] {
       all.map((column) => node(nodeId(row, column), row, column)),
     ),
     node(200, 1.5, 1.5, { amenity: 'cafe', name: 'المعادي' }),
-    node(201, 7.5, 7.5, { place: 'suburb', name: 'المعادى', alt_name: 'Meadi' }),
+    node(201, 7.5, 7.5, {
+      place: 'suburb',
+      name: 'المعادى',
+      alt_name: 'Meadi',
+    }),
     node(202, 6.5, 2.5, { amenity: 'pharmacy', name: 'صيدلية الشفاء' }),
     node(203, 2.5, 6.5, { amenity: 'bench' }),
     ...all
@@ -43,14 +47,24 @@ export function tinyTown({ south = 29.952 } = {}): OsmElement[] {
         }),
       ),
     ...all.map((column) =>
-      road(30 + column, all.map((row) => nodeId(row, column)), {}),
+      road(
+        30 + column,
+        all.map((row) => nodeId(row, column)),
+        {},
+      ),
     ),
     road(50, rowOf(4).slice(0, 5), jasmine),
     road(51, rowOf(4).slice(4), { ...jasmine, 'name:en': 'Jasmine Street' }),
     {
       type: 'way',
       id: 60,
-      refs: [nodeId(0, 6), nodeId(0, 8), nodeId(2, 8), nodeId(2, 6), nodeId(0, 6)],
+      refs: [
+        nodeId(0, 6),
+        nodeId(0, 8),
+        nodeId(2, 8),
+        nodeId(2, 6),
+        nodeId(0, 6),
+      ],
     },
     {
       type: 'way',

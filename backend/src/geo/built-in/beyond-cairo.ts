@@ -34,7 +34,7 @@ export const BEYOND_CAIRO: PlaceList[] = [
       Moharram Bek | محرم بك | 31.189 | 29.915
       Karmouz | كرموز | 31.180 | 29.900
       Wardian | الورديان | 31.163 | 29.865
-      Dekheila | الدخيلة | 31.124 | 29.818
+      Dekheila | الدخيلة | 31.122 | 29.803
       Agami | العجمي | 31.103 | 29.770
       Amreya | العامرية | 31.015 | 29.805
       King Mariout | كينج مريوط | 30.995 | 29.735`,
@@ -152,7 +152,7 @@ export const BEYOND_CAIRO: PlaceList[] = [
     district: `
       Dahar | الدهار | 27.257 | 33.812
       Sakkala | السقالة | 27.224 | 33.838
-      Sahl Hasheesh | سهل حشيش | 27.045 | 33.885`,
+      Sahl Hasheesh | سهل حشيش | 27.058 | 33.885`,
   },
   {
     area: { en: 'Sharm El Sheikh', ar: 'شرم الشيخ' },

@@ -62,15 +62,15 @@ export const GREATER_CAIRO: PlaceList[] = [
       Maasara | المعصرة | 29.906 | 31.300
       Hadayek Helwan | حدائق حلوان | 29.897 | 31.304
       Helwan | حلوان | 29.849 | 31.334
-      15th of May | ١٥ مايو | 29.845 | 31.378 | مدينة ١٥ مايو
+      15th of May | ١٥ مايو | 29.856 | 31.365 | مدينة ١٥ مايو
       Madinaty | مدينتي | 30.093 | 31.638
       El Shorouk | الشروق | 30.141 | 31.620 | مدينة الشروق; Shorouk City
       Badr City | مدينة بدر | 30.137 | 31.715
       Mostakbal City | مدينة المستقبل | 30.050 | 31.640 | مستقبل سيتي
-      New Heliopolis | هليوبوليس الجديدة | 30.150 | 31.680`,
+      New Heliopolis | هليوبوليس الجديدة | 30.165 | 31.665`,
     city: `
       New Cairo | القاهرة الجديدة | 30.030 | 31.470
-      New Administrative Capital | العاصمة الإدارية الجديدة | 30.010 | 31.730 | العاصمة الإدارية; New Capital`,
+      New Administrative Capital | العاصمة الإدارية الجديدة | 30.016 | 31.742 | العاصمة الإدارية; New Capital`,
     landmark: `
       Cairo Airport | مطار القاهرة | 30.113 | 31.400 | Cairo International Airport; مطار القاهرة الدولي
       Tahrir Square | ميدان التحرير | 30.044 | 31.236
@@ -132,7 +132,7 @@ export const GREATER_CAIRO: PlaceList[] = [
       Saft El Laban | صفط اللبن | 30.028 | 31.170
       Faisal | فيصل | 30.003 | 31.170
       Haram | الهرم | 29.992 | 31.150
-      Omraneya | العمرانية | 29.998 | 31.200
+      Omraneya | العمرانية | 29.996 | 31.194
       Moneeb | المنيب | 29.981 | 31.212
       Mariouteya | المريوطية | 29.985 | 31.149
       Hadayek El Ahram | حدائق الأهرام | 29.969 | 31.100 | Pyramids Gardens
@@ -140,7 +140,7 @@ export const GREATER_CAIRO: PlaceList[] = [
       Abu Rawash | أبو رواش | 30.048 | 31.090
       New Giza | نيو جيزة | 30.007 | 31.062`,
     city: `
-      6th of October | ٦ أكتوبر | 29.965 | 30.930 | مدينة السادس من أكتوبر; 6th of October City; أكتوبر; October
+      6th of October | ٦ أكتوبر | 29.969 | 30.935 | مدينة السادس من أكتوبر; 6th of October City; أكتوبر; October
       Sheikh Zayed | الشيخ زايد | 30.043 | 30.980 | مدينة الشيخ زايد; Sheikh Zayed City; زايد; Zayed`,
     landmark: `
       Cairo University | جامعة القاهرة | 30.027 | 31.208

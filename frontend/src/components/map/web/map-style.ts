@@ -50,13 +50,6 @@ function groundLayers({ scheme }: Look): LayerSpecification[] {
       },
     },
     {
-      id: 'lakes',
-      type: 'fill',
-      source: 'basemap',
-      filter: ['==', ['get', 'layer'], 'lake'],
-      paint: { 'fill-color': ground.water },
-    },
-    {
       id: 'rivers',
       type: 'line',
       source: 'basemap',
