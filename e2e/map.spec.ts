@@ -151,7 +151,6 @@ test('a route from Smouha to Montaza is drawn on Alexandria’s roads', async ({
   await expect(await drawnMap(page)).toHaveAttribute('data-line', 'roads');
   await expect.poll(() => pixelsOf(page, MAIN_ROAD)).toBeGreaterThan(100);
   expect(await pixelsOf(page, ROUTE)).toBeGreaterThan(100);
-  await page.screenshot({ path: '.cache/screenshots/alex.png' }); //DBG
 });
 
 test('without WebGL the map says so, and the rest of the screen works', async ({

@@ -1,5 +1,5 @@
 // One place often comes several times: from two sources, as a point and an area, or as a street's many pieces.
-import { GEO_KINDS, type GeoKind, type LatLng } from '@carpool/common';
+import { GEO_KINDS, type GeoKind, type LatLng, wordsOf } from '@carpool/common';
 import { type Entry, isArea, type Names } from './entry.ts';
 import {
   closestTo,
@@ -10,7 +10,6 @@ import {
 } from './plane.ts';
 import { romanise, skeletonOf } from './search/sounds.ts';
 import { isGeneric, synonymsOf } from './search/synonyms.ts';
-import { wordsOf } from './search/words.ts';
 
 /** Two places of one name are the same if their reaches touch. */
 const REACH_M: Record<GeoKind, number> = {

@@ -1,4 +1,4 @@
-import { distanceM, routeBetween } from '@carpool/common';
+import { distanceM, routeBetween, wordsOf } from '@carpool/common';
 import { beforeAll, describe, expect, it } from '@jest/globals';
 import { BEYOND_CAIRO } from '../../src/geo/built-in/beyond-cairo.ts';
 import { GREATER_CAIRO } from '../../src/geo/built-in/greater-cairo.ts';
@@ -6,7 +6,6 @@ import { entriesOf } from '../../src/geo/built-in/place-list.ts';
 import { GeoFolder } from '../../src/geo/geo-folder.ts';
 import { GeoService } from '../../src/geo/geo.service.ts';
 import { readSource } from '../../src/geo/import/read-source.ts';
-import { wordsOf } from '../../src/geo/search/words.ts';
 import { runImport, useScratch } from './import-files.ts';
 import { misspell, pick, seededRandom } from './misspell.ts';
 import { readElements, sampleFiles } from './samples.ts';
@@ -51,10 +50,6 @@ const { dir: dataDir } = useScratch();
         };
         const top = (await geo.search(typed, 'en', near)).slice(0, 3);
         if (!top.some(({ id }) => id === place.id)) missed.push(typed);
-        if (process.env.DBG && !top.some(({ id }) => id === place.id))
-          say(
-            `${typed} <= ${place.names.en} / ${place.names.ar} [${place.kind}] GOT ${top.map((t) => t.name + '(' + t.kind + ' ' + Math.round(distanceM(t, place)) + ')').join(' | ')}`,
-          );
       }
       say(`Misspelled names found in the top 3: ${500 - missed.length} of 500`);
       expect(missed.slice(25)).toEqual([]);

@@ -1,10 +1,9 @@
 // Finds places by name: a cheap count over the matching words picks a shortlist, which is then ranked with care.
-import type { LatLng } from '@carpool/common';
+import { isFiller, type LatLng, wordsOf } from '@carpool/common';
 import type { Entry } from '../entry.ts';
 import { prior, textFit, type TypedWord } from './ranking.ts';
 import { isGeneric } from './synonyms.ts';
 import { GENERIC_WEIGHT, type Term, Vocabulary } from './vocabulary.ts';
-import { isFiller, wordsOf } from './words.ts';
 
 interface Name {
   entry: Entry;

@@ -1,5 +1,5 @@
 // Words that mean the same in a place's name, across both languages.
-import { wordsOf } from './words.ts';
+import { wordsOf } from '@carpool/common';
 
 /** People add or leave out these, so they count little. */
 const GENERIC = [

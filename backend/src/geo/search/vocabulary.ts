@@ -1,8 +1,8 @@
 // Every word of every name, and which of them a typed word may mean.
+import { isNumeral, readingsOf } from '@carpool/common';
 import SearchableMap from 'minisearch/SearchableMap';
 import { likeness, romanise, skeletonOf } from './sounds.ts';
 import { isGeneric, synonymsOf } from './synonyms.ts';
-import { isNumber, readingsOf } from './words.ts';
 
 export interface Term {
   spelling: string;
@@ -78,10 +78,10 @@ export class Vocabulary {
       for (const synonym of synonymsOf(reading)) {
         offer(this.terms.get(synonym), synonym === reading ? 1 : FIT.synonym);
       }
-      if (isLast || (reading.length > 2 && !isNumber(reading))) {
+      if (isLast || (reading.length > 2 && !isNumeral(reading))) {
         this.matchPrefix(reading, isLast, offer);
       }
-      if (isNumber(reading) || reading.length < 2) continue;
+      if (isNumeral(reading) || reading.length < 2) continue;
       this.matchTypos(reading, offer);
       if (reading.length > 2) this.matchSounds(reading, isLast, offer);
     }
@@ -103,7 +103,7 @@ export class Vocabulary {
       ...near,
       ...swapsOf(word).map((swapped) => this.terms.get(swapped)),
     ]) {
-      if (!term || isNumber(term.spelling)) continue;
+      if (!term || isNumeral(term.spelling)) continue;
       const length = Math.max(word.length, term.spelling.length);
       if (length > 2) offer(term, length > 3 ? FIT.typo : FIT.shortTypo);
     }

@@ -35,6 +35,7 @@ export function RouteHero({ route, markers = [] }: Props): ReactElement {
           ...end,
           id: 'to',
           icon: 'flag',
+          colour: 'pin',
           label: t('map.to', { address: end.address }),
         },
         ...markers,

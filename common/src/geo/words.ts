@@ -1,5 +1,5 @@
 // Brings a name, or what someone typed, to words that ignore how people's spelling differs.
-import { toWesternDigits, withoutInvisibleMarks } from '@carpool/common';
+import { toWesternDigits, withoutInvisibleMarks } from '../core/digits.ts';
 
 /** Letters that people swap, and the Persian ones on some keyboards. */
 const ARABIC_LETTERS: Record<string, string> = {
@@ -61,13 +61,13 @@ export function isFiller(word: string): boolean {
   return FILLER.test(word);
 }
 
-export function isNumber(word: string): boolean {
+export function isNumeral(word: string): boolean {
   return /^\d+$/.test(word);
 }
 
 /** The word as typed, then what else it may stand for. */
 export function readingsOf(word: string): string[] {
-  if (isNumber(word)) return [word];
+  if (isNumeral(word)) return [word];
   const spellings = word.includes('2')
     ? [
         word.replaceAll('2', 'q'),
