@@ -1,0 +1,62 @@
+import { expect, it } from '@jest/globals';
+import * as fc from 'fast-check';
+import { addDays } from '../core/calendar.ts';
+import { holidayOffers } from './holidays.ts';
+import {
+  datesIn,
+  extendedEndDate,
+  joinRanges,
+  withoutRange,
+} from './timetable.ts';
+
+const range = fc.tuple(fc.nat(40), fc.nat(8)).map(([start, length]) => ({
+  from: addDays('2027-02-10', start),
+  to: addDays('2027-02-10', start + length),
+}));
+
+it('joins and splits ranges without gaining or losing a date', async () => {
+  await fc.assert(
+    fc.property(fc.array(range), range, (ranges, gap) => {
+      const dates = [...new Set(ranges.flatMap(datesIn))].sort();
+      const joined = joinRanges(ranges);
+      expect(joined.flatMap(datesIn)).toEqual(dates);
+      expect(withoutRange(joined, gap).flatMap(datesIn)).toEqual(
+        dates.filter((date) => !datesIn(gap).includes(date)),
+      );
+    }),
+    { seed: 3 },
+  );
+});
+
+it.each([
+  ['2027-01-14', '2027-04-15'],
+  ['2026-12-01', '2027-04-11'],
+  ['2027-12-01', '2028-01-10'],
+])('extends an end of %s to %s', (endDate, extended) => {
+  expect(extendedEndDate(endDate, '2027-01-10')).toBe(extended);
+});
+
+it('offers only holidays that are still to come on the schedule’s days', () => {
+  const timetable = {
+    weekdays: [0, 1, 2, 3, 4],
+    startDate: '2027-01-01',
+    endDate: '2027-05-31',
+    skips: [{ from: '2027-04-25', to: '2027-04-25' }],
+  };
+  const holidays = [
+    ['holiday', '2027-01-25', '2027-01-25'],
+    ['ramadan', '2027-02-08', '2027-03-11'],
+    ['holiday', '2027-03-09', '2027-03-12'],
+    ['holiday', '2027-04-25', '2027-04-25'],
+    ['holiday', '2027-05-01', '2027-05-01'],
+    ['holiday', '2027-06-30', '2027-06-30'],
+  ].map(([kind, from, to]) => ({ kind, from, to }));
+  expect(holidayOffers(timetable, holidays, '2027-03-10')).toMatchObject([
+    {
+      range: { from: '2027-03-10', to: '2027-03-12' },
+      dates: ['2027-03-10', '2027-03-11'],
+      skipped: false,
+    },
+    { dates: ['2027-04-25'], skipped: true },
+  ]);
+});
