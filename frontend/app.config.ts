@@ -49,7 +49,6 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
-    '@react-native-vector-icons/ionicons',
     [
       'expo-localization',
       { supportsRTL: true, supportedLocales: ['en', 'ar'] },

@@ -51,8 +51,6 @@ export interface NoticeDetails {
   /** The actor's own words. */
   message?: string;
   circleName?: string;
-  /** The reader is the driver, on a kind that either side can get. */
-  toDriver?: boolean;
   requestId?: string;
   scheduleId?: string;
   standingSeatId?: string;

@@ -12,6 +12,8 @@ import { setReminders } from './notices/reminders';
 import { startApp } from './start-app';
 import { fetchMyTrips } from './trips-service';
 
+const TIMER_WINDOW_MS = 100;
+
 defineTask<{ locations?: LocationObject[] } | null>(
   LOCATION_TASK,
   async ({ data }) => {
@@ -20,6 +22,8 @@ defineTask<{ locations?: LocationObject[] } | null>(
     const latest = data?.locations?.at(-1);
     if (latest) recordOwnFix(latest);
     else useOwnFix.setState({ fix: undefined });
+    // In the background, Android runs timers only during a task, and the socket needs them to reconnect.
+    await new Promise((resume) => setTimeout(resume, TIMER_WINDOW_MS));
   },
 );
 

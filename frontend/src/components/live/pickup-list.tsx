@@ -6,6 +6,7 @@ import { useMe } from '../../hooks/use-me';
 import { useRequestAction } from '../../hooks/use-requests';
 import { about } from '../../services/i18n';
 import type { Ride } from '../../stores/live.store';
+import { CallButton } from '../requests/call-button';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
@@ -87,6 +88,9 @@ export function PickupList({ ride }: { ride: Ride }): ReactElement {
                   {t('notices.quote', { message: note })}
                 </AppText>
               ) : null}
+              {isWaiting && trip.driverId === me.id && (
+                <CallButton person={passenger} />
+              )}
             </NumberedRow>
           );
         })}

@@ -10,7 +10,6 @@ import { turnOnNotifications } from '../../services/device/permissions';
 import { wordReminder } from '../../services/notices/wording';
 import { usePermissions } from '../../stores/permissions.store';
 import { useSettings } from '../../stores/settings.store';
-import { SPACE } from '../../styles/tokens';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -70,7 +69,7 @@ export function NoticesBanner(): ReactElement | null {
   if (useNotificationsOn() || !hasContent) return null;
 
   return (
-    <Column testID="notices-banner" style={{ marginBottom: SPACE.m }}>
+    <Column testID="notices-banner">
       {invites && <Invitation />}
       {!invites && due && <DueReminder trip={due.trip} />}
       {!invites && latest && (

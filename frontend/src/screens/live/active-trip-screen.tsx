@@ -10,6 +10,7 @@ import { LiveMap } from '../../components/live/live-map';
 import { NextStop } from '../../components/live/next-stop';
 import { PickupList } from '../../components/live/pickup-list';
 import { SharingControl } from '../../components/live/sharing-control';
+import { CallButton } from '../../components/requests/call-button';
 import { Button } from '../../components/ui/button';
 import { IconButton } from '../../components/ui/icon-button';
 import { Screen } from '../../components/ui/screen';
@@ -80,6 +81,7 @@ export function ActiveTripScreen({
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
         <NextStop ride={ride} />
         {awaitedSeat && <VehicleLine vehicle={trip.vehicle} />}
+        {awaitedSeat && <CallButton kind="outline" person={trip.driver} />}
         <SharingControl trip={trip} />
         <PickupList ride={ride} />
       </ScrollView>

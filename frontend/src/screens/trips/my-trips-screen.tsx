@@ -2,14 +2,18 @@ import { TRIP_SCOPES, type TripScope } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { NoticesBanner } from '../../components/notices/notices-banner';
+import { StandingSeatsLink } from '../../components/standing-seats/standing-seats-link';
 import { TripCard } from '../../components/trips/trip-card';
 import { Button } from '../../components/ui/button';
+import { Column } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
 import { EmptyState } from '../../components/ui/states';
 import { TextTabs } from '../../components/ui/text-tabs';
 import { useMyTrips } from '../../hooks/use-trips';
+import { HAS_SERVER } from '../../services/backend';
 import { useSettings } from '../../stores/settings.store';
 
 export function MyTripsScreen(): ReactElement {
@@ -33,7 +37,14 @@ export function MyTripsScreen(): ReactElement {
         key={scope}
         query={trips}
         items={trips.data}
-        header={<NoticesBanner />}
+        header={
+          <Column gap="m">
+            <NoticesBanner />
+            {HAS_SERVER && scope === 'upcoming' && <StandingSeatsLink />}
+            {/* Adds a gap above the list only if something shows. */}
+            <View />
+          </Column>
+        }
         renderItem={(trip) => <TripCard trip={trip} />}
         empty={
           <EmptyState

@@ -7,7 +7,8 @@ export type Destination =
       params: { tripId: string };
     }
   | { name: 'ScheduleDetail'; params: { scheduleId: string } }
-  | { name: 'StandingSeats' | 'Circles' | 'Inbox'; params?: undefined };
+  | { name: 'StandingSeat'; params: { standingSeatId: string } }
+  | { name: 'Circles' | 'Inbox'; params?: undefined };
 
 export interface NotificationContent {
   id: string;

@@ -15,27 +15,20 @@ const SCREENS: Record<NoticeKind, Destination['name']> = {
   ride_alert: 'TripDetail',
   trip_started: 'ActiveTrip',
   schedule_ending: 'ScheduleDetail',
-  standing_seat_received: 'ScheduleDetail',
-  schedule_changed: 'StandingSeats',
-  standing_seat_accepted: 'StandingSeats',
-  standing_seat_declined: 'StandingSeats',
-  standing_seat_ended: 'StandingSeats',
-  standing_seat_unbooked: 'StandingSeats',
-  standing_seat_needs_confirming: 'StandingSeats',
+  standing_seat_received: 'StandingSeat',
+  schedule_changed: 'StandingSeat',
+  standing_seat_accepted: 'StandingSeat',
+  standing_seat_declined: 'StandingSeat',
+  standing_seat_ended: 'StandingSeat',
+  standing_seat_unbooked: 'StandingSeat',
+  standing_seat_needs_confirming: 'StandingSeat',
   circle_left: 'Circles',
 };
 
-function screenFor({ kind, toDriver, tripId }: Notice): Destination['name'] {
-  if (toDriver && SCREENS[kind] === 'StandingSeats') return 'ScheduleDetail';
-  // The rider can ask for that one day there.
-  if (kind === 'standing_seat_unbooked' && tripId) return 'TripDetail';
-  return SCREENS[kind];
-}
-
 /** The screen on which the reader can act on a notice. */
 export function destinationOf(notice: Notice): Destination {
-  const { tripId, scheduleId } = notice;
-  const name = screenFor(notice);
+  const { tripId, scheduleId, standingSeatId } = notice;
+  const name = SCREENS[notice.kind];
   switch (name) {
     case 'TripDetail':
     case 'TripRiders':
@@ -43,6 +36,10 @@ export function destinationOf(notice: Notice): Destination {
       return tripId ? { name, params: { tripId } } : { name: 'Inbox' };
     case 'ScheduleDetail':
       return scheduleId ? { name, params: { scheduleId } } : { name: 'Inbox' };
+    case 'StandingSeat':
+      return standingSeatId
+        ? { name, params: { standingSeatId } }
+        : { name: 'Inbox' };
     default:
       return { name };
   }
