@@ -1,0 +1,88 @@
+import {
+  button,
+  byTestId,
+  connect,
+  expect,
+  MAADI,
+  sheet,
+  signUp,
+  tab,
+  text,
+} from '../support/app.ts';
+import { bookedTrip, locatedAt, openTripIn } from '../support/live.ts';
+import { drawnMap, marker } from '../support/map.ts';
+import { tour } from '../support/tour.ts';
+
+const NAMES = {
+  en: [
+    'Karim Adel',
+    'Mona Abdel Rahman El Shennawy',
+    'Hany',
+    'Victoria Square',
+  ],
+  ar: ['كريم عادل', 'منى عبد الرحمن الشناوي', 'هاني', 'ميدان فيكتوريا'],
+};
+
+tour('trip day', async ({ server, open, t, stop, language }) => {
+  const names = NAMES[language];
+  const { driver, rider, trip, start } = await bookedTrip(server, names);
+  const second = await signUp(server, {
+    displayName: names[2],
+    gender: 'male',
+  });
+  const pickup = {
+    lat: MAADI.lat + 0.012,
+    lng: MAADI.lng - 0.012,
+    address: names[3],
+  };
+  const { id } = await driver.seat(second, trip, { seats: 2, pickup });
+  const myTrips = t('common.tabs.MyTrips');
+
+  const waiting = await open(rider, { permissions: [] });
+  await button(waiting, t('notices.inboxWithUnread', { count: 1 })).click();
+  await expect(byTestId(waiting, 'notice')).toHaveCount(1);
+  await driver.ok.patch(`/trips/${trip.id}`, { departAt: '2027-01-10T07:35' });
+  const later = await rider.ask(
+    await driver.publish({ departAt: '2027-01-11T07:30' }),
+  );
+  await driver.ok.post(`/requests/${later.id}/decline`, { message: names[3] });
+  await expect(byTestId(waiting, 'notice')).toHaveCount(3);
+  await stop(waiting, 'inbox');
+  await waiting.reload();
+  await tab(waiting, myTrips).click();
+  await expect(byTestId(waiting, 'notices-banner')).toBeVisible();
+  await stop(waiting, 'my-trips-banner');
+
+  await start();
+  await waiting.clock.install();
+  await openTripIn(waiting, t('trips.scope.active'), myTrips);
+  const socket = await connect(server, driver);
+  await socket.emitWithAck('trip:join', { tripId: trip.id });
+  await expect(async () => {
+    socket.emit('ping', { tripId: trip.id, lat: 29.93, lng: 31.29, ts: 0 });
+    await expect(marker(waiting, driver.id)).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  socket.disconnect();
+  await drawnMap(waiting);
+  await stop(waiting, 'active-trip-rider');
+  await waiting.clock.fastForward(61_000);
+  await expect(marker(waiting, driver.id)).toHaveAttribute(
+    'data-stale',
+    'true',
+  );
+  await stop(waiting, 'active-trip-last-seen');
+  await waiting.close();
+
+  await driver.ok.post(`/requests/${id}/pickup`);
+  const car = await open(driver, { role: 'driver', ...locatedAt(-3000) });
+  await openTripIn(car, t('trips.scope.active'), myTrips);
+  await expect(marker(car, driver.id)).toBeVisible();
+  await drawnMap(car);
+  await stop(car, 'active-trip-driver');
+  await button(car, t('live.end')).click();
+  await expect(text(car, t('live.endTitle'))).toBeVisible();
+  await stop(car, 'active-trip-end');
+  await button(sheet(car), t('live.end')).click();
+  await expect(text(car, t('live.over.completed'))).toBeVisible();
+  await stop(car, 'active-trip-ended');
+});
