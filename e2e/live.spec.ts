@@ -97,7 +97,7 @@ test('pings resume unaided after a restart and a failed handshake', async ({
   await openTripIn(waiting, 'Active');
   await expect(text(waiting, 'Your pickup at Maadi')).toBeVisible();
 
-  await server.app.close();
+  await server.close();
   const restarted = await createApp(server.config, server.clock);
   await restarted.init();
   const turnedAway = new Set();
@@ -110,7 +110,7 @@ test('pings resume unaided after a restart and a failed handshake', async ({
     turnedAway.add(data.userId);
   });
   await restarted.listen(new URL(server.url).port, '127.0.0.1');
-  server.app = restarted;
+  server.close = () => restarted.close();
 
   let metres = 3000;
   await expect(async () => {
@@ -122,8 +122,6 @@ test('pings resume unaided after a restart and a failed handshake', async ({
     );
   }).toPass();
   expect(turnedAway.size).toBe(2);
-  await Promise.all([car.close(), waiting.close()]);
-  await restarted.close();
 });
 
 test('a rider who was offline when the trip ended sees it end and stops sharing', async ({

@@ -17,6 +17,7 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);
     return {
+      displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',

@@ -23,20 +23,23 @@ function day(date: LocalDate): string {
   return formatDate(date, pattern, language);
 }
 
-function whenLine({ localDate, localTime }: NoticeDetails): string | undefined {
-  const time =
-    localTime && formatTime(localTime, useSettings.getState().language);
-  return localDate && time
-    ? i18n.t('common.dayAndTime', { day: day(localDate), time })
-    : time;
-}
-
-function datesLine({ dates = [] }: NoticeDetails): string | undefined {
-  if (dates.length === 0) return undefined;
+function daysOf({ dates, localDate }: NoticeDetails): string | undefined {
+  if (!dates?.length) return localDate && day(localDate);
   const items = dates.slice(0, DATES_NAMED).map(day);
   const count = dates.length - items.length;
   if (count) items.push(i18n.t('notices.moreDays', { count }));
   return i18n.t('common.list', { items });
+}
+
+function whenLine(notice: Notice): string | undefined {
+  // Its date is in its title.
+  if (notice.kind === 'schedule_ending') return undefined;
+  const { language } = useSettings.getState();
+  const time = notice.localTime && formatTime(notice.localTime, language);
+  const days = daysOf(notice);
+  return days && time
+    ? i18n.t('common.dayAndTime', { day: days, time })
+    : (days ?? time);
 }
 
 function routeLine({
@@ -117,7 +120,7 @@ export function wordNotice(notice: Notice): Wording {
   return {
     title: titleOf(notice),
     lines: present([
-      datesLine(notice) ?? whenLine(notice),
+      whenLine(notice),
       routeLine(notice),
       changesLine(notice),
       reasonLine(notice),

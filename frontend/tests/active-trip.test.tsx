@@ -1,0 +1,56 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { RouteMap } from '../src/components/map/route-map';
+import * as frame from '../src/components/ui/screen';
+import { saveSession } from '../src/services/saved-session';
+import { server } from './support/fake-server';
+import { phone } from './support/phone';
+import { KARIM, MONA, north, NOW, SEAT, tripOf } from './support/rides';
+
+jest.mock('../src/services/backend', () => require('./support/fake-server'));
+jest.mock('../src/components/map/route-map', () => ({
+  RouteMap: jest.fn(() => null),
+}));
+jest.mock('../src/components/ui/screen', () => ({
+  Screen: jest.fn(jest.requireActual('../src/components/ui/screen').Screen),
+}));
+
+const carMarker = () =>
+  RouteMap.mock.lastCall[0].markers.find(({ id }) => id === KARIM.id);
+
+it('opens from the notification that launched the app, and a ping redraws the marker but not the screen', async () => {
+  jest.useFakeTimers({ now: NOW });
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  const trip = tripOf({ myRequest: SEAT });
+  server.replies = {
+    '/trips/trip': trip,
+    '/trips?active': { items: [trip] },
+    '/trips/trip/riders': { items: [SEAT] },
+  };
+  const destination = { name: 'ActiveTrip', params: { tripId: 'trip' } };
+  phone.lastTap = {
+    notification: { request: { content: { data: { destination } } } },
+  };
+  await saveSession('token', MONA);
+  await render(<App />);
+  expect(await screen.findByText('Your pickup at Maadi')).toBeOnTheScreen();
+  await act(() => server.emit('connect'));
+  await wait(5000);
+
+  frame.Screen.mockClear();
+  for (const metres of [1900, 1800]) {
+    const ping = { tripId: 'trip', userId: KARIM.id, speed: 13, ts: 0 };
+    await act(() => server.emit('ping', { ...ping, ...north(metres) }));
+    expect(carMarker()).toMatchObject({ ...north(metres), stale: false });
+  }
+  expect(screen.getByText('In about 3 min')).toBeOnTheScreen();
+  expect(frame.Screen).not.toHaveBeenCalled();
+
+  await wait(59_000);
+  expect(carMarker().stale).toBe(false);
+  await wait(2000);
+  expect(carMarker()).toMatchObject({
+    stale: true,
+    caption: 'last seen 1 min ago',
+  });
+});
