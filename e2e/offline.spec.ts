@@ -103,7 +103,7 @@ test('nothing of one account shows to the next on the same phone', async ({
   await expect.poll(() => storageOf(page)).toContain('trip_started');
 
   await tab(page, 'Settings').click();
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out/).click();
   await button(sheet(page), 'Sign out').click();
   await field(page, 'Mobile number').fill(next.phone);
   await expect.poll(() => storageOf(page)).not.toMatch(/Karim|Mona|Maadi/);

@@ -4,7 +4,7 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   '@gorhom',
   '@tamagui',

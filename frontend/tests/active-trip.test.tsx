@@ -51,6 +51,6 @@ it('opens from the notification that launched the app, and a ping redraws the ma
   await wait(2000);
   expect(carMarker()).toMatchObject({
     stale: true,
-    caption: 'last seen 1 min ago',
+    caption: 'last seen',
   });
 });

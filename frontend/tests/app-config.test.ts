@@ -88,6 +88,6 @@ it('has its icons, its link scheme and Sentry’s plugin', () => {
   expect(pictures.filter((path) => !existsSync(join(root, path)))).toEqual([]);
   expect(LIVE_STATUS_URL).toMatch(`${config.scheme}://`);
   expect(config._internal.pluginHistory).toHaveProperty([
-    '@sentry/react-native',
+    '@sentry/react-native/expo',
   ]);
 });

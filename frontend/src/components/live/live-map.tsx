@@ -1,6 +1,7 @@
 import {
   endOf,
-  MINUTE,
+  type LatLng,
+  nextStopFor,
   type Person,
   startOf,
   type TripRider,
@@ -9,11 +10,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useGeoRoute } from '../../hooks/use-geo';
+import { useMe } from '../../hooks/use-me';
 import { useTripPositions } from '../../hooks/use-positions';
 import { about } from '../../services/i18n';
 import { isStale } from '../../services/live/ride-status';
 import type { Ride } from '../../stores/live.store';
 import { type MapMarker, RouteMap } from '../map/route-map';
+
+/** About 500 m. */
+const CELL_DEGREES = 0.005;
+
+/** The corners of a point's grid cell. Framing these moves the camera now and then, not with every ping. */
+function cellAround({ lat, lng }: LatLng): LatLng[] {
+  return [Math.floor, Math.ceil].map((round) => ({
+    lat: round(lat / CELL_DEGREES) * CELL_DEGREES,
+    lng: round(lng / CELL_DEGREES) * CELL_DEGREES,
+  }));
+}
 
 /** The route with its stops and everyone's marker. Pings redraw this, not the screen around it. */
 export function LiveMap({ ride }: { ride: Ride }): ReactElement {
@@ -41,10 +54,7 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
     if (!position) return [];
     const name = format.name(person);
     const stale = isStale(position, now);
-    const minutes = Math.floor((now - position.arrivedAt) / MINUTE);
-    const lastSeen = stale
-      ? t('live.lastSeen', { time: format.duration(minutes) })
-      : undefined;
+    const lastSeen = stale ? t('live.lastSeen') : undefined;
     const isDriver = person.id === trip.driverId;
     const who = isDriver ? t('live.driver', { name, ...about(person) }) : name;
     return [
@@ -61,11 +71,14 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
     ];
   }
 
+  const car = positions[trip.driverId];
+  const { point } = nextStopFor(useMe().id, trip, riders, car);
   const end = endOf(trip);
   const label = t('map.to', { address: end.address });
   return (
     <RouteMap
       line={useGeoRoute(trip)}
+      focus={car && [...cellAround(car), ...cellAround(point)]}
       // Later markers lie on top: the next pickup over the rest, and the car over all.
       markers={[
         { ...end, id: 'to', icon: 'flag', label },

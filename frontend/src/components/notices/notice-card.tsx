@@ -13,6 +13,7 @@ import { wordNotice } from '../../services/notices/wording';
 import { showToast } from '../../services/toasts';
 import { useServerClock } from '../../stores/clock.store';
 import type { ColourName } from '../../styles/tokens';
+import { ExtendButton } from '../schedules/extend-button';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -88,7 +89,7 @@ export function NoticeCard({
   const format = useFormat();
   const openNotice = useOpenNotice();
   const offset = useServerClock(({ offsetMinutes }) => offsetMinutes);
-  const { id, kind, readAt, requestId } = notice;
+  const { id, kind, readAt, requestId, scheduleId } = notice;
   const [icon, colour] = LOOKS[kind];
   const sentAt = wallClockAtOffset(Date.parse(notice.createdAt), offset);
   const open = (): void =>
@@ -115,6 +116,9 @@ export function NoticeCard({
       </NoticeRow>
       {kind === 'seat_freed' && requestId && !readAt && (
         <AskAgainButton requestId={requestId} onAsked={open} />
+      )}
+      {kind === 'schedule_ending' && scheduleId && (
+        <ExtendButton scheduleId={scheduleId} />
       )}
       {children}
     </Card>

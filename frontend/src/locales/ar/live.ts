@@ -23,7 +23,8 @@ export const live = {
   you_female: 'إنتي',
   driver: '{{name}}، السائق',
   driver_female: '{{name}}، السائقة',
-  lastSeen: 'آخر ظهور من {{time}}',
+  lastSeen: 'آخر ظهور',
+  carLastSeen: 'مفيش إشارة من العربية من {{time}}',
   noPosition: 'في انتظار موقع العربية',
   eta: 'بعد حوالي {{time}}',
   next: {

@@ -19,7 +19,8 @@ export const live = {
   noRiders: 'Nobody has a seat on this trip.',
   you: 'You',
   driver: '{{name}}, driver',
-  lastSeen: 'last seen {{time}} ago',
+  lastSeen: 'last seen',
+  carLastSeen: 'No signal from the car for {{time}}',
   noPosition: 'Waiting for the car’s location',
   eta: 'In about {{time}}',
   next: {

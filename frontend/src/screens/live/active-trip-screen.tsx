@@ -34,18 +34,23 @@ export function ActiveTripScreen({
 
   if (!('ride' in state)) {
     return (
-      <Screen title={t('live.title')}>
+      <Screen
+        title={t('live.title')}
+        footer={
+          'ending' in state && (
+            <Button
+              label={t('common.done')}
+              onPress={() => navigation.goBack()}
+            />
+          )
+        }
+      >
         {'ending' in state ? (
           <EmptyState
             icon={state.ending === 'completed' ? 'flag-outline' : 'car-outline'}
             title={t(`live.over.${state.ending}`)}
             hint={t('live.overHint')}
-          >
-            <Button
-              label={t('common.done')}
-              onPress={() => navigation.goBack()}
-            />
-          </EmptyState>
+          />
         ) : (
           <PendingState query={state.waitingFor} />
         )}

@@ -4,11 +4,13 @@ import {
   type LocalDate,
   type Notice,
   type NoticeDetails,
+  type Plate,
   type Trip,
 } from '@carpool/common';
 import { useSettings } from '../../stores/settings.store';
 import { formatDate, formatTime } from '../../utils/format';
 import { about, i18n } from '../i18n';
+import { inReadersLanguage } from '../quick-reasons';
 
 const DATES_NAMED = 4;
 
@@ -21,6 +23,11 @@ function day(date: LocalDate): string {
   const { language } = useSettings.getState();
   const pattern = language === 'ar' ? 'EEEE d MMMM' : 'EEE d MMM';
   return formatDate(date, pattern, language);
+}
+
+function unbroken(plate: Plate): string {
+  const { language } = useSettings.getState();
+  return formatPlate(plate, language).replace(/ /g, '\u00a0');
 }
 
 function daysOf({ dates, localDate }: NoticeDetails): string | undefined {
@@ -56,10 +63,9 @@ function changesLine({
   plate,
 }: NoticeDetails): string | undefined {
   if (changes.length === 0) return undefined;
-  const { language } = useSettings.getState();
   const items = changes.map((change) =>
     change === 'vehicle' && plate
-      ? i18n.t('notices.changedCar', { plate: formatPlate(plate, language) })
+      ? i18n.t('notices.changedCar', { plate: unbroken(plate) })
       : i18n.t(`notices.changed.${change}`),
   );
   return i18n.t('notices.changes', { items });
@@ -125,7 +131,8 @@ export function wordNotice(notice: Notice): Wording {
       changesLine(notice),
       reasonLine(notice),
       hintLine(notice),
-      message && i18n.t('notices.quote', { message }),
+      message &&
+        i18n.t('notices.quote', { message: inReadersLanguage(message) }),
     ]),
   };
 }
@@ -143,7 +150,7 @@ export function wordReminder(trip: Trip): Wording {
         ? i18n.t('notices.reminder.with', {
             name: driver.displayName,
             car: `${vehicle.make} ${vehicle.model}`,
-            plate: formatPlate(vehicle, language),
+            plate: unbroken(vehicle),
           })
         : i18n.t('trips.seatsTaken', { taken: seatsTaken, seats: trip.seats }),
     ]),
