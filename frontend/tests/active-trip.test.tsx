@@ -7,7 +7,9 @@ import { server } from './support/fake-server';
 import { phone } from './support/phone';
 import { KARIM, MONA, north, NOW, SEAT, tripOf } from './support/rides';
 
-jest.mock('../src/services/backend', () => require('./support/fake-server'));
+jest.mock('../src/services/backend', () =>
+  jest.requireActual('./support/fake-server'),
+);
 jest.mock('../src/components/map/route-map', () => ({
   RouteMap: jest.fn(() => null),
 }));

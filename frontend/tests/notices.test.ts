@@ -66,7 +66,9 @@ it('names neither a person nor a cause for what may be a block', async () => {
 
 it('records live-status calls in the local version', async () => {
   process.env.EXPO_PUBLIC_SERVICES = 'local';
-  const { notifier } = require('../src/services/notices/chosen-notifier');
+  const { notifier } = jest.requireActual(
+    '../src/services/notices/chosen-notifier',
+  );
   delete process.env.EXPO_PUBLIC_SERVICES;
   await notifier.updateLiveStatus('trip', { eta: '3 min' });
   await notifier.endLiveStatus('trip');

@@ -1,4 +1,5 @@
 // The phone's side of a trip with no screen open, as when the system wakes the app.
+import { runInNewContext } from 'node:vm';
 import { HOUR, MINUTE } from '@carpool/common';
 import { Platform } from 'react-native';
 import '../src/services/background-tasks';
@@ -20,7 +21,9 @@ import {
   tripOf,
 } from './support/rides';
 
-jest.mock('../src/services/backend', () => require('./support/fake-server'));
+jest.mock('../src/services/backend', () =>
+  jest.requireActual('./support/fake-server'),
+);
 
 const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
@@ -184,7 +187,7 @@ describe('the lock screen', () => {
       _jsx: element,
       _jsxs: element,
     };
-    const run = require('node:vm').runInNewContext(`(${layout})`, globals);
+    const run = runInNewContext(`(${layout})`, globals);
     const drawn = JSON.stringify(run(props, { colorScheme: 'dark' }));
     for (const words of [props.status, props.next, props.seats]) {
       expect(drawn).toContain(words);

@@ -1,8 +1,6 @@
-// The only file that loads Sentry. On the web it is a chunk of its own.
 import { captureException, type ErrorEvent, init } from '@sentry/react-native';
 import { scrub } from '../utils/scrub';
-
-export { captureException };
+import { sendReportsTo } from './crash-reports';
 
 function scrubbed(event: ErrorEvent): ErrorEvent {
   for (const exception of event.exception?.values ?? []) {
@@ -22,6 +20,7 @@ function scrubbed(event: ErrorEvent): ErrorEvent {
   };
 }
 
+/** From here on, Sentry captures unhandled errors by itself. */
 export function startSentry(dsn: string): void {
   init({
     dsn,
@@ -32,4 +31,5 @@ export function startSentry(dsn: string): void {
     enableAutoPerformanceTracing: false,
     beforeSend: scrubbed,
   });
+  sendReportsTo(captureException);
 }

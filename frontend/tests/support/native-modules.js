@@ -38,3 +38,8 @@ jest.mock(
 jest.mock('expo-task-manager', () => require('./phone').modules.taskManager);
 jest.mock('expo-widgets', () => require('./phone').modules.widgets);
 require('@shopify/flash-list/jestSetup');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
