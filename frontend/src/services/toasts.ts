@@ -1,4 +1,5 @@
 import { toast } from '@tamagui/toast';
+import { Keyboard } from 'react-native';
 
 export interface ToastAction {
   label: string;
@@ -16,6 +17,8 @@ export function showToast(
   message: string,
   { isError, action, durationMs }: ToastOptions = {},
 ): void {
+  // The keyboard would cover it.
+  if (isError) Keyboard.dismiss();
   toast.dismiss();
   (isError ? toast.error : toast.success)(message, {
     duration: durationMs ?? (action || isError ? 8000 : 3000),

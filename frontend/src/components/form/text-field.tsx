@@ -71,6 +71,8 @@ export function TextField({
             input.multiline && styles.multiline,
             { textAlign: isRtl ? 'right' : 'left' },
             ltr && styles.ltr,
+            // An empty input has no letters to take its direction from.
+            isRtl && !input.value && styles.rtl,
           ]}
         />
       </View>
@@ -127,5 +129,6 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: SPACE.s,
     textAlignVertical: 'top',
   },
+  rtl: { writingDirection: 'rtl' },
   ltr: { writingDirection: 'ltr' },
 }));

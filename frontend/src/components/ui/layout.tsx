@@ -14,14 +14,11 @@ export function Column({
   style,
   ...view
 }: Props): ReactElement {
+  const space = gap === 'none' ? 0 : SPACE[gap];
   return (
     <View
       {...view}
-      style={[
-        { gap: gap === 'none' ? 0 : SPACE[gap] },
-        grow && { flex: 1 },
-        style,
-      ]}
+      style={[{ rowGap: space, columnGap: space }, grow && { flex: 1 }, style]}
     />
   );
 }

@@ -12,6 +12,9 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 
+/** Clear of the tab bar, a screen's footer and a sheet's last button. */
+const ABOVE_BARS = 80;
+
 function ToastCard({ toast }: { toast: ToastT }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -53,10 +56,10 @@ function ToastCard({ toast }: { toast: ToastT }): ReactElement {
 
 function LatestToast(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const toast = useToasts().toasts.find((candidate) => !candidate.delete);
   return toast ? (
-    <View style={[styles.viewport, { top: top + SPACE.xs }]}>
+    <View style={[styles.viewport, { bottom: bottom + ABOVE_BARS }]}>
       <ToastCard key={toast.id} toast={toast} />
     </View>
   ) : null;

@@ -29,7 +29,7 @@ export const common = {
   everyDay: 'كل يوم',
   dayRange: '{{from}}–{{to}}',
   dayAndTime: '{{day}}، {{time}}',
-  list: '{{items}}',
+  list: '\u200f{{items}}',
   route: '\u200f{{from}} ← {{to}}',
   money: '{{amount}} ج.م',
   metres: '{{value}} م',
