@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
 import type { INestApplicationContext } from '@nestjs/common';
 import type { Command } from 'commander';
 import { createLog } from '../core/logs.ts';
@@ -78,4 +79,12 @@ export function addLocalCommands(program: Command): void {
     .description('run on this computer, with an embedded database')
     .option(...lan)
     .action((options: LocalOptions) => runLocal(dataDir(), options));
+  program
+    .command('demo')
+    .description('the same, in a separate folder, with sample commuters')
+    .option(...lan)
+    .action(async (options: LocalOptions) => {
+      const { seedDemo } = await import('./demo/seed.ts');
+      await runLocal(join(dataDir(), 'demo'), options, seedDemo);
+    });
 }
