@@ -4,9 +4,8 @@ import {
   HOUR,
   type Language,
   MINUTE,
-  problem,
-  Refusal,
   refuse,
+  refuseCode,
 } from '@carpool/common';
 import { Injectable, Logger } from '@nestjs/common';
 import { sql } from 'kysely';
@@ -23,11 +22,6 @@ const MAX_TRIES = 5;
 const CODES_PER_NUMBER_PER_HOUR = 5;
 
 type CodeFault = 'wrong_code' | 'code_expired';
-
-/** The fault is the reply's own code, and also sits beside the field. */
-function refuseCode(code: CodeFault): never {
-  throw new Refusal({ ...problem(code), fields: { code: problem(code) } });
-}
 
 /** One-time codes. Their limits are counted in the database, so they hold across servers. */
 @Injectable()

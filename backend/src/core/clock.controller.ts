@@ -1,9 +1,4 @@
-import {
-  type CairoClock,
-  cairoOffsetMinutes,
-  toCairo,
-  toIso,
-} from '@carpool/common';
+import { type CairoClock, cairoClockAt } from '@carpool/common';
 import { Controller, Get } from '@nestjs/common';
 import { Clock } from './clock.ts';
 import { Public } from './http/access.ts';
@@ -16,11 +11,6 @@ export class ClockController {
   @Public()
   @Get()
   read(): CairoClock {
-    const now = this.clock.now();
-    return {
-      now: toIso(now),
-      ...toCairo(now),
-      offsetMinutes: cairoOffsetMinutes(now),
-    };
+    return cairoClockAt(this.clock.now());
   }
 }
