@@ -2,7 +2,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { client, newPhone } from './people.ts';
 
 export async function startGateway() {
   const messages = [];
@@ -21,14 +20,6 @@ export async function startGateway() {
     sentTo: (phone: string) => messages.filter(({ to }) => to === phone),
     codeFor: (phone: string) =>
       /\d{6}/.exec(gateway.sentTo(phone).at(-1).text)[0],
-    /** Asks for a code and enters it. */
-    async signIn(carpool, phone = newPhone()) {
-      await client(carpool).ok.post('/auth/otp/request', { phone });
-      const code = gateway.codeFor(phone);
-      return (
-        await client(carpool).ok.post('/auth/otp/verify', { phone, code })
-      ).token;
-    },
     close() {
       server.close();
       server.closeAllConnections();
