@@ -39,10 +39,14 @@ function relaunch() {
     console.error(ADVICE);
     process.exit(1);
   }
-  const child = spawn(join(bin, 'node'), process.argv.slice(1), {
-    stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
-    env: { ...process.env, PATH: bin + delimiter + process.env.PATH },
-  });
+  const child = spawn(
+    join(bin, 'node'),
+    [...process.execArgv, ...process.argv.slice(1)],
+    {
+      stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
+      env: { ...process.env, PATH: bin + delimiter + process.env.PATH },
+    },
+  );
   process.on('SIGINT', () => child.kill('SIGINT'));
   process.on('SIGTERM', () => child.kill('SIGTERM'));
   child.on('exit', (code, signal) =>

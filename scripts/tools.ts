@@ -1,5 +1,5 @@
 // Finds the programs that tests need, and installs those that are missing.
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, globSync, realpathSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fromCondaForge } from './node24.js';
@@ -60,6 +60,21 @@ export function postgresProgram(name: string): string {
       'Install PostgreSQL 15 or newer, or set POSTGRES_BIN to the folder that holds its initdb.',
     );
   return join(process.env.POSTGRES_BIN, name);
+}
+
+/** For the benchmark's baselines only. */
+export function needPostgis(): void {
+  const ask = (flag: string): string =>
+    execFileSync(postgresProgram('pg_config'), [flag], {
+      encoding: 'utf8',
+    }).trim();
+  const control = join(ask('--sharedir'), 'extension/postgis.control');
+  const aptName = `postgresql-${/\d+/.exec(ask('--version'))?.[0]}-postgis-3`;
+  if (
+    !findOrInstall(() => (existsSync(control) ? control : undefined), aptName)
+  ) {
+    missing(`Install PostGIS for your PostgreSQL (${aptName} on Debian).`);
+  }
 }
 
 function findChromium(): string | undefined {

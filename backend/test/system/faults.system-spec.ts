@@ -33,8 +33,8 @@ let slots = 0;
 async function call(person, method, path, body?) {
   const key = randomUUID();
   for (let tries = 0; tries < MAX_TRIES; tries++) {
-    const reply = await client(servers[calls++ % 2], person.token)
-      [method](path, body)
+    const api = client(servers[calls++ % 2], person.token);
+    const reply = await api[method](path, body)
       .set('Idempotency-Key', key)
       .timeout(15_000)
       .catch(() => undefined);

@@ -1,8 +1,12 @@
+import { Logger } from '@nestjs/common';
 import pg from 'pg';
 import { connectionOptions } from '../database/connection.ts';
 
 /** The adapter's name for the default namespace. */
 const CHANNEL = 'socket.io#/';
+
+/** NOTIFY takes under 8,000, and each message gains a number. */
+export const MAX_PAYLOAD_BYTES = 7900;
 
 const ignore = (): void => undefined;
 
@@ -13,6 +17,8 @@ const ignore = (): void => undefined;
 export class ServerLink {
   private readonly sender: pg.Pool;
   private listener?: pg.Client;
+  private readonly waiting: string[] = [];
+  private nextBatch: Promise<unknown> = Promise.resolve();
   private lastSend: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -34,15 +40,35 @@ export class ServerLink {
     return Object.assign(listener, { release: ignore });
   }
 
-  query(text: string, values?: unknown[]): Promise<unknown> {
-    const result = this.sender.query(text, values);
-    this.lastSend = result.catch(ignore);
-    return result;
+  query(text: string, values: string[] = []): Promise<unknown> {
+    return text.startsWith('SELECT pg_notify')
+      ? this.notify(values[1] as string)
+      : this.inTurn(() => this.sender.query(text, values));
   }
 
   async close(): Promise<void> {
     // A command's revocations must reach the servers before it exits.
     await this.lastSend;
     await Promise.all([this.sender.end(), this.listener?.end()]);
+  }
+
+  /** Messages that gather while one batch is sent go together in the next. */
+  private notify(json: string): Promise<unknown> {
+    // PostgreSQL would fold equal messages of one batch into the first, so each gets a number.
+    this.waiting.push(`{"n":${this.waiting.length},${json.slice(1)}`);
+    if (this.waiting.length > 1) return this.nextBatch;
+    this.nextBatch = this.inTurn(() =>
+      this.sender.query(
+        'select count(pg_notify($1, message)) from unnest($2::text[]) message',
+        [CHANNEL, this.waiting.splice(0)],
+      ),
+    ).catch((error) => new Logger(ServerLink.name).warn(error));
+    return this.nextBatch;
+  }
+
+  private inTurn(send: () => Promise<unknown>): Promise<unknown> {
+    const result = this.lastSend.then(send);
+    this.lastSend = result.catch(ignore);
+    return result;
   }
 }

@@ -4,7 +4,7 @@ import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
-import { ServerLink } from './server-link.ts';
+import { MAX_PAYLOAD_BYTES, ServerLink } from './server-link.ts';
 
 /** On PostgreSQL, makes rooms and their events span every server. */
 export class SocketAdapter extends IoAdapter {
@@ -33,7 +33,10 @@ export class SocketAdapter extends IoAdapter {
     const errorHandler = (error: Error): void =>
       new Logger(SocketAdapter.name).warn(error);
     return server.adapter(
-      createAdapter(this.link as unknown as Pool, { errorHandler }),
+      createAdapter(this.link as unknown as Pool, {
+        errorHandler,
+        payloadThreshold: MAX_PAYLOAD_BYTES,
+      }),
     );
   }
 
