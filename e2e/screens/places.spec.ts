@@ -1,0 +1,172 @@
+import { routeBetween } from '@carpool/common';
+import {
+  HELIOPOLIS,
+  saveCommute,
+  savePlace,
+  saveRoute,
+} from '../../backend/test/support/places.ts';
+import {
+  button,
+  byTestId,
+  expect,
+  MAADI,
+  signUp,
+  signUpDriver,
+  SMART_VILLAGE,
+  tab,
+  text,
+} from '../support/app.ts';
+import { drawnMap, longPress } from '../support/map.ts';
+import { choosePlace, picker, placeField } from '../support/places.ts';
+import { tour } from '../support/tour.ts';
+
+const WORDS = {
+  en: {
+    name: 'Mona Adel',
+    driver: 'Karim Fathy',
+    labels: ['Home', 'Work', 'Heliopolis Club'],
+    addresses: [
+      'Road 9, Maadi',
+      'Smart Village, Giza',
+      'Merghany Street, Heliopolis',
+    ],
+    routes: ['Home → Work', 'Work → Home', 'Friday training at the club'],
+    typed: 'Madinet',
+  },
+  ar: {
+    name: 'منى عادل',
+    driver: 'كريم فتحي',
+    labels: ['البيت', 'الشغل', 'نادي هليوبوليس'],
+    addresses: [
+      'شارع ٩، المعادي',
+      'القرية الذكية، الجيزة',
+      'شارع الميرغني، مصر الجديدة',
+    ],
+    routes: ['البيت - الشغل', 'الشغل - البيت', 'تمرين الجمعة في النادي'],
+    typed: 'مدينة',
+  },
+};
+
+async function furnish(me, { labels, addresses, routes }, note) {
+  const { home, work } = await saveCommute(
+    me,
+    { label: routes[0], alert: true },
+    labels,
+  );
+  await me.ok.patch(`/places/${home.id}`, { address: addresses[0] });
+  await me.ok.patch(`/places/${work.id}`, { address: addresses[1], note });
+  await savePlace(me, { label: labels[2], address: addresses[2] });
+  await saveRoute(me, {
+    label: routes[1],
+    from: SMART_VILLAGE,
+    to: MAADI,
+    usualTime: '17:00',
+  });
+  await saveRoute(me, { label: routes[2], to: HELIOPOLIS, weekdays: [5] });
+}
+
+tour(
+  'a new user’s Home, Saved and search',
+  async ({ server, open, t, stop, language }) => {
+    const words = WORDS[language];
+    const page = await open(await signUp(server, { displayName: words.name }));
+    await expect(button(page, t('places.route.add'))).toBeVisible();
+    await stop(page, 'home-empty');
+
+    await button(page, t('home.fromTo')).click();
+    await drawnMap(page);
+    await stop(page, 'search-start');
+    await placeField(page, t('places.from')).click();
+    await picker(page).getByRole('textbox').fill('qqqqq');
+    await expect(text(page, t('places.picker.none'))).toBeVisible();
+    await stop(page, 'picker-empty');
+    await button(page, t('places.picker.onMap')).click();
+    await longPress(page);
+    await expect(button(page, t('places.picker.usePoint'))).toBeEnabled();
+    await stop(page, 'picker-map');
+    await button(page, t('places.picker.usePoint')).click();
+    await placeField(page, t('places.to')).click();
+    await choosePlace(page, words.typed, '');
+    await expect(text(page, t('search.none'))).toBeVisible();
+    await drawnMap(page);
+    await stop(page, 'search-empty');
+    await button(page, t('common.back')).click();
+
+    await tab(page, t('common.tabs.Saved')).click();
+    await stop(page, 'saved-places-empty');
+    await tab(page, t('places.tabs.routes')).click();
+    await stop(page, 'saved-routes-empty');
+    await tab(page, t('places.tabs.places')).click();
+    await button(page, t('places.add.home')).click();
+    await drawnMap(page);
+    await stop(page, 'place-new');
+  },
+);
+
+tour(
+  'a commuter’s Home, Saved and search',
+  async ({ server, open, t, stop, language }) => {
+    const words = WORDS[language];
+    const me = await signUpDriver(server, {
+      displayName: words.name,
+      gender: 'female',
+    });
+    const driver = await signUpDriver(server, { displayName: words.driver });
+    const commute = routeBetween(
+      { ...MAADI, address: words.addresses[0] },
+      { ...SMART_VILLAGE, address: words.addresses[1] },
+    );
+    await driver.publish(commute);
+    await driver.publish({
+      ...commute,
+      departAt: '2027-01-10T07:45',
+      fuelCost: 90,
+    });
+    await driver.seat(
+      me,
+      await driver.publish({ ...commute, departAt: '2027-01-11T07:30' }),
+    );
+    await furnish(me, words, t('places.place.noteExample'));
+    const page = await open(me);
+    const back = () => button(page, t('common.back')).click();
+    await expect(byTestId(page, 'route-tile').first()).toContainText(
+      t('places.route.rides', { count: 2 }),
+    );
+    await stop(page, 'home');
+
+    await byTestId(page, 'route-tile').first().click();
+    await drawnMap(page);
+    await stop(page, 'search-results');
+    await placeField(page, t('places.to')).click();
+    await stop(page, 'picker');
+    await picker(page).getByRole('textbox').fill(words.typed);
+    await expect(text(page, t('places.picker.results'))).toBeVisible();
+    await stop(page, 'picker-results');
+    await button(picker(page), t('common.back')).click();
+    await button(page, /^±/).click();
+    await expect(button(page, t('common.done'))).toBeInViewport({ ratio: 1 });
+    await stop(page, 'search-when');
+    await button(page, t('common.done')).click();
+    await back();
+
+    await page.getByRole('radio').last().click();
+    await stop(page, 'home-driver');
+    await button(page, t('common.tabs.Saved')).click();
+    await stop(page, 'saved-places');
+    await byTestId(page, 'place-card').nth(1).click();
+    await drawnMap(page);
+    await stop(page, 'place-edit');
+    await back();
+    await button(page, t('places.place.reorder')).click();
+    await stop(page, 'saved-places-order');
+    await tab(page, t('places.tabs.routes')).click();
+    await stop(page, 'saved-routes');
+    await byTestId(page, 'route-card')
+      .filter({ hasText: words.routes[2] })
+      .click();
+    await drawnMap(page);
+    await stop(page, 'saved-route');
+    await button(page, t('places.route.edit')).click();
+    await stop(page, 'route-form');
+  },
+);
