@@ -159,7 +159,7 @@ test('a driver’s tile fills a schedule, and the start is moved away from Home'
   await expect(text(page, 'This trip starts at your home')).toBeVisible();
   await button(page, 'Start from there').click();
   await expect(text(page, 'This trip starts at your home')).toHaveCount(0);
-  await field(page, /Fuel cost/).fill('120');
+  await field(page, 'Total fuel cost (EGP)').fill('120');
   await button(page, /^Publish/).click();
 
   const schedules = async () => (await me.ok.get('/schedules')).items;

@@ -70,14 +70,14 @@ tour(
   async ({ server, open, t, stop, language }) => {
     const words = WORDS[language];
     const page = await open(await signUp(server, { displayName: words.name }));
-    await expect(button(page, t('places.route.add'))).toBeVisible();
+    await expect(button(page, t('places.add.home'))).toBeVisible();
     await stop(page, 'home-empty');
 
     await button(page, t('home.fromTo')).click();
     await drawnMap(page);
     await stop(page, 'search-start');
     await placeField(page, t('places.from')).click();
-    await picker(page).getByRole('textbox').fill('qqqqq');
+    await picker(page).getByRole('textbox').fill('xyzzy plugh');
     await expect(text(page, t('places.picker.none'))).toBeVisible();
     await stop(page, 'picker-empty');
     await button(page, t('places.picker.onMap')).click();
@@ -151,6 +151,10 @@ tour(
 
     await page.getByRole('radio').last().click();
     await stop(page, 'home-driver');
+    await byTestId(page, 'route-tile').first().click();
+    await drawnMap(page);
+    await stop(page, 'near-home');
+    await back();
     await button(page, t('common.tabs.Saved')).click();
     await stop(page, 'saved-places');
     await byTestId(page, 'place-card').nth(1).click();

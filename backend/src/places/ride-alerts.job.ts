@@ -50,6 +50,8 @@ export class RideAlertsJob {
     if (trips.length === 0) return;
     const byId = new Map(trips.map((trip) => [trip.id, trip]));
     await this.db.transact(async () => {
+      // PostgreSQL would compile the match query, which takes longer than running it.
+      await this.db.rows(sql`set local jit = off`);
       const matches = await this.claimMatches(trips);
       await this.inbox.send(
         matches.map((match) =>
@@ -80,13 +82,14 @@ export class RideAlertsJob {
           r.user_id, o.id as offer_id, r.id as route_id, t.id as trip_id
         from json_to_recordset(${JSON.stringify(probes)}::text::json) as p(
           id uuid, "cellPairs" float8[], weekday jsonb,
-          earliest text collate "C", latest text collate "C", "isTripDay" boolean)
+          earliest text, latest text, "isTripDay" boolean)
         cross join lateral (select * from trip where id = p.id offset 0) t
         cross join lateral (select coalesce(t.schedule_id, t.id) as id) o
         cross join lateral (
           select r.id, r.user_id from saved_route r
           where r.alert and r.cell_pair = any(p."cellPairs")
-            and coalesce(r.usual_time between p.earliest and p.latest, p."isTripDay")
+            and (r.usual_time between p.earliest and p.latest
+              or (r.usual_time is null and p."isTripDay"))
             and (r.weekdays = '[]' or r.weekdays @> p.weekday)
             and r.user_id <> t.driver_id and ${goesTheSameWaySql('r', 't')}
           offset 0) r

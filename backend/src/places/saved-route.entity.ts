@@ -17,7 +17,7 @@ import { PlaceEntity } from './place.entity.ts';
 @Unique({ properties: ['fromPlaceId', 'toPlaceId'] })
 @Index({
   name: 'saved_route_alert_index',
-  properties: ['cellPair'],
+  properties: ['cellPair', 'usualTime'],
   where: 'alert',
 })
 export class SavedRouteEntity implements SavedRouteRecord, RouteEnds {

@@ -17,8 +17,8 @@ export type Way = { from: Point; to: Point } & Partial<
 interface TakeRoute {
   /** Searches at `departure`, else at the next usual one. */
   search: (way: Way, departure?: WallClock) => void;
-  /** Fills Offer Ride. With days, it starts as a schedule. */
-  offer: (way: Way) => void;
+  /** Fills Offer Ride. A route with days starts as a schedule, unless told not to. */
+  offer: (way: Way, repeats?: boolean) => void;
 }
 
 export function useTakeRoute(): TakeRoute {
@@ -33,11 +33,12 @@ export function useTakeRoute(): TakeRoute {
         date: departure?.localDate,
         time: departure?.localTime,
       }),
-    offer: ({ from, to, usualTime, weekdays }) =>
+    offer: (way, repeats = Boolean(way.weekdays?.length)) =>
       navigation.navigate('OfferRide', {
-        route: routeBetween(from, to),
-        time: usualTime,
-        weekdays: weekdays?.length ? weekdays : undefined,
+        route: routeBetween(way.from, way.to),
+        date: repeats ? undefined : next(way)?.localDate,
+        time: way.usualTime,
+        weekdays: repeats ? way.weekdays : undefined,
       }),
   };
 }

@@ -20,22 +20,32 @@ import { KIND_ICONS } from './place-row';
 
 interface Props {
   start: Point | null;
-  /** The meeting point lies on the way here. */
-  end?: Point | null;
+  end: Point | null;
   onMove: (start: Point) => void;
+  /** Given this, a destination at home is warned of too. */
+  onMoveEnd?: (end: Point) => void;
+}
+
+interface OfferProps {
+  home: Place;
+  /** The trip's other end. The meeting point lies on the way there. */
+  far: Point;
+  label: string;
+  onMove: (point: Point) => void;
 }
 
 const MAP_HEIGHT = 140;
 
 function MeetingPointOffer({
   home,
-  end,
+  far,
+  label,
   onMove,
-}: Pick<Props, 'onMove'> & { home: Place; end: Point }): ReactElement | null {
+}: OfferProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const lookUp = useAddressLookup();
-  const way = useGeoRoute(routeBetween(home, end));
+  const way = useGeoRoute(routeBetween(home, far));
   const spot = way && meetingPointOn(way.points, home);
   const { data: point } = useQuery({
     queryKey: ['geo', 'meeting-point', spot],
@@ -67,11 +77,7 @@ function MeetingPointOffer({
           distance: format.distance(distanceM(home, point)),
         })}
       </AppText>
-      <Button
-        kind="outline"
-        label={t('places.nearHome.move')}
-        onPress={() => onMove(point)}
-      />
+      <Button kind="outline" label={label} onPress={() => onMove(point)} />
     </>
   );
 }
@@ -81,17 +87,33 @@ export function NearHomeWarning({
   start,
   end,
   onMove,
+  onMoveEnd,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const home = usePlaces().data?.find(({ kind }) => kind === 'home');
-  if (!home || !start || !isNearHome(start, home)) return null;
+  const sides = [
+    { side: 'start', point: start, far: end, move: onMove },
+    { side: 'end', point: end, far: start, move: onMoveEnd },
+  ] as const;
+  const exposed = sides.find(
+    ({ point }) => home && point && isNearHome(point, home),
+  );
+  if (!home || !exposed?.move) return null;
+  const { side, far, move } = exposed;
   return (
     <Banner
       icon="shield-outline"
       colour="pin"
-      text={t('places.nearHome.warning')}
+      text={t(`places.nearHome.${side}`)}
     >
-      {end && <MeetingPointOffer home={home} end={end} onMove={onMove} />}
+      {far && (
+        <MeetingPointOffer
+          home={home}
+          far={far}
+          label={t(`places.nearHome.move.${side}`)}
+          onMove={move}
+        />
+      )}
     </Banner>
   );
 }

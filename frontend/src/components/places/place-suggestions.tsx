@@ -4,6 +4,7 @@ import {
   type LatLng,
   placeAt,
   type Point,
+  wordsOf,
 } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,8 +33,16 @@ export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
   const home = places.find(({ kind }) => kind === 'home');
   const search = useGeoSearch(typed, near ?? home ?? recents.points[0]);
 
-  const matches = (...words: string[]): boolean =>
-    words.join(' ').toLowerCase().includes(typed.trim().toLowerCase());
+  const wanted = wordsOf(typed, { unfinished: true });
+  const matches = (...texts: string[]): boolean => {
+    const text = texts.join(' ');
+    const words = wordsOf(text);
+    // The plain test keeps a place listed while an article is half typed.
+    return (
+      text.toLowerCase().includes(typed.trim().toLowerCase()) ||
+      wanted.every((start) => words.some((word) => word.startsWith(start)))
+    );
+  };
   const saved = places.filter((place) =>
     matches(place.label, place.address, place.note),
   );
@@ -88,7 +97,7 @@ export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
           testID="suggestion"
           icon="location-outline"
           title={place.name}
-          details={[place.address]}
+          details={[place.area ?? place.address]}
           onPress={() => onPick(place)}
         >
           {near && (

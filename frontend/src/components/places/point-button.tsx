@@ -1,6 +1,5 @@
 import type { LatLng, Point } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSavedPlaceAt } from '../../hooks/use-places';
 import { type ColourName, SPACE } from '../../styles/tokens';
@@ -35,13 +34,14 @@ export function PointButton({
   colour,
   style,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
   const name = useSavedPlaceAt(value)?.label ?? value?.address;
+  const address = name === value?.address ? undefined : value?.address;
+  const shown = [name ?? placeholder, address].join(' ').trim();
   return (
     <>
       <Tappable
-        aria-label={name ? t('places.fieldValue', { label, name }) : label}
+        aria-label={`${label}: ${shown}`}
         onPress={() => setPicking(true)}
         style={style}
       >
@@ -50,9 +50,9 @@ export function PointButton({
           <AppText numberOfLines={2} colour={name ? 'text' : 'placeholder'}>
             {name ?? placeholder}
           </AppText>
-          {value && name !== value.address && (
+          {address !== undefined && (
             <AppText variant="caption" numberOfLines={1}>
-              {value.address}
+              {address}
             </AppText>
           )}
         </Column>

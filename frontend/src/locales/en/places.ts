@@ -5,7 +5,6 @@ export const places = {
   none: 'No saved places yet',
   addHint: 'Save a place once, and never type it again.',
   choose: 'Choose a place',
-  fieldValue: '{{label}}: {{name}}',
   from: 'From',
   to: 'To',
   whereFrom: 'Where from?',
@@ -93,9 +92,10 @@ export const places = {
     rides_other: '{{count}} rides',
   },
   nearHome: {
-    warning:
-      'This trip starts at your home, and anyone who finds it can see where it starts.',
-    suggestion: 'You could meet {{distance}} along your way: {{address}}.',
-    move: 'Start from there',
+    start: 'This trip starts at your home. Anyone who finds it can see where.',
+    end: 'This trip ends at your home. Anyone who finds it can see where.',
+    suggestion:
+      'A meeting point on your way, {{distance}} from home: {{address}}.',
+    move: { start: 'Start from there', end: 'End there' },
   },
 };

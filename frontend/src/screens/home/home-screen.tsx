@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '../../components/notices/inbox-button';
 import { SearchPill } from '../../components/places/search-pill';
+import { SkipNextTripButton } from '../../components/schedules/skip-next-trip-button';
 import { IconButton } from '../../components/ui/icon-button';
 import { Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
@@ -56,7 +57,8 @@ export function HomeScreen(): ReactElement {
       />
       <PlaceChips isDriver={isDriver} />
       <RouteRail isDriver={isDriver} />
-      <NextTrip>{null}</NextTrip>
+      <NextTrip />
+      {isDriver && <SkipNextTripButton />}
     </Screen>
   );
 }

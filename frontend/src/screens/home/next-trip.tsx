@@ -1,5 +1,5 @@
 import { isOpenRequest } from '@carpool/common';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../components/places/section-heading';
 import { TripCard } from '../../components/trips/trip-card';
@@ -19,8 +19,8 @@ export function TripUnderWay(): ReactElement | null {
   ) : null;
 }
 
-/** The next trip that is still on. `children` go under its card. */
-export function NextTrip({ children }: { children?: ReactNode }): ReactElement {
+/** The next trip that is still on. */
+export function NextTrip(): ReactElement {
   const { t } = useTranslation();
   const upcoming = useMyTrips('upcoming');
   const trip = upcoming.data?.find(
@@ -38,7 +38,6 @@ export function NextTrip({ children }: { children?: ReactNode }): ReactElement {
         ) : (
           <PendingState query={upcoming} />
         ))}
-      {children}
     </Column>
   );
 }

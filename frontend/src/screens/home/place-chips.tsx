@@ -32,7 +32,7 @@ export function PlaceChips({
   const { data: places } = usePlaces();
   const { data: routes = [] } = useSavedRoutes();
   const [awaitingStart, setAwaitingStart] = useState<Place>();
-  if (!places) return null;
+  if (!places?.length) return null;
 
   function go(from: Point, to: Point): void {
     const way = savedRouteBetween(routes, from, to) ?? { from, to };
@@ -45,8 +45,9 @@ export function PlaceChips({
     if (start && !isSameSpot(start, place)) go(start, place);
     else setAwaitingStart(place);
   };
+  // Until there is a route, the set-up card asks for these.
   const missing = (['home', 'work'] as const).filter(
-    (kind) => !places.some((place) => place.kind === kind),
+    (kind) => routes.length > 0 && !places.some((place) => place.kind === kind),
   );
 
   return (

@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { RouteTile, useTileSide } from '../../components/places/route-tile';
 import { SectionHeading } from '../../components/places/section-heading';
 import { AppText } from '../../components/ui/app-text';
-import { Banner } from '../../components/ui/banner';
-import { Button } from '../../components/ui/button';
 import { Icon } from '../../components/ui/icon';
 import { Column } from '../../components/ui/layout';
 import { Tappable } from '../../components/ui/tappable';
@@ -16,6 +14,7 @@ import { useRouteRides, useSavedRoutes } from '../../hooks/use-saved-routes';
 import { useTakeRoute } from '../../hooks/use-take-route';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SPACE } from '../../styles/tokens';
+import { CommuteSetup } from './commute-setup';
 import { Rail } from './rail';
 
 type Tile = ComponentProps<typeof RouteTile>;
@@ -80,22 +79,7 @@ export function RouteRail({
   const add = (): void => navigation.navigate('RouteForm');
 
   if (!routes) return null;
-  if (routes.length === 0) {
-    return (
-      <Banner
-        icon="bookmark-outline"
-        text={t(isDriver ? 'home.saveCommuteDriver' : 'home.saveCommute')}
-      >
-        <Button
-          writes
-          kind="add"
-          icon="add"
-          label={t('places.route.add')}
-          onPress={add}
-        />
-      </Banner>
-    );
-  }
+  if (routes.length === 0) return <CommuteSetup isDriver={isDriver} />;
   return (
     <Column gap="none">
       <SectionHeading

@@ -29,7 +29,10 @@ export function PlaceDetails({ place, editing }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, kind, point } = editing;
-  const others = (usePlaces().data ?? []).filter(({ id }) => id !== place?.id);
+  // Once saved, the place is among them, and must not be taken for its own twin.
+  const others = (usePlaces().data ?? []).filter(
+    ({ id }) => id !== place?.id && !editing.isSaving,
+  );
   const { data: routes = [] } = useSavedRoutes();
   const input = { control: form.control, readOnly: useIsOffline() };
 

@@ -67,13 +67,14 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
         />
       </View>
       {point && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.details}
-          contentContainerStyle={styles.fields}
-        >
-          <PlaceDetails place={place} editing={editing} />
-        </ScrollView>
+        <View style={styles.details}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.fields}
+          >
+            <PlaceDetails place={place} editing={editing} />
+          </ScrollView>
+        </View>
       )}
       {isSearching && (
         <PlacePicker

@@ -176,7 +176,7 @@ function MainActions({ route }: Props): ReactElement {
         grow
         kind="outline"
         label={t('places.route.offerOnce')}
-        onPress={() => take.offer({ ...route, weekdays: [] })}
+        onPress={() => take.offer(route, false)}
       />
       <Button
         grow

@@ -39,6 +39,7 @@ export interface PlaceForm {
   point: Point | null;
   /** The name that it gets if none is typed. */
   defaultLabel: string;
+  /** Stays true once saved, while the screen slides away. */
   isSaving: boolean;
   moveTo: (point: Point) => void;
   save: () => void;
@@ -72,6 +73,7 @@ export function usePlaceForm(
     name: ['kind', 'address'],
   });
   const [moved, setMoved] = useState<Point>();
+  const [isLeaving, setLeaving] = useState(false);
   const point = moved ?? place ?? null;
   const allowLeaving = useDiscardGuard(
     form.formState.isDirty || moved !== undefined,
@@ -82,6 +84,7 @@ export function usePlaceForm(
       : t(`places.kind.${kind}`);
 
   function leave(message: string): void {
+    setLeaving(true);
     allowLeaving();
     navigation.goBack();
     showToast(message);
@@ -132,7 +135,7 @@ export function usePlaceForm(
     point,
     defaultLabel,
     remove,
-    isSaving: saving.isPending,
+    isSaving: saving.isPending || isLeaving,
     moveTo: (next) => {
       const isOwnWording =
         typedAddress !== '' && typedAddress !== moved?.address;

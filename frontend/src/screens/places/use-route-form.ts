@@ -10,6 +10,7 @@ import {
   toPoint,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Ends } from '../../components/places/ends-field';
@@ -46,6 +47,7 @@ interface RouteForm {
   defaultLabel?: string;
   /** Another saved route between the same places. */
   twin?: SavedRoute;
+  /** Stays true once saved, while the screen slides away. */
   isSaving: boolean;
   save: () => void;
 }
@@ -99,6 +101,7 @@ export function useRouteForm(
   );
   const values = useWatch({ control: form.control }) as Values;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const [isLeaving, setLeaving] = useState(false);
   const { from, to } = values.ends;
   const twin = from && to ? savedRouteBetween(others, from, to) : undefined;
   // Saving a pair twice would keep the first route and drop what was entered here.
@@ -129,6 +132,7 @@ export function useRouteForm(
     saving.run(target ? { ...input, id: target.id } : input, {
       onRefused: form.showRefusal,
       onDone: (saved) => {
+        setLeaving(true);
         allowLeaving();
         navigation.goBack();
         showToast(t('places.saved', { label: saved.label }));
@@ -141,7 +145,7 @@ export function useRouteForm(
     values,
     defaultLabel,
     twin,
-    isSaving: saving.isPending,
+    isSaving: saving.isPending || isLeaving,
     set: (name) => (value) =>
       form.setValue(name, value as never, {
         shouldDirty: true,

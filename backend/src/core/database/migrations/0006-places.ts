@@ -42,7 +42,7 @@ export class Migration0006Places extends Migration {
         primary key ("id")
       );`);
     this.addSql(
-      `create index "saved_route_alert_index" on "saved_route" ("cell_pair") where alert;`,
+      `create index "saved_route_alert_index" on "saved_route" ("cell_pair", "usual_time") where alert;`,
     );
     this.addSql(
       `create index "saved_route_to_place_id_index" on "saved_route" ("to_place_id");`,
