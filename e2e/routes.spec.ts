@@ -16,7 +16,7 @@ import {
   toast,
 } from './support/app.ts';
 import { marker } from './support/map.ts';
-import { pickPlace, placeField } from './support/places.ts';
+import { picker, pickPlace, placeField } from './support/places.ts';
 
 const routesOf = async (person) => (await person.ok.get('/routes')).items;
 
@@ -157,6 +157,9 @@ test('a driver’s tile fills a schedule, and the start is moved away from Home'
   await byTestId(page, 'route-tile').click();
   await expect(placeField(page, 'From')).toContainText('Home');
   await expect(text(page, 'This trip starts at your home')).toBeVisible();
+  await button(page, 'Adjust').click();
+  await expect(marker(page, 'pin')).toBeVisible();
+  await button(picker(page), 'Back').click();
   await button(page, 'Start from there').click();
   await expect(text(page, 'This trip starts at your home')).toHaveCount(0);
   await field(page, 'Total fuel cost (EGP)').fill('120');

@@ -50,8 +50,6 @@ export class RideAlertsJob {
     if (trips.length === 0) return;
     const byId = new Map(trips.map((trip) => [trip.id, trip]));
     await this.db.transact(async () => {
-      // PostgreSQL would compile the match query, which takes longer than running it.
-      await this.db.rows(sql`set local jit = off`);
       const matches = await this.claimMatches(trips);
       await this.inbox.send(
         matches.map((match) =>

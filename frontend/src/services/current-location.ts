@@ -7,6 +7,8 @@ import {
 
 /** Indoors, a phone may wait for a fix without end. */
 const PATIENCE_MS = 15_000;
+/** Without `maximumAge`, the web version returns its first fix for ever. */
+const FRESH_FIX = { accuracy: Accuracy.High, maximumAge: 0 };
 
 /** One foreground fix. It asks for permission if that is still open. */
 export async function currentLocation(): Promise<
@@ -16,7 +18,7 @@ export async function currentLocation(): Promise<
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
     const { coords } = await Promise.race([
-      getCurrentPositionAsync({ accuracy: Accuracy.High }),
+      getCurrentPositionAsync(FRESH_FIX),
       new Promise<never>((_, reject) => {
         timer = setTimeout(reject, PATIENCE_MS);
       }),

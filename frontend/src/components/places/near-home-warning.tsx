@@ -7,7 +7,7 @@ import {
   routeBetween,
 } from '@carpool/common';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useAddressLookup, useGeoRoute } from '../../hooks/use-geo';
@@ -16,6 +16,8 @@ import { RouteMap } from '../map/route-map';
 import { AppText } from '../ui/app-text';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { Row } from '../ui/layout';
+import { PlacePicker } from './place-picker';
 import { KIND_ICONS } from './place-row';
 
 interface Props {
@@ -45,6 +47,7 @@ function MeetingPointOffer({
   const { t } = useTranslation();
   const format = useFormat();
   const lookUp = useAddressLookup();
+  const [isAdjusting, setAdjusting] = useState(false);
   const way = useGeoRoute(routeBetween(home, far));
   const spot = way && meetingPointOn(way.points, home);
   const { data: point } = useQuery({
@@ -77,7 +80,29 @@ function MeetingPointOffer({
           distance: format.distance(distanceM(home, point)),
         })}
       </AppText>
-      <Button kind="outline" label={label} onPress={() => onMove(point)} />
+      <Row wrap gap="m">
+        <Button
+          grow
+          kind="outline"
+          label={label}
+          onPress={() => onMove(point)}
+        />
+        <Button
+          kind="link"
+          label={t('places.nearHome.adjust')}
+          onPress={() => setAdjusting(true)}
+        />
+      </Row>
+      {isAdjusting && (
+        <PlacePicker
+          map="first"
+          title={t('places.nearHome.title')}
+          value={point}
+          near={home}
+          onPick={onMove}
+          onClose={() => setAdjusting(false)}
+        />
+      )}
     </>
   );
 }

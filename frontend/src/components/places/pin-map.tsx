@@ -55,7 +55,7 @@ export function PinMap({
             : []
         }
         focus={focus ? [focus] : []}
-        inset={{ bottom: CONTROL_HEIGHT + SPACE.m }}
+        inset={{ bottom: CONTROL_HEIGHT + SPACE.l }}
         onLongPress={pin.drop}
         onMarkerDrag={(_, to) => pin.drop(to)}
       />

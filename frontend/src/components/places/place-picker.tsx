@@ -22,8 +22,8 @@ interface Props {
   value?: Point | null;
   /** Results are ranked by their distance from here, else from Home. */
   near?: LatLng | null;
-  /** For a screen that has a map of its own. */
-  withoutMap?: boolean;
+  /** It opens on the list, unless this says on the map, or that the screen has a map of its own. */
+  map?: 'first' | 'none';
   /** Gets the point alone, without a saved place's label or note. */
   onPick: (point: Point) => void;
   onClose: () => void;
@@ -60,13 +60,13 @@ export function PlacePicker({
   title,
   value,
   near,
-  withoutMap,
+  map,
   onPick,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const [isOnMap, setOnMap] = useState(false);
+  const [isOnMap, setOnMap] = useState(map === 'first');
   const hasSaved = Boolean(usePlaces().data?.length);
   const { remember } = useRecentPlaces();
 
@@ -80,7 +80,10 @@ export function PlacePicker({
   const leaveMap = (): void => setOnMap(false);
 
   return (
-    <PickerFrame title={title} onBack={isOnMap ? leaveMap : onClose}>
+    <PickerFrame
+      title={title}
+      onBack={isOnMap && map !== 'first' ? leaveMap : onClose}
+    >
       {isOnMap ? (
         <MapStep value={value} near={near} onPick={pick} onClose={leaveMap} />
       ) : (
@@ -96,11 +99,11 @@ export function PlacePicker({
             onChangeText={setTyped}
             error={here.error}
             // The keyboard would cover the saved places, which most people came for.
-            autoFocus={!hasSaved || withoutMap}
+            autoFocus={!hasSaved || map === 'none'}
             autoCorrect={false}
             returnKeyType="search"
           />
-          {!withoutMap && (
+          {map !== 'none' && (
             <Row wrap>
               <Chip
                 icon="locate"

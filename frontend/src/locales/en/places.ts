@@ -96,6 +96,8 @@ export const places = {
     end: 'This trip ends at your home. Anyone who finds it can see where.',
     suggestion:
       'A meeting point on your way, {{distance}} from home: {{address}}.',
+    title: 'Meeting point',
+    adjust: 'Adjust',
     move: { start: 'Start from there', end: 'End there' },
   },
 };

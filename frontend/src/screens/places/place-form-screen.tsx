@@ -78,7 +78,7 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
       )}
       {isSearching && (
         <PlacePicker
-          withoutMap
+          map="none"
           title={title}
           near={point}
           onPick={jumpTo}
