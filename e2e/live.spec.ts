@@ -86,7 +86,7 @@ test('acceptance 9: the passenger sees the driver move, and nobody else does', a
   spy.disconnect();
 });
 
-test('pings resume unaided after a restart and a failed handshake', async ({
+test('pings resume unaided after a restart and a failed handshake, until the rider cancels', async ({
   server,
   open,
 }) => {
@@ -122,6 +122,10 @@ test('pings resume unaided after a restart and a failed handshake', async ({
     );
   }).toPass();
   expect(turnedAway.size).toBe(2);
+
+  await button(waiting, 'Cancel').click();
+  await button(sheet(waiting), 'Cancel seat').click();
+  await expect(text(waiting, 'You have no seat on this trip')).toBeVisible();
 });
 
 test('a rider who was offline when the trip ended sees it end and stops sharing', async ({

@@ -42,3 +42,28 @@ test('with notifications denied, My Trips and the inbox carry the news', async (
   await tab(page, 'My Trips').click();
   await expect(banner).toHaveCount(0);
 });
+
+test('with notifications allowed, a notice is one and opens its screen', async ({
+  server,
+  open,
+}) => {
+  const driver = await signUpDriver(server);
+  const trip = await driver.publish();
+  const page = await open(driver, { permissions: ['notifications'] });
+  await expect(button(page, 'Notifications')).toBeVisible();
+  await page.evaluate(() => {
+    window.Notification = new Proxy(Notification, {
+      construct: (Real, args) => (window.shown = new Real(...args)),
+    });
+  });
+
+  await (await signUp(server)).ask(trip);
+  await expect
+    .poll(() => page.evaluate(() => window.shown?.title))
+    .toBe('Mona asked for a seat');
+  await page.evaluate(() => window.shown.dispatchEvent(new Event('click')));
+  await expect(button(page, /^Accept/)).toBeVisible();
+  await expect
+    .poll(async () => (await driver.notices())[0].readAt)
+    .toBeDefined();
+});

@@ -38,19 +38,27 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
   const { id } = await driver.seat(second, trip, { seats: 2, pickup });
   const myTrips = t('common.tabs.MyTrips');
 
+  await server.sql('delete from notice');
   const waiting = await open(rider, { permissions: [] });
-  await button(waiting, t('notices.inboxWithUnread', { count: 1 })).click();
-  await expect(byTestId(waiting, 'notice')).toHaveCount(1);
+  await button(waiting, t('notices.inbox')).click();
+  await expect(text(waiting, t('notices.none'))).toBeVisible();
+  await stop(waiting, 'inbox-empty');
   await driver.ok.patch(`/trips/${trip.id}`, { departAt: '2027-01-10T07:35' });
   const later = await rider.ask(
     await driver.publish({ departAt: '2027-01-11T07:30' }),
   );
   await driver.ok.post(`/requests/${later.id}/decline`, { message: names[3] });
-  await expect(byTestId(waiting, 'notice')).toHaveCount(3);
+  await expect(byTestId(waiting, 'notice')).toHaveCount(2);
   await stop(waiting, 'inbox');
+  await waiting.addInitScript(() =>
+    Object.defineProperty(Notification, 'permission', { value: 'default' }),
+  );
   await waiting.reload();
   await tab(waiting, myTrips).click();
-  await expect(byTestId(waiting, 'notices-banner')).toBeVisible();
+  await expect(button(waiting, t('notices.turnOn'))).toBeVisible();
+  await stop(waiting, 'my-trips-invitation');
+  await button(waiting, t('common.notNow')).click();
+  await expect(byTestId(waiting, 'notice')).toBeVisible();
   await stop(waiting, 'my-trips-banner');
 
   await start();
@@ -71,6 +79,11 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
     'true',
   );
   await stop(waiting, 'active-trip-last-seen');
+  await waiting.getByRole('switch').click();
+  await expect(
+    button(waiting, t('live.settings.browser.action')),
+  ).toBeVisible();
+  await stop(waiting, 'location-prompt');
   await waiting.close();
 
   await driver.ok.post(`/requests/${id}/pickup`);

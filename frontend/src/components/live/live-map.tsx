@@ -19,13 +19,23 @@ import { type MapMarker, RouteMap } from '../map/route-map';
 
 /** About 500 m. */
 const CELL_DEGREES = 0.005;
+/** Leaves room for a marker's caption. */
+const MARGIN_SHARE = 0.15;
 
-/** The corners of a point's grid cell. Framing these moves the camera now and then, not with every ping. */
-function cellAround({ lat, lng }: LatLng): LatLng[] {
-  return [Math.floor, Math.ceil].map((round) => ({
-    lat: round(lat / CELL_DEGREES) * CELL_DEGREES,
-    lng: round(lng / CELL_DEGREES) * CELL_DEGREES,
-  }));
+/** Whole grid cells with a margin, so that the camera moves now and then and not with every ping. */
+function frameAround(car: LatLng, stop: LatLng): LatLng[] {
+  const span = (a: number, b: number): [number, number] => {
+    const low = Math.floor(Math.min(a, b) / CELL_DEGREES) * CELL_DEGREES;
+    const high = Math.ceil(Math.max(a, b) / CELL_DEGREES) * CELL_DEGREES;
+    const margin = (high - low) * MARGIN_SHARE;
+    return [low - margin, high + margin];
+  };
+  const [south, north] = span(car.lat, stop.lat);
+  const [west, east] = span(car.lng, stop.lng);
+  return [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
 }
 
 /** The route with its stops and everyone's marker. Pings redraw this, not the screen around it. */
@@ -78,7 +88,7 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
   return (
     <RouteMap
       line={useGeoRoute(trip)}
-      focus={car && [...cellAround(car), ...cellAround(point)]}
+      focus={car && frameAround(car, point)}
       // Later markers lie on top: the next pickup over the rest, and the car over all.
       markers={[
         { ...end, id: 'to', icon: 'flag', label },
