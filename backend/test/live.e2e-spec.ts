@@ -294,7 +294,7 @@ it('relays and evicts across two servers', async () => {
 
     await driver.ok.post(`/requests/${seat.id}/cancel`);
     car.ping();
-    await car.settle();
+    await settle(car);
     await deliver(server, rider.id, waiting);
     expect(waiting.pings).toHaveLength(1);
   } finally {

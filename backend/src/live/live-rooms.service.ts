@@ -4,13 +4,14 @@ import {
   type Instant,
   type JoinAnswer,
 } from '@carpool/common';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import type { Socket } from 'socket.io';
 import { Broadcaster, userRoom } from '../core/broadcaster.ts';
 import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { LedgerService } from '../trips/ledger.service.ts';
 import { LiveAccessService } from './live-access.service.ts';
+import { PeerRelay } from './peer-relay.ts';
 
 const tripRoom = (tripId: string): string => `trip:${tripId}`;
 /** Holds a socket while its join is checked. Nothing is sent to it. */
@@ -22,9 +23,10 @@ export function userOf(socket: Socket): string {
 
 /** Who is in each active trip's room. Only joining and `recheck` read the database. */
 @Injectable()
-export class LiveRoomsService {
+export class LiveRoomsService implements OnApplicationBootstrap {
   /** For each socket here, the trips that it joined and when each runs out. */
   private readonly passes = new WeakMap<Socket, Map<string, Instant>>();
+  private peers!: PeerRelay;
 
   constructor(
     private readonly access: LiveAccessService,
@@ -38,6 +40,10 @@ export class LiveRoomsService {
         db.afterCommit(() => this.evict(cutOff));
       }
     });
+  }
+
+  onApplicationBootstrap(): void {
+    this.peers = new PeerRelay(this.broadcaster.server);
   }
 
   /**
@@ -68,19 +74,13 @@ export class LiveRoomsService {
   }
 
   /** Sends to the trip's other members, if the socket is one itself. */
-  async relay(
-    socket: Socket,
-    event: string,
-    payload: { tripId: string },
-  ): Promise<void> {
-    // The PostgreSQL adapter would send a NOTIFY even with no other server to hear it.
-    const isAlone = (await socket.nsp.adapter.serverCount()) === 1;
+  relay(socket: Socket, event: string, payload: { tripId: string }): void {
     const room = tripRoom(payload.tripId);
     const until = this.passes.get(socket)?.get(payload.tripId) ?? 0;
     if (!socket.rooms.has(room) || this.clock.now() >= until) return;
-    (isAlone ? socket.local : socket.broadcast)
-      .to(room)
-      .emit(event, { ...payload, userId: userOf(socket) });
+    const signed = { ...payload, userId: userOf(socket) };
+    socket.local.to(room).emit(event, signed);
+    this.peers.send(room, event, signed);
   }
 
   /** Checks all members here again, in case another server's eviction was lost on its way. */

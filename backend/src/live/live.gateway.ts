@@ -75,13 +75,13 @@ export class LiveGateway implements OnGatewayInit, OnModuleDestroy {
     socket.on('ping', (payload: unknown) => {
       const ping = parsePing(payload);
       if (ping && this.pings.allows(userOf(socket), this.clock.now())) {
-        void this.rooms.relay(socket, 'ping', ping);
+        this.rooms.relay(socket, 'ping', ping);
       }
     });
     socket.on('sharing:stop', (payload: unknown) => {
       const tripId = tripIdIn(payload);
       if (tripId && this.joins.allows(userOf(socket), this.clock.now())) {
-        void this.rooms.relay(socket, 'sharing:stopped', { tripId });
+        this.rooms.relay(socket, 'sharing:stopped', { tripId });
       }
     });
   }

@@ -1,0 +1,40 @@
+import type { Server } from 'socket.io';
+
+type Delivery = [room: string, event: string, payload: object];
+
+const BATCH_EVENT = 'live:batch';
+/** Keeps a batch under the 8 kB past which the adapter would store it in a table. */
+const BATCH_SIZE = 22;
+
+/**
+ * Carries room events to the other servers. The adapter's own broadcast sends
+ * one NOTIFY for each, and waits for it even when this server is the only one.
+ */
+export class PeerRelay {
+  private waiting: Delivery[] = [];
+
+  constructor(private readonly server: Server) {
+    server.on(BATCH_EVENT, (batch: Delivery[]) => {
+      for (const [room, event, payload] of batch) {
+        server.local.to(room).emit(event, payload);
+      }
+    });
+  }
+
+  /** All that comes in one turn of the event loop leaves together. */
+  send(...delivery: Delivery): void {
+    if (this.waiting.push(delivery) === 1) setImmediate(() => this.flush());
+  }
+
+  private async flush(): Promise<void> {
+    const deliveries = this.waiting;
+    this.waiting = [];
+    if ((await this.server.sockets.adapter.serverCount()) === 1) return;
+    for (let from = 0; from < deliveries.length; from += BATCH_SIZE) {
+      this.server.serverSideEmit(
+        BATCH_EVENT,
+        deliveries.slice(from, from + BATCH_SIZE),
+      );
+    }
+  }
+}
