@@ -1,4 +1,9 @@
-import type { DateRange, RiderName, Timetable } from '@carpool/common';
+import type {
+  DateRange,
+  RiderName,
+  TimeOverride,
+  Timetable,
+} from '@carpool/common';
 import { useTranslation } from 'react-i18next';
 import { WEEK } from '../utils/format';
 import { useFormat } from './use-format';
@@ -7,6 +12,7 @@ import { useNow } from './use-now';
 export interface ScheduleWords {
   range: (range: DateRange) => string;
   riders: (riders: RiderName[]) => string;
+  timeChange: (change: TimeOverride) => string;
   /** "Sun–Thu at 7:30 AM" */
   pattern: (timetable: Pick<Timetable, 'weekdays' | 'departTime'>) => string;
   /** A line for each weekday time, and each dated change still to end. */
@@ -25,9 +31,12 @@ export function useScheduleWords(): ScheduleWords {
     from === to
       ? format.date(from)
       : t('schedules.range', { from: format.date(from), to: format.date(to) });
+  const timeChange = (change: TimeOverride): string =>
+    at(range(change), change.departTime);
 
   return {
     range,
+    timeChange,
     riders: (riders) => t('common.list', { items: riders.map(format.name) }),
     pattern: ({ weekdays, departTime }) =>
       at(format.weekdays(weekdays), departTime),
@@ -36,9 +45,7 @@ export function useScheduleWords(): ScheduleWords {
         const time = weekdays.includes(day) && weekdayTimes[day];
         return time ? [at(format.weekday(day, 'long'), time)] : [];
       }),
-      ...overrides
-        .filter(({ to }) => to >= today)
-        .map((change) => at(range(change), change.departTime)),
+      ...overrides.filter(({ to }) => to >= today).map(timeChange),
     ],
   };
 }

@@ -1,8 +1,9 @@
-import type { Vehicle, VehicleInput } from '@carpool/common';
+import type { Vehicle, VehicleInput, VehicleUsage } from '@carpool/common';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { KEPT_OFFLINE, RIDE_GROUPS } from '../services/query-cache';
 import {
   fetchVehicles,
+  fetchVehicleUsage,
   removeVehicle,
   type Replacement,
   replaceVehicle,
@@ -15,6 +16,14 @@ export function useVehicles(): UseQueryResult<Vehicle[]> {
     queryKey: ['vehicles'],
     queryFn: fetchVehicles,
     meta: KEPT_OFFLINE,
+  });
+}
+
+/** In the trips group, since every booking and new trip changes it. */
+export function useVehicleUsage(id: string): UseQueryResult<VehicleUsage> {
+  return useQuery({
+    queryKey: ['trips', 'of-vehicle', id],
+    queryFn: () => fetchVehicleUsage(id),
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Vehicle, VehicleInput } from '@carpool/common';
+import type { Vehicle, VehicleInput, VehicleUsage } from '@carpool/common';
 import { api } from './api';
 
 export interface Replacement {
@@ -8,6 +8,10 @@ export interface Replacement {
 
 export function fetchVehicles(): Promise<Vehicle[]> {
   return api.getAll('/vehicles');
+}
+
+export function fetchVehicleUsage(id: string): Promise<VehicleUsage> {
+  return api.get(`/vehicles/${id}/usage`);
 }
 
 export function saveVehicle(

@@ -41,15 +41,24 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
         <>
           <Fact
             icon="calendar-outline"
-            text={t('schedules.next', { day: format.day(nextTrip.localDate) })}
+            text={t('schedules.next', {
+              day:
+                nextTrip.localTime === leg.departTime
+                  ? format.day(nextTrip.localDate)
+                  : format.departure(nextTrip),
+            })}
           />
           <Fact
             icon="people-outline"
             colour={nextTrip.seatsTaken ? 'primary' : undefined}
-            text={t('schedules.filled', {
-              taken: nextTrip.seatsTaken,
-              seats: nextTrip.seats,
-            })}
+            text={
+              nextTrip.seatsTaken
+                ? t('trips.seatsTaken', {
+                    taken: nextTrip.seatsTaken,
+                    seats: nextTrip.seats,
+                  })
+                : t('trips.freeSeats', { count: nextTrip.seats })
+            }
           />
         </>
       )}

@@ -44,11 +44,11 @@ function Legend({ days }: { days: CalendarDay[] }): ReactElement {
     used.includes(mark),
   );
   return (
-    <Row wrap gap="m" aria-hidden style={styles.legend}>
+    <Row wrap gap="xs" aria-hidden>
       {marks.map((mark) => {
         const look = DAY_LOOKS[mark];
         return (
-          <Row key={mark} gap="xs">
+          <Row key={mark} gap="xs" style={styles.legendItem}>
             <View style={[styles.swatch, boxOf(look, colours)]}>
               {look.icon && (
                 <Icon name={look.icon} size={12} colour={look.ink} />
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACE.s },
   week: { flexDirection: 'row' },
   blank: { flex: 1, padding: 2 },
-  legend: { rowGap: SPACE.xs },
+  legendItem: { marginEnd: SPACE.s },
   swatch: {
     width: 18,
     height: 18,

@@ -7,7 +7,7 @@ import { AppText } from '../ui/app-text';
 import { Banner } from '../ui/banner';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
-import { TripRidersLine } from './trip-riders-line';
+import { AffectedTrips } from './affected-trips';
 
 const OUTCOMES = [
   { name: 'updated', icon: 'create-outline', colour: 'primary' },
@@ -55,9 +55,7 @@ export function EffectSummary({
           icon="lock-closed-outline"
           text={t('schedules.effect.kept', { count: effect.kept.length })}
         >
-          {effect.kept.map((trip) => (
-            <TripRidersLine key={trip.tripId} trip={trip} />
-          ))}
+          <AffectedTrips trips={effect.kept} />
         </Banner>
       )}
       {(['mustConfirm', 'shutOut'] as const)

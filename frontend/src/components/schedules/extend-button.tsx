@@ -1,4 +1,4 @@
-import { addDays, extendedEndDate } from '@carpool/common';
+import { daysBetween, extendedEndDate } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -22,10 +22,11 @@ export function ExtendButton({
   const schedule = schedules.find(({ id }) => id === scheduleId);
   if (!schedule || !needsExtending(schedule)) return null;
 
-  // A leg that runs on for months has an end date of its own, which this must not cut short.
+  // A leg that was given an end date of its own keeps it. Overnight legs end a day apart.
   const other = otherLeg(schedule, schedules);
   const bothLegs =
-    other !== undefined && other.endDate <= addDays(schedule.endDate, 1);
+    other !== undefined &&
+    Math.abs(daysBetween(schedule.endDate, other.endDate)) <= 1;
   const endDate = extendedEndDate(schedule.endDate, today);
   const date = format.date(endDate);
   return (

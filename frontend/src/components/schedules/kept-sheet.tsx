@@ -9,13 +9,18 @@ import { showToast } from '../../services/toasts';
 import { SPACE } from '../../styles/tokens';
 import { awaitsDecision } from '../../utils/commutes';
 import { AppText } from '../ui/app-text';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
 import { Icon } from '../ui/icon';
 import { Column } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
 import { Tappable } from '../ui/tappable';
-import { TripRidersLine } from './trip-riders-line';
+import {
+  AffectedLine,
+  AffectedTrips,
+  LISTED_ONE_BY_ONE,
+} from './affected-trips';
 
 function Outcome({ trip }: { trip: KeptTrip }): ReactElement | null {
   const { t } = useTranslation();
@@ -60,6 +65,38 @@ function Outcome({ trip }: { trip: KeptTrip }): ReactElement | null {
   );
 }
 
+const TOTALS = [
+  {
+    align: 'move',
+    icon: 'create-outline',
+    colour: 'primary',
+    words: 'updated',
+  },
+  {
+    align: 'cancel',
+    icon: 'close-circle-outline',
+    colour: 'danger',
+    words: 'cancelled',
+  },
+] as const;
+
+function Totals({ trips }: { trips: KeptTrip[] }): ReactElement[] {
+  const { t } = useTranslation();
+  return TOTALS.flatMap(({ align, words, ...look }) => {
+    const those = trips.filter((trip) => trip.align === align);
+    if (those.length === 0) return [];
+    return (
+      <Banner
+        key={align}
+        {...look}
+        text={t(`schedules.effect.${words}`, { count: those.length })}
+      >
+        <AffectedTrips trips={those} />
+      </Banner>
+    );
+  });
+}
+
 interface Props {
   scheduleId: string;
   trips: KeptTrip[];
@@ -74,6 +111,7 @@ export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
   const [ticked, setTicked] = useState(() =>
     trips.filter(awaitsDecision).map(({ tripId }) => tripId),
   );
+  const [showsEach, setShowsEach] = useState(trips.length <= LISTED_ONE_BY_ONE);
   const tripIds = trips
     .filter((trip) => trip.align !== 'none' && ticked.includes(trip.tripId))
     .map(({ tripId }) => tripId);
@@ -91,38 +129,51 @@ export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
   return (
     <Sheet isOpen onClose={onClose} title={t('schedules.kept.title')}>
       <AppText centred>{t('schedules.kept.message')}</AppText>
-      {trips.map((trip) => {
-        const { tripId } = trip;
-        const isTicked = tripIds.includes(tripId);
-        const isFixed = trip.align === 'none';
-        return (
-          <Tappable
-            key={tripId}
-            role="checkbox"
-            aria-checked={isTicked}
-            disabled={isFixed}
-            onPress={() =>
-              setTicked(
-                isTicked
-                  ? ticked.filter((id) => id !== tripId)
-                  : [...ticked, tripId],
-              )
-            }
-            style={styles.row}
-          >
-            <Icon
-              name={isTicked ? 'checkbox' : 'square-outline'}
-              size={24}
-              colour={isFixed ? 'divider' : 'primary'}
-            />
-            <Column grow>
-              <TripRidersLine trip={trip}>
-                <Outcome trip={trip} />
-              </TripRidersLine>
-            </Column>
-          </Tappable>
-        );
-      })}
+      {!showsEach && (
+        <>
+          <Totals
+            trips={trips.filter(({ tripId }) => tripIds.includes(tripId))}
+          />
+          <Button
+            kind="link"
+            label={t('schedules.kept.chooseEach')}
+            onPress={() => setShowsEach(true)}
+          />
+        </>
+      )}
+      {showsEach &&
+        trips.map((trip) => {
+          const { tripId } = trip;
+          const isTicked = tripIds.includes(tripId);
+          const isFixed = trip.align === 'none';
+          return (
+            <Tappable
+              key={tripId}
+              role="checkbox"
+              aria-checked={isTicked}
+              disabled={isFixed}
+              onPress={() =>
+                setTicked(
+                  isTicked
+                    ? ticked.filter((id) => id !== tripId)
+                    : [...ticked, tripId],
+                )
+              }
+              style={styles.row}
+            >
+              <Icon
+                name={isTicked ? 'checkbox' : 'square-outline'}
+                size={24}
+                colour={isFixed ? 'divider' : 'primary'}
+              />
+              <Column grow>
+                <AffectedLine trips={[trip]}>
+                  <Outcome trip={trip} />
+                </AffectedLine>
+              </Column>
+            </Tappable>
+          );
+        })}
       <Button
         label={t('schedules.kept.apply')}
         onPress={apply}

@@ -11,7 +11,7 @@ import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { PendingState } from '../ui/states';
 import { BothLegsSwitch } from './both-legs-switch';
-import { TripRidersLine } from './trip-riders-line';
+import { AffectedTrips } from './affected-trips';
 
 interface Props {
   schedule: Schedule;
@@ -77,9 +77,7 @@ export function StopSheet({
           colour="danger"
           text={t('schedules.bookedCancelled', { count: booked.length })}
         >
-          {booked.map((trip) => (
-            <TripRidersLine key={trip.tripId} trip={trip} />
-          ))}
+          <AffectedTrips trips={booked} />
         </Banner>
       )}
       <Button

@@ -5,81 +5,13 @@ import {
   type LocalTime,
   type TimeOverride,
 } from '@carpool/common';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHolidays } from '../../hooks/use-schedules';
-import { DateTimeField } from '../form/date-time-field';
 import { FieldFrame } from '../form/field-frame';
-import { FieldPair } from '../offer/field-pair';
-import { AppText } from '../ui/app-text';
-import { Card } from '../ui/card';
 import { Chip } from '../ui/chip';
-import { Icon } from '../ui/icon';
-import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
-
-interface CardProps {
-  change: TimeOverride;
-  isRamadan: boolean;
-  onChange: (change: TimeOverride) => void;
-  onRemove: () => void;
-}
-
-function TimeChangeCard({
-  change,
-  isRamadan,
-  onChange,
-  onRemove,
-}: CardProps): ReactElement {
-  const { t } = useTranslation();
-  const title = t(isRamadan ? 'schedules.ramadan' : 'schedules.timeChange');
-  return (
-    <Card testID="time-change">
-      <Row>
-        <Icon name={isRamadan ? 'moon-outline' : 'calendar-outline'} />
-        <AppText grow bold colour="heading">
-          {title}
-        </AppText>
-        <IconButton
-          icon="trash-outline"
-          colour="danger"
-          name={t('schedules.remove', { what: title })}
-          onPress={onRemove}
-        />
-      </Row>
-      <DateTimeField
-        mode="time"
-        label={t('schedules.changedTime')}
-        value={change.departTime}
-        onChange={(departTime) => onChange({ ...change, departTime })}
-      />
-      <FieldPair>
-        <DateTimeField
-          mode="date"
-          label={t('schedules.firstDay')}
-          value={change.from}
-          onChange={(from) =>
-            onChange({
-              ...change,
-              from,
-              to: change.to < from ? from : change.to,
-            })
-          }
-        />
-        <DateTimeField
-          mode="date"
-          label={t('schedules.lastDay')}
-          min={change.from}
-          value={change.to}
-          onChange={(to) => onChange({ ...change, to })}
-        />
-      </FieldPair>
-      {isRamadan && (
-        <AppText variant="meta">{t('schedules.ramadanHint')}</AppText>
-      )}
-    </Card>
-  );
-}
+import { TimeChangeCard } from './time-change-card';
 
 interface Props {
   value: TimeOverride[];
@@ -102,6 +34,11 @@ export function TimeChangesField({
   usualTime,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  // A card starts open only when it is added. A removal shifts the rest, so it folds them all.
+  const [{ folded, removals }, setFolds] = useState({
+    folded: value.length,
+    removals: 0,
+  });
   const ramadan = useHolidays().find(({ kind }) => kind === 'ramadan');
   const isRamadan = ({ from, to }: TimeOverride): boolean =>
     ramadan !== undefined &&
@@ -123,13 +60,17 @@ export function TimeChangesField({
     >
       {value.map((change, index) => (
         <TimeChangeCard
-          key={index}
+          key={`${removals}-${index}`}
           change={change}
           isRamadan={isRamadan(change)}
+          startsOpen={index >= folded}
           onChange={(next) =>
             onChange(value.map((old) => (old === change ? next : old)))
           }
-          onRemove={() => onChange(value.filter((old) => old !== change))}
+          onRemove={() => {
+            setFolds({ folded: value.length - 1, removals: removals + 1 });
+            onChange(value.filter((old) => old !== change));
+          }}
         />
       ))}
       <Row wrap gap="xs">

@@ -15,7 +15,7 @@ export const offer = {
   forEveryone: 'الرحلة ظاهرة للكل',
   restricted: 'الرحلة ظاهرة لناس معينة بس',
   notes: 'ملاحظات للركاب',
-  notesExample: 'ممنوع التدخين. الانتظار خمس دقايق.',
+  notesExample: 'ممنوع التدخين، والانتظار خمس دقايق',
   publish: 'نشر الرحلة',
   published: 'رحلتك اتنشرت',
   editTitle: 'تعديل الرحلة',

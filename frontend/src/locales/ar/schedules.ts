@@ -10,7 +10,6 @@ export const schedules = {
   range: '{{from}} – {{to}}',
   until: 'لحد {{date}}',
   next: 'الجاية: {{day}}',
-  filled: 'محجوز {{taken}} من {{seats}}',
   idle: {
     noTripSoon: 'مفيش رحلات في الأسبوعين الجايين',
     paused: 'متوقف',
@@ -190,6 +189,12 @@ export const schedules = {
     shutOut:
       'الجدول مش هيظهر للركاب الثابتين دول، ومش هيتحجز لهم أيام جديدة: {{names}}.',
   },
+  tripsIn_zero: '{{count}} رحلة، {{dates}}',
+  tripsIn_one: 'رحلة واحدة، {{dates}}',
+  tripsIn_two: 'رحلتين، {{dates}}',
+  tripsIn_few: '{{count}} رحلات، {{dates}}',
+  tripsIn_many: '{{count}} رحلة، {{dates}}',
+  tripsIn_other: '{{count}} رحلة، {{dates}}',
   changedAlone: 'متعدلة لوحدها',
   kept: {
     title: 'نغيّر الرحلات دي كمان؟',
@@ -204,6 +209,7 @@ export const schedules = {
     move: 'نقلها للساعة {{time}}',
     update: 'تحديث {{what}}',
     cancel: 'إلغاء الرحلة',
+    chooseEach: 'اختيار رحلة رحلة',
     apply: 'تغيير وإبلاغ الركاب',
     leave: 'نسيبها زي ما هي',
   },

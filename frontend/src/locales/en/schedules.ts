@@ -10,7 +10,6 @@ export const schedules = {
   range: '{{from}} – {{to}}',
   until: 'Until {{date}}',
   next: 'Next: {{day}}',
-  filled: '{{taken}} of {{seats}} seats',
   idle: {
     noTripSoon: 'No trip in the next 14 days',
     paused: 'Paused',
@@ -47,9 +46,9 @@ export const schedules = {
   willPublish_zero:
     'No trip falls in the next 14 days. Each is published 14 days ahead.',
   willPublish_one:
-    '{{count}} trip is published now. Any later ones follow by themselves, 14 days ahead.',
+    '{{count}} trip will be published now. Any later ones follow by themselves, 14 days ahead.',
   willPublish_other:
-    '{{count}} trips are published now. Any later ones follow by themselves, 14 days ahead.',
+    '{{count}} trips will be published now. Any later ones follow by themselves, 14 days ahead.',
   publish: 'Publish schedule',
   published: 'Your schedule is published',
 
@@ -122,12 +121,12 @@ export const schedules = {
       done: 'Schedule deleted',
     },
   },
-  emptyCancelled_one: '{{count}} trip with no riders is cancelled.',
-  emptyCancelled_other: '{{count}} trips with no riders are cancelled.',
+  emptyCancelled_one: '{{count}} trip with no riders will be cancelled.',
+  emptyCancelled_other: '{{count}} trips with no riders will be cancelled.',
   bookedCancelled_one:
-    '{{count}} booked trip is cancelled, and its riders are told:',
+    '{{count}} booked trip will be cancelled, and its riders told:',
   bookedCancelled_other:
-    '{{count}} booked trips are cancelled, and their riders are told:',
+    '{{count}} booked trips will be cancelled, and their riders told:',
   keepBooked: 'Still drive the booked trips',
   bookedMeanwhile:
     'Someone has just booked. Check the riders and confirm again.',
@@ -150,12 +149,12 @@ export const schedules = {
   saved: 'Schedule saved',
   effect: {
     none: 'No published trip changes. Later trips follow the new schedule.',
-    updated_one: '{{count}} trip changes',
-    updated_other: '{{count}} trips change',
-    created_one: '{{count}} trip is added',
-    created_other: '{{count}} trips are added',
-    cancelled_one: '{{count}} trip is cancelled',
-    cancelled_other: '{{count}} trips are cancelled',
+    updated_one: '{{count}} trip will change',
+    updated_other: '{{count}} trips will change',
+    created_one: '{{count}} trip will be added',
+    created_other: '{{count}} trips will be added',
+    cancelled_one: '{{count}} trip will be cancelled',
+    cancelled_other: '{{count}} trips will be cancelled',
     kept_one:
       '{{count}} trip stays as it is. You can decide about it after saving.',
     kept_other:
@@ -165,6 +164,8 @@ export const schedules = {
     shutOut:
       'These regulars can no longer see the schedule, and get no new days: {{names}}.',
   },
+  tripsIn_one: '{{count}} trip, {{dates}}',
+  tripsIn_other: '{{count}} trips, {{dates}}',
   changedAlone: 'Changed on its own',
   kept: {
     title: 'Change these trips too?',
@@ -175,6 +176,7 @@ export const schedules = {
     move: 'Move to {{time}}',
     update: 'Update {{what}}',
     cancel: 'Cancel the trip',
+    chooseEach: 'Choose trip by trip',
     apply: 'Change and tell riders',
     leave: 'Leave them as they are',
   },

@@ -36,4 +36,11 @@ export const vehicles = {
   replaceWith: 'Replace with',
   replaceAction: 'Replace on all future trips',
   replaced: 'Your future trips now use {{car}}',
+  trips_zero: 'No trips ahead',
+  trips_one: '{{count}} trip ahead',
+  trips_other: '{{count}} trips ahead',
+  schedules_one: '{{count}} schedule',
+  schedules_other: '{{count}} schedules',
+  riders_one: '{{count}} rider',
+  riders_other: '{{count}} riders',
 };

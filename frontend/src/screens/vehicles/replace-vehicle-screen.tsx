@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
+import { Fact } from '../../components/ui/fact';
+import { Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { CarField } from '../../components/vehicles/car-field';
 import { VehicleLine } from '../../components/vehicles/vehicle-line';
@@ -12,6 +14,7 @@ import {
   useRemoveVehicle,
   useReplaceVehicle,
   useVehicles,
+  useVehicleUsage,
 } from '../../hooks/use-vehicles';
 import { showToast } from '../../services/toasts';
 import type { ScreenProps } from '../../utils/routes';
@@ -23,6 +26,7 @@ export function ReplaceVehicleScreen({
   const navigation = useNavigation();
   const { vehicleId, thenDelete } = route.params;
   const current = useVehicles().data?.find(({ id }) => id === vehicleId);
+  const usage = useVehicleUsage(vehicleId).data;
   const [next, setNext] = useState<Vehicle>();
   const replace = useReplaceVehicle();
   const remove = useRemoveVehicle();
@@ -62,6 +66,26 @@ export function ReplaceVehicleScreen({
       {current && (
         <Card>
           <VehicleLine vehicle={current} />
+          {usage && (
+            <Row wrap gap="m">
+              <Fact
+                icon="car-outline"
+                text={t('vehicles.trips', { count: usage.trips })}
+              />
+              {usage.schedules > 0 && (
+                <Fact
+                  icon="repeat"
+                  text={t('vehicles.schedules', { count: usage.schedules })}
+                />
+              )}
+              {usage.riders > 0 && (
+                <Fact
+                  icon="people-outline"
+                  text={t('vehicles.riders', { count: usage.riders })}
+                />
+              )}
+            </Row>
+          )}
         </Card>
       )}
       <CarField

@@ -1,0 +1,96 @@
+import {
+  button,
+  byTestId,
+  expect,
+  field,
+  sheet,
+  signUp,
+  tab,
+  text,
+} from '../support/app.ts';
+import {
+  confirm,
+  jan,
+  onDay,
+  openAsDriver,
+  publishCommute,
+  scheduleInput,
+} from '../support/commutes.ts';
+import { tour } from '../support/tour.ts';
+
+tour('schedules', async ({ server, open, t, stop, language }) => {
+  const { driver, rider, tripOn, skip } = await publishCommute(
+    server,
+    {
+      returnTime: '17:00',
+      weekdayTimes: { 4: '06:30' },
+      overrides: [{ ...onDay('2027-01-19'), departTime: '09:00' }],
+    },
+    { language },
+  );
+  const second = await signUp(server, {
+    displayName: 'عبد الرحمن محمد الشناوي',
+  });
+  for (const date of jan(11, 12)) await driver.seat(rider, await tripOn(date));
+  await driver.seat(second, await tripOn('2027-01-11'));
+  await skip({ from: '2027-01-20', to: '2027-01-21' });
+  await driver.ok.post(
+    '/schedules',
+    scheduleInput(driver, {
+      weekdays: [6],
+      departTime: '10:00',
+      endDate: '2027-01-16',
+    }),
+  );
+
+  const page = await openAsDriver(open, driver);
+  const dayMarked = (mark) =>
+    button(
+      byTestId(page, 'calendar'),
+      new RegExp(t(`schedules.marks.${mark}`)),
+    ).first();
+  const stopAtSheet = async (name, ready) => {
+    await expect(ready).toBeInViewport({ ratio: 1 });
+    await stop(page, name);
+  };
+  const close = () => confirm(page, t('common.close'));
+
+  await tab(page, t('common.tabs.Schedules')).click();
+  await expect(byTestId(page, 'schedule-card')).toHaveCount(2);
+  await stop(page, 'schedules');
+  await byTestId(page, 'schedule-card').first().click();
+  await expect(dayMarked('booked')).toBeVisible();
+  await stop(page, 'schedule');
+
+  await dayMarked('skipped').click();
+  await stopAtSheet(
+    'schedule-skipped-day',
+    button(page, t('schedules.restoreDay')),
+  );
+  await close();
+  await dayMarked('booked').click();
+  await stopAtSheet('schedule-day', button(page, t('schedules.skipDay')));
+  await button(page, t('schedules.skipDay')).click();
+  await stopAtSheet(
+    'schedule-skip',
+    button(page, t('schedules.stop.skip.andTell')),
+  );
+  await close();
+  await dayMarked('booked').click();
+  await text(page, t('schedules.changeOneTrip')).click();
+  await expect(text(page, t('offer.booked'))).toBeVisible();
+  await stop(page, 'edit-trip');
+  await button(page, t('common.back')).click();
+
+  await text(page, t('schedules.stop.delete.action')).scrollIntoViewIfNeeded();
+  await stop(page, 'schedule-actions');
+  await text(page, t('schedules.otherTimes')).click();
+  await button(page, t('schedules.ramadan')).click();
+  await field(page, t('offer.time')).fill('08:00');
+  await stop(page, 'schedule-times');
+  await button(page, t('schedules.review')).click();
+  await expect(sheet(page).getByTestId('affected-trip')).toHaveCount(2);
+  await stopAtSheet('schedule-review', button(page, t('offer.save')));
+  await button(page, t('offer.save')).click();
+  await stopAtSheet('schedule-kept', button(page, t('schedules.kept.leave')));
+});
