@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { addGeoCommands } from './geo.command.ts';
 import { addHolidaysCommands } from './holidays.command.ts';
 import { addLocalCommands } from './local.command.ts';
+import { addModerationCommands } from './moderation.command.ts';
 import { addServeCommand } from './serve.command.ts';
 
 export function createProgram(): Command {
@@ -12,5 +13,6 @@ export function createProgram(): Command {
   addServeCommand(program);
   addGeoCommands(program);
   addHolidaysCommands(program);
+  addModerationCommands(program);
   return program;
 }

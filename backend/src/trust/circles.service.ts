@@ -145,6 +145,14 @@ export class CirclesService {
     else await this.remove(id);
   }
 
+  async leaveAll(userId: string): Promise<void> {
+    await this.db.rows(sql`
+      select from circle where id = any(${circleIdsOf(sql`${userId}`)})
+      order by id for update`);
+    for (const circle of await this.list(userId))
+      await this.leave(userId, circle);
+  }
+
   /** Returns false for someone who was no member. The circle must be locked. */
   async expel(userId: string, id: string): Promise<boolean> {
     const wasMember = await this.em.nativeDelete(CircleMemberEntity, {

@@ -82,6 +82,15 @@ export class ReportsService {
       order by r.created_at, r.id`);
   }
 
+  /** For a number that signed up again. */
+  async carryOver(formerId: string, userId: string): Promise<void> {
+    await this.em.nativeUpdate(
+      ReportEntity,
+      { reportedId: formerId },
+      { reportedId: userId },
+    );
+  }
+
   /** Returns how many were open. */
   close(which: { id: string } | { reportedId: string }): Promise<number> {
     return this.em.nativeUpdate(

@@ -22,11 +22,16 @@ export class FormerNumbersService {
     return former?.userId ?? null;
   }
 
-  async keep(phone: string, userId: string): Promise<void> {
+  async isKeptFor(userId: string): Promise<boolean> {
+    return (await this.em.count(FormerNumberEntity, { userId })) > 0;
+  }
+
+  async keepIfNeeded(phone: string, userId: string): Promise<void> {
     await this.em.insert(FormerNumberEntity, {
       phoneHash: this.hash(phone),
       userId,
     });
+    await this.forgetUnneeded([userId]);
   }
 
   /** Drops those of these users' numbers that no block and no suspension needs any more. */

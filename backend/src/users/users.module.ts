@@ -8,14 +8,13 @@ import { PhotoEntity } from './photo.entity.ts';
 import { PhotosController } from './photos.controller.ts';
 import { PhotosService } from './photos.service.ts';
 import { UserEntity } from './user.entity.ts';
-import { UsersController } from './users.controller.ts';
 import { UsersService } from './users.service.ts';
 
 @Module({
   imports: [
     MikroOrmModule.forFeature([UserEntity, PhotoEntity, FormerNumberEntity]),
   ],
-  controllers: [UsersController, PhotosController],
+  controllers: [PhotosController],
   providers: [
     UsersService,
     PhotosService,

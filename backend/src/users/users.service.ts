@@ -1,5 +1,6 @@
 import {
   givenValues,
+  type Instant,
   newUser,
   type ProfileInput,
   refuse,
@@ -74,6 +75,10 @@ export class UsersService {
       await this.db.save(UserEntity, [user]);
       return user;
     });
+  }
+
+  async setSuspended(id: string, suspendedAt: Instant | null): Promise<void> {
+    await this.em.nativeUpdate(UserEntity, id, { suspendedAt });
   }
 
   /**

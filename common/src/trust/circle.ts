@@ -55,9 +55,8 @@ export function presentCircle(
 /** A circle with no members. An empty list would offer the ride to everyone. */
 export const NO_CIRCLE = '00000000-0000-0000-0000-000000000000';
 
-/** An offer's circles once its driver is out of one of them. It never widens. */
+/** An offer's circles once its driver is out of one of them. */
 export function withoutCircle(circleIds: string[], circleId: string): string[] {
-  if (!circleIds.includes(circleId)) return circleIds;
   const rest = circleIds.filter((id) => id !== circleId);
   return rest.length > 0 ? rest : [NO_CIRCLE];
 }

@@ -1,9 +1,15 @@
-// What a block, a suspension or a deletion does to seats. No notice says which it was.
+// What a block, a left circle or a closed account does to rides. No notice says which it was.
+import type { ScheduleBook } from '../schedules/book.ts';
+import { mergeTripNotices } from '../schedules/merge-notices.ts';
+import { removeSchedulesOf } from '../schedules/remove.ts';
+import { endStandingSeatsWhere } from '../standing-seats/end.ts';
 import type { Ledger } from '../trips/ledger.ts';
 import { tell } from '../trips/notify.ts';
 import { holdsSeat, isOver, type RequestRecord } from '../trips/records.ts';
 import { callOffTrip } from '../trips/run-trip.ts';
 import { closeRequest } from '../trips/seats.ts';
+import { withoutCircle } from './circle.ts';
+import { type Audience, isOfferedTo } from './visibility.ts';
 
 function closeWithoutCause(
   ledger: Ledger,
@@ -29,7 +35,7 @@ function requestsAhead(ledger: Ledger, riderId: string): RequestRecord[] {
 }
 
 /** A seat on a trip that has started stays, since the two may be about to meet. */
-export function cancelSeatsBetween(
+function cancelSeatsBetween(
   ledger: Ledger,
   blockerId: string,
   blockedId: string,
@@ -71,4 +77,75 @@ export function withdrawRides(ledger: Ledger, userId: string): void {
   for (const request of requestsAhead(ledger, userId)) {
     closeWithoutCause(ledger, request, userId);
   }
+}
+
+/** The book must hold all of the blocker's schedules and unfinished trips. */
+export function separate(
+  book: ScheduleBook,
+  blockerId: string,
+  blockedId: string,
+): void {
+  const pair = [blockerId, blockedId];
+  endStandingSeatsWhere(
+    book,
+    ({ driverId, passengerId }) =>
+      pair.includes(driverId) && pair.includes(passengerId),
+    blockerId,
+  );
+  cancelSeatsBetween(book.ledger, blockerId, blockedId);
+  // The ledger's people were read before the block, so they may be told of each other's free seats.
+  book.ledger.notices = book.ledger.notices.filter(
+    ({ kind, userId, actorId }) =>
+      kind !== 'seat_freed' ||
+      !pair.includes(userId) ||
+      !pair.includes(actorId ?? ''),
+  );
+  mergeTripNotices(book.ledger);
+}
+
+/**
+ * Someone out of a circle stops offering rides to it, and loses the standing seats
+ * that it gave them. Single requests stay, for their drivers to decide.
+ */
+export function dropCircleFromRides(
+  book: ScheduleBook,
+  userId: string,
+  circleId: string,
+): void {
+  const { ledger } = book;
+  const member = ledger.person(userId);
+  const outsider = {
+    ...member,
+    circleIds: member.circleIds.filter((id) => id !== circleId),
+  };
+  const isLost = (offer: Audience): boolean =>
+    isOfferedTo(offer, member) && !isOfferedTo(offer, outsider);
+  endStandingSeatsWhere(
+    book,
+    (seat, legs) => seat.passengerId === userId && legs.some(isLost),
+    userId,
+  );
+
+  const isTheirs = (offer: Audience): boolean =>
+    offer.driverId === userId && offer.circleIds.includes(circleId);
+  const narrowed = <Offer extends Audience>(offer: Offer): Offer => ({
+    ...offer,
+    circleIds: withoutCircle(offer.circleIds, circleId),
+  });
+  for (const schedule of book.schedules().filter(isTheirs))
+    book.putSchedule(narrowed(schedule));
+  for (const trip of ledger.trips().filter(isTheirs)) {
+    if (!isOver(trip)) ledger.putTrip(narrowed(trip));
+  }
+}
+
+export function withdrawFromAllRides(book: ScheduleBook, userId: string): void {
+  endStandingSeatsWhere(
+    book,
+    ({ passengerId }) => passengerId === userId,
+    userId,
+  );
+  removeSchedulesOf(book, userId);
+  withdrawRides(book.ledger, userId);
+  mergeTripNotices(book.ledger);
 }

@@ -16,7 +16,7 @@ export const settings = {
   sharePhoneHint: 'بيظهر للسائق أو للركاب المقبولين معاك، لحد ما الرحلة تخلص.',
   signedInAs: 'الدخول برقم {{phone}}',
   export: 'تنزيل بياناتي',
-  exportHint: 'ملف واحد فيه كل اللي محفوظ عنك',
+  exportHint: 'بياناتك ورحلاتك وأماكنك في ملف واحد',
   exporting: 'بنجهز الملف…',
   signOut: 'تسجيل الخروج',
   signOutQuestion: 'تسجيل الخروج؟',

@@ -17,7 +17,7 @@ export const settings = {
     'Shown to your driver or your accepted riders, until the trip ends.',
   signedInAs: 'Signed in as {{phone}}',
   export: 'Export my data',
-  exportHint: 'One file with all that we keep about you',
+  exportHint: 'Your profile, trips and places, in one file',
   exporting: 'Preparing your file…',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',
