@@ -1,7 +1,14 @@
-import { HOUR } from '@carpool/common';
+import { DAY, HOUR } from '@carpool/common';
 import { describe, expect, it } from '@jest/globals';
-import { circleOf } from './support/circles.ts';
-import { client, signUp } from './support/people.ts';
+import {
+  circleOf,
+  idsAt,
+  itemsAt,
+  makeRegular,
+  noticesFromNow,
+  weekly,
+} from './support/ties.ts';
+import { client, signUp, signUpDriver } from './support/people.ts';
 import { startServer, useServer } from './support/use-server.ts';
 
 const server = useServer();
@@ -54,13 +61,16 @@ describe('a circle', () => {
     const changes = async (person) => [
       (await person.patch(path, { name: 'Mine' })).status,
       (await person.post(`${path}/renew-code`)).status,
+      (await person.delete(`${path}/members/${outsider.id}`)).status,
+      (await person.delete(path)).status,
     ];
-    expect(await changes(member)).toEqual([403, 403]);
-    expect(await changes(outsider)).toEqual([404, 404]);
+    expect(await changes(member)).toEqual([403, 403, 403, 403]);
+    expect(await changes(outsider)).toEqual([404, 404, 404, 404]);
     await outsider.get(path).expect(404);
     await outsider.get(`${path}/members`).expect(404);
-    expect(await changes(owner)).toEqual([200, 200]);
-    expect((await member.ok.get(path)).name).toBe('Mine');
+    expect((await owner.ok.patch(path, { name: 'Ours' })).name).toBe('Ours');
+    expect(await changes(owner)).toEqual([200, 200, 204, 204]);
+    await member.get(path).expect(404);
   });
 
   it('stops taking its old code once that is renewed', async () => {
@@ -92,6 +102,110 @@ describe('a circle', () => {
       code: 'limit_reached',
       params: { max: 50 },
     });
+  });
+});
+
+describe('parting with a circle', () => {
+  it('ends a removed rider’s standing seat, and keeps them out until the code is renewed', async () => {
+    const [driver, rider] = [await signUpDriver(server), await signUp(server)];
+    const { id, inviteCode } = await circleOf(driver, rider);
+    const closed = await makeRegular(
+      driver,
+      rider,
+      await weekly(driver, { circleIds: [id] }),
+    );
+    const open = await makeRegular(
+      driver,
+      rider,
+      await weekly(driver, { departTime: '17:00' }),
+    );
+    const single = await driver.publish({
+      departAt: '2027-01-15T10:00',
+      circleIds: [id],
+    });
+    await driver.seat(rider, single);
+    const news = await noticesFromNow(rider);
+
+    await driver.ok.delete(`/circles/${id}/members/${rider.id}`);
+    expect(await itemsAt(rider, '/standing-seats')).toMatchObject([
+      { id: open.id, status: 'accepted' },
+      { id: closed.id, status: 'cancelled' },
+    ]);
+    expect((await rider.ok.get(`/trips/${single.id}`)).myRequest.status).toBe(
+      'accepted',
+    );
+    expect(await news()).toMatchObject([
+      { kind: 'circle_left', circleName: 'Smart Village B12' },
+    ]);
+
+    await rider.post('/circles/join', { inviteCode }).expect(404);
+    const renewed = await driver.ok.post(`/circles/${id}/renew-code`);
+    await rider.ok.post('/circles/join', { inviteCode: renewed.inviteCode });
+  });
+
+  it('stops a leaving driver’s offers to it, and opens them to no one else', async () => {
+    const driver = await signUpDriver(server);
+    const [colleague, neighbour, stranger] = await Promise.all(
+      [1, 2, 3].map(() => signUp(server)),
+    );
+    const [work, home] = [
+      await circleOf(colleague, driver),
+      await circleOf(neighbour, driver),
+    ];
+    const schedule = await weekly(driver, { circleIds: [work.id] });
+    const both = await driver.publish({ circleIds: [work.id, home.id] });
+
+    await driver.ok.delete(`/circles/${work.id}/members/${driver.id}`);
+    await neighbour.get(`/trips/${both.id}`).expect(200);
+    await colleague.get(`/trips/${both.id}`).expect(404);
+    server.clock.advance(DAY);
+    await server.runTimedJobs();
+    const tripIds = await idsAt(driver, `/schedules/${schedule.id}/trips`);
+    for (const id of [tripIds[0], tripIds.at(-1)]) {
+      for (const person of [colleague, neighbour, stranger]) {
+        await person.get(`/trips/${id}`).expect(404);
+      }
+    }
+
+    await driver.ok.patch(`/schedules/${schedule.id}`, {
+      circleIds: [home.id],
+    });
+    await neighbour.get(`/trips/${tripIds[0]}`).expect(200);
+  });
+
+  it('passes it to the longest-standing member when its owner leaves', async () => {
+    const [owner, second, third] = [
+      await signUp(server),
+      await signUp(server),
+      await signUp(server),
+    ];
+    const { id, inviteCode } = await circleOf(owner, second, third);
+    const leave = (person) =>
+      person.ok.delete(`/circles/${id}/members/${person.id}`);
+    await leave(owner);
+    expect(await second.ok.get(`/circles/${id}`)).toMatchObject({
+      ownerId: second.id,
+      inviteCode,
+      memberCount: 2,
+    });
+    await Promise.all([leave(second), leave(third)]);
+    await owner.post('/circles/join', { inviteCode }).expect(404);
+  });
+
+  it('hides its rides when it is deleted, but not from those aboard', async () => {
+    const driver = await signUpDriver(server);
+    const [owner, aboard, stranger] = await Promise.all(
+      [1, 2, 3].map(() => signUp(server)),
+    );
+    const { id } = await circleOf(owner, driver, aboard);
+    const trip = await driver.publish({ circleIds: [id] });
+    await driver.seat(aboard, trip);
+
+    await owner.ok.delete(`/circles/${id}`);
+    await owner.get(`/trips/${trip.id}`).expect(404);
+    await stranger.get(`/trips/${trip.id}`).expect(404);
+    await aboard.get(`/trips/${trip.id}`).expect(200);
+    expect((await driver.notices())[0].kind).toBe('circle_left');
   });
 });
 

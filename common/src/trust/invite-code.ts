@@ -8,7 +8,7 @@ export const INVITE_GUESSES = { max: 10, within: HOUR } as const;
 
 const SEPARATORS = /[\s.\u2010-\u2015-]/g;
 const IN_LINK = /\/join\/?#(\d{12})(?!\d)/;
-const IN_MESSAGE = /(?<![\d+])\d{4}[ -]\d{4}[ -]\d{4}(?!\d)/;
+const IN_MESSAGE = /(?<![\d+])\d{4}[ -]?\d{4}[ -]?\d{4}(?!\d)/;
 
 /** The code follows `#`, which browsers don't send, so it stays out of every log. */
 export function invitePath(inviteCode: string): string {

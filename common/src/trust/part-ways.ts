@@ -93,13 +93,6 @@ export function separate(
     blockerId,
   );
   cancelSeatsBetween(book.ledger, blockerId, blockedId);
-  // The ledger's people were read before the block, so they may be told of each other's free seats.
-  book.ledger.notices = book.ledger.notices.filter(
-    ({ kind, userId, actorId }) =>
-      kind !== 'seat_freed' ||
-      !pair.includes(userId) ||
-      !pair.includes(actorId ?? ''),
-  );
   mergeTripNotices(book.ledger);
 }
 

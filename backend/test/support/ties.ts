@@ -1,0 +1,52 @@
+// What the tests of circles, blocks and accounts share.
+import { setTimeout } from 'node:timers/promises';
+
+/** A circle as its owner sees it on creating it, which the others then join. */
+export async function circleOf(owner, ...members) {
+  const circle = await owner.ok.post('/circles', { name: 'Smart Village B12' });
+  for (const member of members) {
+    await member.ok.post('/circles/join', { inviteCode: circle.inviteCode });
+  }
+  return circle;
+}
+
+/** Sunday to Thursday at 07:30. */
+export function weekly(driver, input = {}) {
+  return driver.ok.post('/schedules', {
+    ...driver.offer,
+    departTime: '07:30',
+    weekdays: [0, 1, 2, 3, 4],
+    endDate: '2027-03-01',
+    ...input,
+  });
+}
+
+export async function makeRegular(driver, rider, schedule, input = {}) {
+  const seat = await rider.ok.post(`/schedules/${schedule.id}/standing-seats`, {
+    seats: 1,
+    weekdays: [0, 1, 2, 3, 4],
+    ...input,
+  });
+  return driver.ok.post(`/standing-seats/${seat.id}/accept`, {
+    message: input.message,
+  });
+}
+
+export async function itemsAt(person, path: string, query = {}) {
+  return (await person.ok.get(path, { limit: 100, ...query })).items;
+}
+
+export async function idsAt(person, path: string, query = {}) {
+  return (await itemsAt(person, path, query)).map(({ id }) => id);
+}
+
+/** Gives a function that lists the notices which came after this call. */
+export async function noticesFromNow(person) {
+  const earlier = await idsAt(person, '/inbox');
+  return async () =>
+    (await person.notices()).filter(({ id }) => !earlier.includes(id));
+}
+
+export async function until(isSo: () => Promise<boolean>) {
+  while (!(await isSo())) await setTimeout(20);
+}
