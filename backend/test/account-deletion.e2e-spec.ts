@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import sharp from 'sharp';
 import { Database } from '../src/core/database/database.ts';
+import { circleOf } from './support/circles.ts';
 import {
   CAR,
   client,
@@ -15,7 +16,6 @@ import {
 } from './support/people.ts';
 import { HELIOPOLIS, saveCommute } from './support/places.ts';
 import {
-  circleOf,
   idsAt,
   itemsAt,
   makeRegular,

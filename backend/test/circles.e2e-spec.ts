@@ -1,13 +1,13 @@
 import { DAY, HOUR } from '@carpool/common';
 import { describe, expect, it } from '@jest/globals';
 import {
-  circleOf,
   idsAt,
   itemsAt,
   makeRegular,
   noticesFromNow,
   weekly,
 } from './support/ties.ts';
+import { circleOf } from './support/circles.ts';
 import { client, signUp, signUpDriver } from './support/people.ts';
 import { startServer, useServer } from './support/use-server.ts';
 

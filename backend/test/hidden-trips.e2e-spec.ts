@@ -6,16 +6,10 @@ import { Database, sqlIds } from '../src/core/database/database.ts';
 import { RideAlertsJob } from '../src/places/ride-alerts.job.ts';
 import { ViewersService } from '../src/trust/viewers.service.ts';
 import { isOfferedToSql } from '../src/trust/visibility.sql.ts';
+import { circleOf } from './support/circles.ts';
 import { signUp, signUpDriver } from './support/people.ts';
 import { saveCommute } from './support/places.ts';
-import {
-  circleOf,
-  idsAt,
-  itemsAt,
-  makeRegular,
-  until,
-  weekly,
-} from './support/ties.ts';
+import { idsAt, itemsAt, makeRegular, until, weekly } from './support/ties.ts';
 import { useServer } from './support/use-server.ts';
 
 const server = useServer();

@@ -1,9 +1,10 @@
 import { LIMITS } from '@carpool/common';
 import { describe, expect, it } from '@jest/globals';
 import sharp from 'sharp';
+import { circleOf } from './support/circles.ts';
 import { client, signIn, signUp, signUpDriver } from './support/people.ts';
 import { saveCommute } from './support/places.ts';
-import { circleOf, makeRegular, weekly } from './support/ties.ts';
+import { makeRegular, weekly } from './support/ties.ts';
 import { useServer } from './support/use-server.ts';
 
 const server = useServer();

@@ -1,8 +1,8 @@
 import { DAY } from '@carpool/common';
 import { describe, expect, it } from '@jest/globals';
+import { circleOf } from './support/circles.ts';
 import { signUp, signUpDriver } from './support/people.ts';
 import {
-  circleOf,
   idsAt,
   itemsAt,
   makeRegular,

@@ -1,15 +1,6 @@
 // What the tests of circles, blocks and accounts share.
 import { setTimeout } from 'node:timers/promises';
 
-/** A circle as its owner sees it on creating it, which the others then join. */
-export async function circleOf(owner, ...members) {
-  const circle = await owner.ok.post('/circles', { name: 'Smart Village B12' });
-  for (const member of members) {
-    await member.ok.post('/circles/join', { inviteCode: circle.inviteCode });
-  }
-  return circle;
-}
-
 /** Sunday to Thursday at 07:30. */
 export function weekly(driver, input = {}) {
   return driver.ok.post('/schedules', {

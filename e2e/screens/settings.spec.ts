@@ -1,0 +1,22 @@
+import { button, sheet, signUp, tab } from '../support/app.ts';
+import { tour } from '../support/tour.ts';
+
+tour('Settings', async ({ server, open, t, stop }) => {
+  const page = await open(
+    await signUp(server, { displayName: 'فاطمة الزهراء عبد الرحمن الشناوي' }),
+  );
+  await tab(page, t('common.tabs.Settings')).click();
+  await stop(page, 'settings');
+  await button(page, t('settings.editProfile')).click();
+  await stop(page, 'edit-profile');
+  await button(page, t('common.back')).click();
+
+  await button(page, t('map.dataTitle')).click();
+  await sheet(page).hover();
+  await stop(page, 'map-credits');
+  await button(sheet(page), t('common.close')).click();
+  await sheet(page).waitFor({ state: 'hidden' });
+  await stop(page, 'settings-end');
+  await button(page, t('settings.deletion.title')).click();
+  await stop(page, 'delete-account');
+});
