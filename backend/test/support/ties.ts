@@ -1,23 +1,17 @@
 // What the tests of circles, blocks and accounts share.
 import { setTimeout } from 'node:timers/promises';
+import { actionsOn, scheduleInput } from './commutes.ts';
 
 /** Sunday to Thursday at 07:30. */
 export function weekly(driver, input = {}) {
-  return driver.ok.post('/schedules', {
-    ...driver.offer,
-    departTime: '07:30',
-    weekdays: [0, 1, 2, 3, 4],
-    endDate: '2027-03-01',
-    ...input,
-  });
+  return driver.ok.post(
+    '/schedules',
+    scheduleInput(driver, { departTime: '07:30', ...input }),
+  );
 }
 
 export async function makeRegular(driver, rider, schedule, input = {}) {
-  const seat = await rider.ok.post(`/schedules/${schedule.id}/standing-seats`, {
-    seats: 1,
-    weekdays: [0, 1, 2, 3, 4],
-    ...input,
-  });
+  const seat = await actionsOn(driver, schedule.id).askWeekly(rider, input);
   return driver.ok.post(`/standing-seats/${seat.id}/accept`, {
     message: input.message,
   });
