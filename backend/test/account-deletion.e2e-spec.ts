@@ -311,7 +311,7 @@ describe('deleting an account', () => {
       }),
     ];
 
-    // The deletion's last step reads `former_number`, so this holds it just short of its commit.
+    // The deletion's last step writes to `former_number`, so this holds it just short of its commit.
     const gate = new pg.Client(server.config.databaseUrl);
     await gate.connect();
     await gate.query('begin; lock table former_number in share mode');

@@ -36,6 +36,7 @@ export class FormerNumbersService {
 
   /** Drops those of these users' numbers that no block and no suspension needs any more. */
   async forgetUnneeded(userIds: string[]): Promise<void> {
+    if (userIds.length === 0) return;
     await this.db.rows(sql`
       delete from former_number f using app_user u
       where u.id = any(${sqlIds(userIds)}) and u.id = f.user_id and u.suspended_at is null

@@ -7,7 +7,6 @@ import {
 } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
-import { SessionsService } from '../../auth/sessions.service.ts';
 import { Clock } from '../../core/clock.ts';
 import { Database, sqlInstant } from '../../core/database/database.ts';
 import type { Caller } from '../../core/http/access.ts';
@@ -23,7 +22,6 @@ export class ProfilesService {
     private readonly clock: Clock,
     private readonly users: UsersService,
     private readonly formerNumbers: FormerNumbersService,
-    private readonly sessions: SessionsService,
     private readonly ties: TiesService,
     private readonly reports: ReportsService,
   ) {}
@@ -36,8 +34,10 @@ export class ProfilesService {
     return this.db.transact(async () => {
       const user = await this.users.create(phone, profile);
       // The number may be free only because its account was deleted while this call waited.
-      if (!(await this.sessions.callerFor({ sid: sessionId })))
-        refuse('unauthorized');
+      const sessionIds = await this.db.ids(
+        sql`select id from session where id = ${sessionId}`,
+      );
+      if (sessionIds.length === 0) refuse('unauthorized');
       await this.users.checkMaySignIn(phone);
       const formerId = await this.formerNumbers.userIdOf(phone);
       if (formerId) {
