@@ -197,7 +197,7 @@ it('exports all of a user’s data, past a page, and no one else’s number', as
     places: 2,
     routes: 1,
     schedules: 11,
-    standingSeats: 1,
+    standingSeats: 0,
     trips: 110,
     requests: 0,
     circles: 1,
@@ -209,5 +209,6 @@ it('exports all of a user’s data, past a page, and no one else’s number', as
   expect(data.profile.phone).toBe(driver.phone);
   expect(data.photo).toMatch(/^data:image\/jpeg;base64,\/9j\//);
   expect(JSON.stringify(data).match(/\+201\d{9}/g)).toEqual([driver.phone]);
-  expect((await rider.ok.get('/me/export')).requests).toHaveLength(10);
+  const { requests, standingSeats } = await rider.ok.get('/me/export');
+  expect([requests.length, standingSeats.length]).toEqual([10, 1]);
 });
