@@ -37,24 +37,29 @@ async function start() {
   const { allowsRtl, forcesRtl, language, neverMirrors } = phone;
   const isRTL =
     !neverMirrors && (forcesRtl || (allowsRtl && language === 'ar'));
-  Object.assign(require('react-native').I18nManager, {
+  Object.assign(jest.requireActual('react-native').I18nManager, {
     isRTL,
     allowRTL: (value) => (phone.allowsRtl = value),
     forceRTL: (value) => (phone.forcesRtl = value),
   });
 
-  await require('../src/services/start-app').startApp();
+  await jest.requireActual('../src/services/start-app').startApp();
   const app = {
     isRTL,
-    session: require('../src/stores/session.store').useSession.getState(),
-    title: require('../src/services/i18n').i18n.t('common.tabs.Settings'),
+    session: jest
+      .requireActual('../src/stores/session.store')
+      .useSession.getState(),
+    title: jest
+      .requireActual('../src/services/i18n')
+      .i18n.t('common.tabs.Settings'),
     signIn: () =>
-      require('../src/services/saved-session').saveSession(
-        SESSION.token,
-        SESSION.user,
-      ),
+      jest
+        .requireActual('../src/services/saved-session')
+        .saveSession(SESSION.token, SESSION.user),
     async switchTo(chosen) {
-      await require('../src/services/language-service').switchLanguage(chosen);
+      await jest
+        .requireActual('../src/services/language-service')
+        .switchLanguage(chosen);
       return wantsReload ? start() : app;
     },
   };

@@ -1,6 +1,6 @@
 import { Stack } from '../stack';
 import { DeleteAccountScreen } from './delete-account-screen';
-import { EditProfileScreen } from './edit-profile-screen';
+import { MyDetailsScreen } from './my-details-screen';
 import { SettingsScreen } from './settings-screen';
 
 declare global {
@@ -17,7 +17,7 @@ declare global {
 export const settingsStack = (
   <Stack.Group>
     <Stack.Screen name="SettingsPage" component={SettingsScreen} />
-    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="EditProfile" component={MyDetailsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );

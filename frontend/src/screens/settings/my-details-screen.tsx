@@ -15,7 +15,7 @@ import { useMe } from '../../hooks/use-me';
 import { type ProfileEdit, useEditProfile } from '../../hooks/use-profile';
 import { showToast } from '../../services/toasts';
 
-export function EditProfileScreen(): ReactElement {
+export function MyDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName, gender, photoUrl } = useMe();
