@@ -28,18 +28,24 @@ export class TopUpJob {
   }
 
   async run(): Promise<void> {
-    const failures: unknown[] = [];
+    let failure: PromiseRejectedResult | undefined;
     for (
       let due = await this.due();
       due.length;
       due = await this.due(due.at(-1))
     ) {
+      const ids = due.map(({ id }) => id);
+      // Two at a time: one is planned while the other waits for the database.
+      const batches = [ids.slice(0, BATCH), ids.slice(BATCH)];
+      const outcomes = await Promise.allSettled(
+        batches
+          .filter((batch) => batch.length)
+          .map((batch) => this.books.topUp(batch)),
+      );
       // One bad batch must not leave all later schedules without trips.
-      await this.books
-        .topUp(due.map(({ id }) => id))
-        .catch((error) => failures.push(error));
+      failure ??= outcomes.find((outcome) => outcome.status === 'rejected');
     }
-    if (failures.length > 0) throw failures[0];
+    if (failure) throw failure.reason;
   }
 
   private due(after?: Due): Promise<Due[]> {
@@ -49,6 +55,6 @@ export class TopUpJob {
     return this.db.rows(sql`
       select id, top_up_on as "topUpOn" from schedule
       where top_up_on <= ${toCairo(this.clock.now()).localDate} and ${isNext}
-      order by top_up_on, id limit ${BATCH}`);
+      order by top_up_on, id limit ${2 * BATCH}`);
   }
 }
