@@ -1,0 +1,129 @@
+import {
+  button,
+  byTestId,
+  expect,
+  sheet,
+  signUpDriver,
+  tab,
+  test,
+  text,
+} from './support/app.ts';
+import {
+  askWeekly,
+  JUST_BEFORE,
+  openFoundTrip,
+  openRequests,
+  publishCommute,
+  signUpRiders,
+} from './support/requests.ts';
+
+const day = (page, when) =>
+  byTestId(page, 'standing-day').filter({ hasText: when });
+
+async function openStandingSeat(page) {
+  await tab(page, 'My Trips').click();
+  await button(page, /^Standing seats/).click();
+  await byTestId(page, 'standing-seat-card').click();
+}
+
+test('one request and one accept book both legs every week; the rider skips a day and ends it', async ({
+  server,
+  open,
+}) => {
+  server.clock.set(JUST_BEFORE);
+  const driver = await signUpDriver(server);
+  const [mona] = await signUpRiders(server, 1);
+  await publishCommute(driver);
+  const [driving, riding] = await Promise.all([
+    open(driver, { role: 'driver' }),
+    open(mona),
+  ]);
+  await openRequests(driving);
+  await openFoundTrip(riding);
+  await button(riding, 'Request seat').click();
+  await riding.getByRole('radio', { name: 'Every week' }).click();
+  for (const name of ['Wed', 'Thu'])
+    await riding.getByRole('checkbox', { name }).click();
+  await riding.getByRole('switch', { name: 'Ride back too' }).click();
+  await button(riding, 'Send request').click();
+
+  await expect(tab(driving, 'Pending (1)')).toBeVisible();
+  await expect(byTestId(driving, 'regular-card')).toContainText(
+    /Mona.*Sun–Tue at 7:30.*Back Sun–Tue at 5:00/,
+  );
+  await button(driving, 'Accept Mona').click();
+  await expect(byTestId(riding, 'my-request')).toContainText('Accepted');
+  expect((await mona.notices()).map(({ kind }) => kind)).toEqual([
+    'standing_seat_accepted',
+  ]);
+
+  await button(riding, /^Standing seat/).click();
+  await expect(day(riding, 'Booked')).toHaveCount(12);
+  await button(riding, /^Skip Tomorrow, 7:30/).click();
+  await button(sheet(riding), 'Skip this day').click();
+  await expect(day(riding, /Tomorrow, 7:30/)).toContainText('Skipped');
+  await expect(day(riding, 'Booked')).toHaveCount(11);
+
+  await button(riding, 'End standing seat').click();
+  await button(sheet(riding), 'End standing seat').click();
+  await expect(text(riding, 'Ended · by the rider')).toBeVisible();
+  expect((await driver.ok.get('/requests', { tab: 'accepted' })).items).toEqual(
+    [],
+  );
+});
+
+test('a rider sees an unbooked day and confirms a new cost; the driver declines one regular and ends another', async ({
+  server,
+  open,
+}) => {
+  const driver = await signUpDriver(server);
+  const [mona, salma, nour] = await signUpRiders(server, 3);
+  const schedule = await publishCommute(driver, {
+    returnTime: undefined,
+    seats: 2,
+  });
+  const [, monday] = (await driver.ok.get(`/schedules/${schedule.id}/trips`))
+    .items;
+  const inTheWay = await driver.seat(nour, monday, { seats: 2 });
+  const seat = await askWeekly(mona, schedule, { weekdays: [0, 1] });
+  await driver.ok.post(`/standing-seats/${seat.id}/accept`);
+  const declined = await askWeekly(salma, schedule);
+  const [driving, riding] = await Promise.all([
+    open(driver, { role: 'driver' }),
+    open(mona),
+  ]);
+
+  await openStandingSeat(riding);
+  await expect(day(riding, 'Tomorrow')).toContainText(/Not booked.*full/);
+  await nour.ok.post(`/requests/${inTheWay.id}/cancel`);
+  await driver.ok.patch(`/schedules/${schedule.id}`, { fuelCost: 150 });
+  await expect(
+    text(riding, 'Fuel cost: 120 EGP before, 150 EGP now'),
+  ).toBeVisible();
+  await button(riding, 'Confirm the changes').click();
+  await expect(day(riding, 'Not booked')).toHaveCount(0);
+
+  await tab(driving, 'Schedules').click();
+  await byTestId(driving, 'schedule-card').getByRole('button').first().click();
+  await expect(byTestId(driving, 'regulars-day')).toHaveText([
+    /Sun.*Mona.*1 of 2/,
+    /Mon.*Mona/,
+    /Tue.*Nobody/,
+    /Wed/,
+    /Thu/,
+  ]);
+  await button(driving, 'Decline Salma').click();
+  await button(sheet(driving), 'Decline').click();
+  await expect(byTestId(driving, 'regular-card')).toHaveCount(1);
+  expect((await salma.ok.get(`/standing-seats/${declined.id}`)).status).toBe(
+    'declined',
+  );
+
+  await button(driving, 'End the standing seat of Mona').click();
+  await sheet(driving)
+    .getByRole('checkbox', { name: 'I need the seat' })
+    .click();
+  await button(sheet(driving), 'End standing seat').click();
+  await expect(text(riding, 'Ended · by the driver')).toBeVisible();
+  await expect(text(riding, 'I need the seat')).toBeVisible();
+});
