@@ -56,7 +56,7 @@ test('a driver declines with a reason, undoes it, and decides by swiping', async
   for (const fact of [
     'Female',
     '0 trips',
-    'First ride together',
+    'No rides together yet',
     'Smart Village B12',
     'Road 9 · 600 m from the start',
     '2 seats',
@@ -108,7 +108,7 @@ test('in Arabic a swipe is mirrored, and a stale decision says why it failed', a
   await swipe(requestCard(page, 'Mona'), -160);
   await expect(requestCard(page, 'Mona')).toHaveCount(0);
   expect(await statusOf(mona, monas)).toBe('accepted');
-  await expect(byTestId(page, 'request-group')).toContainText('محجوز ١ من ٣');
+  await expect(byTestId(page, 'request-group')).toContainText('مقعدين فاضيين');
 
   await salma.ok.post(`/requests/${salmas.id}/cancel`);
   await button(requestCard(page, 'Salma'), /^قبول/).click();
@@ -214,9 +214,10 @@ test('with 500 requests only those in view are drawn, and one rider’s are decl
     Array(50).fill(riders[0].id),
   );
   await button(page, 'Undo the declines').click();
-  await expect(
-    page.getByTestId('outcome').filter({ hasText: 'Waiting' }),
-  ).toHaveCount(50);
+  const restored = page.getByTestId('outcome').filter({ hasText: 'Waiting' });
+  await expect(restored).toHaveCount(20);
+  await button(page, 'Show more').click();
+  await expect(restored).toHaveCount(40);
   await button(page, 'Done').click();
   await expect(tab(page, 'Pending (500)')).toBeVisible();
 });

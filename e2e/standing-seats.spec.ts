@@ -1,19 +1,17 @@
+import { publishCommute } from '../backend/test/support/commutes.ts';
 import {
   button,
   byTestId,
   expect,
   sheet,
-  signUpDriver,
   tab,
   test,
   text,
 } from './support/app.ts';
 import {
-  askWeekly,
   JUST_BEFORE,
   openFoundTrip,
   openRequests,
-  publishCommute,
   signUpRiders,
 } from './support/requests.ts';
 
@@ -31,9 +29,10 @@ test('one request and one accept book both legs every week; the rider skips a da
   open,
 }) => {
   server.clock.set(JUST_BEFORE);
-  const driver = await signUpDriver(server);
-  const [mona] = await signUpRiders(server, 1);
-  await publishCommute(driver);
+  const { driver, rider: mona } = await publishCommute(server, {
+    departTime: '07:30',
+    returnTime: '17:00',
+  });
   const [driving, riding] = await Promise.all([
     open(driver, { role: 'driver' }),
     open(mona),
@@ -76,18 +75,13 @@ test('a rider sees an unbooked day and confirms a new cost; the driver declines 
   server,
   open,
 }) => {
-  const driver = await signUpDriver(server);
+  const { driver, ...commute } = await publishCommute(server, { seats: 2 });
   const [mona, salma, nour] = await signUpRiders(server, 3);
-  const schedule = await publishCommute(driver, {
-    returnTime: undefined,
+  const inTheWay = await driver.seat(nour, await commute.tripOn('2027-01-11'), {
     seats: 2,
   });
-  const [, monday] = (await driver.ok.get(`/schedules/${schedule.id}/trips`))
-    .items;
-  const inTheWay = await driver.seat(nour, monday, { seats: 2 });
-  const seat = await askWeekly(mona, schedule, { weekdays: [0, 1] });
-  await driver.ok.post(`/standing-seats/${seat.id}/accept`);
-  const declined = await askWeekly(salma, schedule);
+  await commute.seatWeekly(mona, { weekdays: [0, 1] });
+  const declined = await commute.askWeekly(salma);
   const [driving, riding] = await Promise.all([
     open(driver, { role: 'driver' }),
     open(mona),
@@ -96,7 +90,7 @@ test('a rider sees an unbooked day and confirms a new cost; the driver declines 
   await openStandingSeat(riding);
   await expect(day(riding, 'Tomorrow')).toContainText(/Not booked.*full/);
   await nour.ok.post(`/requests/${inTheWay.id}/cancel`);
-  await driver.ok.patch(`/schedules/${schedule.id}`, { fuelCost: 150 });
+  await commute.edit({ fuelCost: 150 });
   await expect(
     text(riding, 'Fuel cost: 120 EGP before, 150 EGP now'),
   ).toBeVisible();
@@ -104,7 +98,7 @@ test('a rider sees an unbooked day and confirms a new cost; the driver declines 
   await expect(day(riding, 'Not booked')).toHaveCount(0);
 
   await tab(driving, 'Schedules').click();
-  await byTestId(driving, 'schedule-card').getByRole('button').first().click();
+  await byTestId(driving, 'schedule-card').click();
   await expect(byTestId(driving, 'regulars-day')).toHaveText([
     /Sun.*Mona.*1 of 2/,
     /Mon.*Mona/,

@@ -106,9 +106,7 @@ test('acceptance 6: the last seat fills the trip and the other request expires, 
   await expect(byTestId(riding, 'trip-overview')).toContainText('Full');
   await driving.getByRole('tab', { name: 'History' }).click();
   await expect(requestCard(driving, 'Salma')).toContainText('Expired');
-  await expect(byTestId(driving, 'request-group')).toContainText(
-    '3 of 3 seats taken',
-  );
+  await expect(byTestId(driving, 'request-group')).toContainText('Full');
 
   server.clock.advance(1);
   await nour.ok.post(`/requests/${booked.id}/cancel`);

@@ -1,5 +1,9 @@
 import { circleOf } from '../../backend/test/support/circles.ts';
 import {
+  actionsOn,
+  scheduleInput,
+} from '../../backend/test/support/commutes.ts';
+import {
   button,
   byTestId,
   expect,
@@ -10,14 +14,13 @@ import {
   tab,
   text,
 } from '../support/app.ts';
+import { drawnMap } from '../support/map.ts';
 import {
   askInTurn,
-  askWeekly,
   JUST_BEFORE,
   openFoundTrip,
   openMyTrip,
   openRequests,
-  publishCommute,
 } from '../support/requests.ts';
 import { tour } from '../support/tour.ts';
 
@@ -58,15 +61,13 @@ async function meet(server, language) {
     sharePhone: true,
   });
   const riders = await Promise.all(
-    names
-      .slice(1)
-      .map((displayName, index) =>
-        signUp(server, {
-          displayName,
-          gender: index === 1 ? 'male' : 'female',
-          sharePhone: true,
-        }),
-      ),
+    names.slice(1).map((displayName, index) =>
+      signUp(server, {
+        displayName,
+        gender: index === 1 ? 'male' : 'female',
+        sharePhone: true,
+      }),
+    ),
   );
   await circleOf(driver, riders[0]);
   return {
@@ -123,6 +124,7 @@ tour('a driver’s requests', async ({ server, open, t, stop, language }) => {
   await expect(byTestId(page, 'riders-card')).toContainText(
     riders[0].user.displayName,
   );
+  await drawnMap(page);
   await stop(page, 'trip-detail-driver');
   await button(page, t('requests.manageRiders')).click();
   await expect(byTestId(page, 'rider')).toHaveCount(3);
@@ -133,14 +135,21 @@ tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   server.clock.set(JUST_BEFORE);
   const { driver, riders, route, asked } = await meet(server, language);
   const [rider, other] = riders;
-  const schedule = await publishCommute(driver, {
-    ...route,
-    notes: asked.note,
-    weekdayTimes: { 4: '07:00' },
-  });
+  const schedule = await driver.ok.post(
+    '/schedules',
+    scheduleInput(driver, {
+      ...route,
+      notes: asked.note,
+      weekdayTimes: { 4: '07:00' },
+      departTime: '07:30',
+      returnTime: '17:00',
+    }),
+  );
+  const commute = actionsOn(driver, schedule.id);
   const page = await open(rider);
   await openFoundTrip(page, language);
   await button(page, t('tripDetail.requestSeat')).hover();
+  await drawnMap(page);
   await stop(page, 'trip-detail');
   await button(page, t('tripDetail.requestSeat')).click();
   await page.getByRole('radio', { name: t('standingSeats.everyWeek') }).click();
@@ -148,10 +157,8 @@ tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   await stop(page, 'request-sheet');
   await button(sheet(page), t('common.close')).click();
 
-  const [, tomorrow] = (await driver.ok.get(`/schedules/${schedule.id}/trips`))
-    .items;
-  await driver.seat(other, tomorrow, { seats: 3 });
-  const seat = await askWeekly(rider, schedule, { ...asked, withReturn: true });
+  await driver.seat(other, await commute.tripOn('2027-01-11'), { seats: 3 });
+  const seat = await commute.askWeekly(rider, { ...asked, withReturn: true });
   const driving = await openRequests(
     await open(driver, { role: 'driver' }),
     language,
@@ -160,9 +167,13 @@ tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   await stop(driving, 'requests-weekly');
 
   await driver.ok.post(`/standing-seats/${seat.id}/accept`);
+  await tab(driving, t('common.tabs.Schedules')).click();
+  await byTestId(driving, 'leg').first().click();
+  await byTestId(driving, 'regular-card').hover();
+  await stop(driving, 'regulars');
   await expect(byTestId(page, 'my-request')).toBeVisible();
   await stop(page, 'trip-detail-rider');
-  await driver.ok.patch(`/schedules/${schedule.id}`, { fuelCost: 150 });
+  await commute.edit({ fuelCost: 150 });
   await button(page, new RegExp(`^${t('standingSeats.one')}`)).click();
   await button(page, t('standingSeats.confirm')).hover();
   await stop(page, 'standing-seat');

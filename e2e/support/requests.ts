@@ -50,23 +50,3 @@ export async function swipe(card: Locator, dx: number) {
   await mouse.move(x + width / 2 + dx, y + height / 2, { steps: 10 });
   await mouse.up();
 }
-
-/** Sun–Thu at 07:30 with a return at 17:00. */
-export function publishCommute(driver, input = {}) {
-  return driver.ok.post('/schedules', {
-    ...driver.offer,
-    departTime: '07:30',
-    returnTime: '17:00',
-    weekdays: [0, 1, 2, 3, 4],
-    endDate: '2027-03-31',
-    ...input,
-  });
-}
-
-export function askWeekly(rider, schedule, input = {}) {
-  return rider.ok.post(`/schedules/${schedule.id}/standing-seats`, {
-    seats: 1,
-    weekdays: schedule.weekdays,
-    ...input,
-  });
-}

@@ -6,13 +6,16 @@ import {
 } from '@carpool/common';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { HAS_SERVER } from '../services/backend';
 import { useNow } from './use-now';
-import type { Paged } from './use-paged';
 import { useOpenRequests, useRequestHistory } from './use-requests';
 import { useStandingSeats } from './use-standing-seats';
 
 interface RequestInbox {
-  query: UseQueryResult<IncomingRequest[]> | Paged<IncomingRequest>;
+  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+    refetch: () => Promise<unknown>;
+  };
+  requests: IncomingRequest[] | undefined;
   standingSeats: StandingSeat[] | undefined;
 }
 
@@ -28,10 +31,11 @@ export function useRequestInbox(tab: RequestTab): RequestInbox {
     accepted: useOpenRequests('accepted', tab === 'accepted'),
     history: useRequestHistory(isHistory),
   };
-  const { data: seats } = useStandingSeats({
+  const weekly = useStandingSeats({
     role: 'driver',
     status: isHistory ? undefined : tab,
   });
+  const seats = weekly.data;
   const standingSeats = useMemo(() => {
     const isRecentlyClosed = ({
       reason,
@@ -41,5 +45,18 @@ export function useRequestInbox(tab: RequestTab): RequestInbox {
       Date.parse(today) - Date.parse(decidedAt) < RECENTLY;
     return isHistory ? seats?.filter(isRecentlyClosed) : seats;
   }, [isHistory, seats, today]);
-  return { query: queries[tab], standingSeats };
+  const single = queries[tab];
+  // Until both have loaded, "No requests waiting" could be untrue.
+  const isWhole = !HAS_SERVER || seats !== undefined;
+  return {
+    requests: isWhole ? single.data : undefined,
+    standingSeats,
+    query: {
+      ...single,
+      error: single.error ?? weekly.error,
+      isPaused: single.isPaused || weekly.isPaused,
+      refetch: () =>
+        Promise.all([single.refetch(), HAS_SERVER && weekly.refetch()]),
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Decisions, Outcome } from '../../hooks/use-decisions';
 import { useFormat } from '../../hooks/use-format';
@@ -37,6 +37,27 @@ function OutcomeRow({ outcome }: { outcome: Outcome }): ReactElement {
   );
 }
 
+const OUTCOMES_AT_ONCE = 20;
+
+function OutcomeRows({ outcomes }: { outcomes: Outcome[] }): ReactElement {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(OUTCOMES_AT_ONCE);
+  return (
+    <>
+      {outcomes.slice(0, shown).map((outcome) => (
+        <OutcomeRow key={outcome.id} outcome={outcome} />
+      ))}
+      {outcomes.length > shown && (
+        <Button
+          kind="link"
+          label={t('requests.showMore')}
+          onPress={() => setShown(shown + OUTCOMES_AT_ONCE)}
+        />
+      )}
+    </>
+  );
+}
+
 function OutcomesSheet({ decisions }: { decisions: Decisions }): ReactElement {
   const { t } = useTranslation();
   const { subject: outcomes = [], isOpen, close } = decisions.outcomes;
@@ -65,9 +86,7 @@ function OutcomesSheet({ decisions }: { decisions: Decisions }): ReactElement {
           onPress={undo}
         />
       )}
-      {[...refused, ...done].map((outcome) => (
-        <OutcomeRow key={outcome.id} outcome={outcome} />
-      ))}
+      <OutcomeRows outcomes={[...refused, ...done]} />
       <Button label={t('common.done')} onPress={close} />
     </Sheet>
   );

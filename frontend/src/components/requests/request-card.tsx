@@ -16,6 +16,7 @@ import { RequestStatusFact } from '../trips/statuses';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
 import { Column, Row } from '../ui/layout';
+import { CallButton } from './call-button';
 import { DecisionButtons } from './decision-buttons';
 import { RiderLine } from './rider-line';
 import { Facts, PickupFact, TiesFacts, Words } from './request-facts';
@@ -85,7 +86,6 @@ export function RequestCard({
       <Column gap="xs">
         {grouping === 'trip' && <TiesFacts ties={request} rider={passenger} />}
         <PickupFact pickup={request.pickup} route={trip} />
-        <Words text={request.note} />
         <Facts>
           <Fact
             icon="person-outline"
@@ -99,23 +99,25 @@ export function RequestCard({
           ) : (
             <RequestStatusFact request={request} />
           )}
+          {isPending &&
+            (fits ? (
+              <Fact
+                icon="cash-outline"
+                colour="primary"
+                text={t('requests.shareBecomes', { share })}
+              />
+            ) : (
+              <Fact
+                icon="alert-circle"
+                colour="danger"
+                text={t('requests.doesNotFit')}
+              />
+            ))}
         </Facts>
-        <Words text={request.message} />
-        {isPending &&
-          (fits ? (
-            <Fact
-              icon="cash-outline"
-              colour="primary"
-              text={t('requests.shareBecomes', { share })}
-            />
-          ) : (
-            <Fact
-              icon="alert-circle"
-              colour="danger"
-              text={t('requests.doesNotFit')}
-            />
-          ))}
       </Column>
+      <Words text={request.note} />
+      <Words text={request.message} />
+      <CallButton kind="outline" person={passenger} />
       {isPending && (
         <DecisionButtons
           of={name}

@@ -10,17 +10,19 @@ import {
 } from '@carpool/common';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { about } from '../../services/i18n';
-import { SPACE } from '../../styles/tokens';
+import { themedStyles } from '../../styles/theme';
+import { RADIUS, SPACE } from '../../styles/tokens';
+import { AppText } from '../ui/app-text';
 import { Fact } from '../ui/fact';
+import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
 import { inReadersLanguage } from '../../services/quick-reasons';
 
 export function Facts({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Row wrap gap="m" style={styles.facts}>
+    <Row wrap gap="m" style={{ rowGap: SPACE.xs }}>
       {children}
     </Row>
   );
@@ -39,11 +41,7 @@ export function TiesFacts({
     <Facts>
       <Fact
         icon="car-outline"
-        text={
-          ridesTogether
-            ? t('requests.ridesTogether', { count: ridesTogether })
-            : t('requests.firstRide')
-        }
+        text={t('requests.ridesTogether', { count: ridesTogether })}
       />
       {circles.length > 0 && (
         <Fact
@@ -83,9 +81,24 @@ export function PickupFact({
 
 /** A person's own words, if there are any. */
 export function Words({ text }: { text?: string }): ReactElement | null {
+  const styles = useStyles();
   return text ? (
-    <Fact icon="chatbubble-outline" text={inReadersLanguage(text)} />
+    <Row gap="xs" style={styles.bubble}>
+      <Icon name="chatbubble-outline" size={16} colour="textSecondary" />
+      <AppText variant="meta" colour="text">
+        {inReadersLanguage(text)}
+      </AppText>
+    </Row>
   ) : null;
 }
 
-const styles = StyleSheet.create({ facts: { rowGap: SPACE.xs } });
+const useStyles = themedStyles((colours) => ({
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.box,
+    backgroundColor: colours.page,
+  },
+}));

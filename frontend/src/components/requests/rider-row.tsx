@@ -59,7 +59,7 @@ export function RiderRow({
         )}
         {rider.status === 'pickedUp' && <RequestStatusFact request={rider} />}
       </Facts>
-      <Row wrap gap="m" style={styles.actions}>
+      <Row wrap gap="l" style={{ rowGap: 0 }}>
         <CallButton person={rider.passenger} />
         {onRemove && (
           <Button
@@ -90,6 +90,5 @@ export function RiderRow({
 }
 
 const styles = StyleSheet.create({
-  actions: { rowGap: 0 },
   arrows: { marginStart: 'auto' },
 });

@@ -1,4 +1,4 @@
-import { isOver, type TripSummary } from '@carpool/common';
+import { freeSeats, isOver, type TripSummary } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +14,10 @@ export function TripButton({ trip }: { trip: TripSummary }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id: tripId, seatsTaken: taken, seats } = trip;
   return (
     <Tappable
       style={styles.button}
-      onPress={() => navigation.navigate('TripRiders', { tripId })}
+      onPress={() => navigation.navigate('TripRiders', { tripId: trip.id })}
     >
       <Row gap="xs">
         <AppText variant="title">{format.departure(trip)}</AppText>
@@ -28,7 +27,7 @@ export function TripButton({ trip }: { trip: TripSummary }): ReactElement {
       <AppText variant="meta">
         {isOver(trip)
           ? t(`trips.status.${trip.status}`)
-          : t('trips.seatsTaken', { taken, seats })}
+          : t('trips.freeSeats', { count: freeSeats(trip) })}
       </AppText>
     </Tappable>
   );

@@ -1,4 +1,4 @@
-import type { RiderTies, StandingSeat } from '@carpool/common';
+import type { StandingSeat } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -25,11 +25,7 @@ const DONE = {
 } as const;
 
 /** A standing seat as its driver sees it: to decide once, or to end. Key it by the seat. */
-export function RegularCard({
-  seat,
-}: {
-  seat: StandingSeat & { ties?: RiderTies };
-}): ReactElement {
+export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useStandingSeatAction();

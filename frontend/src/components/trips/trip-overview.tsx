@@ -27,7 +27,7 @@ export function TripOverview({
     isDriving || (myRequest !== undefined && holdsSeat(myRequest));
   return (
     <Card testID="trip-overview">
-      <Row wrap style={styles.top}>
+      <Row wrap style={[styles.top, { rowGap: 0 }]}>
         <AppText variant="title">{format.departure(trip)}</AppText>
         <Row gap="xs" style={styles.price}>
           <AppText variant="title" colour="primary" testID="share">
@@ -43,7 +43,7 @@ export function TripOverview({
       <RouteLine route={trip} />
       <Facts>
         <TripStatusFact status={trip.status} />
-        {!isOver(trip) && (
+        {!isOver(trip) && !isAboard && (
           <Fact
             icon="person-add-outline"
             text={t('trips.freeSeats', { count: freeSeats(trip) })}
@@ -73,6 +73,6 @@ export function TripOverview({
 }
 
 const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between', rowGap: 0 },
+  top: { justifyContent: 'space-between' },
   price: { alignItems: 'baseline' },
 });

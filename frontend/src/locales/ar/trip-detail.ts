@@ -2,7 +2,6 @@ export const tripDetail = {
   title: 'تفاصيل الرحلة',
   aSeat: 'للمقعد',
   shareOf: 'البنزين {{cost}} بيتقسم على الركاب والسائق. الدفع برّه التطبيق.',
-  car: '\u200f{{make}} {{model}}',
   notes: 'ملاحظات',
   fellowRiders: 'معاك في العربية',
   fellowRiders_female: 'معاكي في العربية',

@@ -2,7 +2,6 @@ export const tripDetail = {
   title: 'Trip details',
   aSeat: 'a seat',
   shareOf: 'Fuel costs {{cost}}, shared with the driver. Pay outside the app.',
-  car: '{{make}} {{model}}',
   notes: 'Notes',
   fellowRiders: 'Riding with you',
   yourRequest: 'Your request',

@@ -44,8 +44,8 @@ export function RequestsScreen(): ReactElement {
   const [tab, setTab] = useState<RequestTab>('pending');
   const [grouping, setGrouping] = useState<Grouping>('trip');
   const count = usePendingCount();
-  const { query, standingSeats } = useRequestInbox(tab);
-  const pending = (tab === 'pending' && query.data) || [];
+  const { query, requests, standingSeats } = useRequestInbox(tab);
+  const pending = (tab === 'pending' && requests) || [];
   const selection = useSelection(pending);
   const decisions = useDecisions(pending, selection.clear);
   const canSelect =
@@ -87,13 +87,13 @@ export function RequestsScreen(): ReactElement {
       <RequestList
         key={tab}
         query={query}
-        requests={query.data}
+        requests={requests}
         standingSeats={standingSeats}
         grouping={grouping}
         decisions={decisions}
         selection={canSelect ? selection : undefined}
         header={
-          (query.data?.length ?? 0) > 1 ? (
+          (requests?.length ?? 0) > 1 ? (
             <GroupingChips value={grouping} onChange={setGrouping} />
           ) : undefined
         }

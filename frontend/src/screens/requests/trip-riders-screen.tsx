@@ -27,7 +27,7 @@ function Seats({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id: tripId, seatsTaken: taken, seats } = trip;
+  const tripId = trip.id;
   return (
     <Card
       onPress={() =>
@@ -39,10 +39,6 @@ function Seats({ trip }: { trip: Trip }): ReactElement {
         <AppText variant="meta">{format.route(trip)}</AppText>
       </Column>
       <Facts>
-        <Fact
-          icon="people-outline"
-          text={t('trips.seatsTaken', { taken, seats })}
-        />
         {isOver(trip) ? (
           <TripStatusFact status={trip.status} />
         ) : (
