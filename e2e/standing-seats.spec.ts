@@ -4,6 +4,7 @@ import {
   byTestId,
   expect,
   sheet,
+  signUp,
   tab,
   test,
   text,
@@ -18,6 +19,9 @@ import {
 const day = (page, when) =>
   byTestId(page, 'standing-day').filter({ hasText: when });
 
+const bookedLegs = (page) =>
+  byTestId(page, 'standing-leg').filter({ hasText: /Booked/ });
+
 async function openStandingSeat(page) {
   await tab(page, 'My Trips').click();
   await button(page, /^Standing seats/).click();
@@ -29,10 +33,21 @@ test('one request and one accept book both legs every week; the rider skips a da
   open,
 }) => {
   server.clock.set(JUST_BEFORE);
-  const { driver, rider: mona } = await publishCommute(server, {
+  const {
+    driver,
+    rider: mona,
+    tripOn,
+  } = await publishCommute(server, {
     departTime: '07:30',
     returnTime: '17:00',
+    seats: 1,
   });
+  const salma = await signUp(server, { displayName: 'Salma' });
+  const [tuesday, wednesday] = [
+    await tripOn('2027-01-12'),
+    await tripOn('2027-01-13'),
+  ];
+  for (const trip of [tuesday, wednesday]) await salma.ask(trip);
   const [driving, riding] = await Promise.all([
     open(driver, { role: 'driver' }),
     open(mona),
@@ -46,22 +61,33 @@ test('one request and one accept book both legs every week; the rider skips a da
   await riding.getByRole('switch', { name: 'Ride back too' }).click();
   await button(riding, 'Send request').click();
 
-  await expect(tab(driving, 'Pending (1)')).toBeVisible();
+  await expect(tab(driving, 'Pending (3)')).toBeVisible();
   await expect(byTestId(driving, 'regular-card')).toContainText(
     /Mona.*Sun–Tue at 7:30.*Back Sun–Tue at 5:00/,
   );
   await button(driving, 'Accept Mona').click();
+  await expect(sheet(driving)).toContainText(
+    '1 waiting request will expire: Salma.',
+  );
+  await button(driving, 'Accept anyway').click();
+  await expect(tab(driving, 'Pending (1)')).toBeVisible();
   await expect(byTestId(riding, 'my-request')).toContainText('Accepted');
   expect((await mona.notices()).map(({ kind }) => kind)).toEqual([
     'standing_seat_accepted',
   ]);
 
   await button(riding, /^Standing seat/).click();
-  await expect(day(riding, 'Booked')).toHaveCount(12);
-  await button(riding, /^Skip Tomorrow, 7:30/).click();
+  await expect(bookedLegs(riding)).toHaveCount(12);
+  await button(riding, 'Skip Tomorrow').click();
   await button(sheet(riding), 'Skip this day').click();
-  await expect(day(riding, /Tomorrow, 7:30/)).toContainText('Skipped');
-  await expect(day(riding, 'Booked')).toHaveCount(11);
+  await expect(day(riding, 'Tomorrow')).toContainText(/Skipped.*Skipped/);
+  await expect(bookedLegs(riding)).toHaveCount(10);
+  await bookedLegs(riding).nth(2).click();
+  await button(riding, 'Skip this trip').click();
+  await button(sheet(riding), 'Skip this trip').click();
+  await expect(byTestId(riding, 'my-request')).toContainText('cancelled');
+  await button(riding, 'Back').click();
+  await expect(day(riding, 'Tue 12 Jan')).toContainText(/Skipped.*Booked/);
 
   await button(riding, 'End standing seat').click();
   await button(sheet(riding), 'End standing seat').click();
@@ -113,7 +139,7 @@ test('a rider sees an unbooked day and confirms a new cost; the driver declines 
     'declined',
   );
 
-  await button(driving, 'End the standing seat of Mona').click();
+  await button(driving, 'End standing seat for Mona').click();
   await sheet(driving)
     .getByRole('checkbox', { name: 'I need the seat' })
     .click();

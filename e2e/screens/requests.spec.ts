@@ -177,7 +177,7 @@ tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   await button(page, new RegExp(`^${t('standingSeats.one')}`)).click();
   await button(page, t('standingSeats.confirm')).hover();
   await stop(page, 'standing-seat');
-  await byTestId(page, 'standing-day').nth(6).hover();
+  await byTestId(page, 'standing-day').nth(4).hover();
   await stop(page, 'standing-seat-days');
 
   await page.reload();

@@ -1,4 +1,6 @@
 // A driver's Requests inbox: its tabs, and what accepting would do.
+import { weekdayOf } from '../core/calendar.ts';
+import type { StandingSeat } from '../standing-seats/replies.ts';
 import type { SeatRequest } from '../trips/present.ts';
 import { freeSeats, holdsSeat, isOver } from '../trips/records.ts';
 import { SEAT_CLASH_SPAN } from '../trips/seats.ts';
@@ -53,4 +55,21 @@ export function expiredByAccepting<Request extends SeatRequest>(
     }
   }
   return pending.filter(({ id }) => closed.get(id) === 'expired');
+}
+
+/** Other riders' pending requests on trips whose last seats a standing seat would take. */
+export function expiredByStandingSeat(
+  seat: StandingSeat,
+  pending: SeatRequest[],
+): SeatRequest[] {
+  return pending.filter(
+    ({ passengerId, trip }) =>
+      passengerId !== seat.passengerId &&
+      freeSeats(trip) === seat.seats &&
+      seat.legs.some(
+        ({ schedule, weekdays }) =>
+          schedule.id === trip.scheduleId &&
+          weekdays.includes(weekdayOf(trip.localDate)),
+      ),
+  );
 }

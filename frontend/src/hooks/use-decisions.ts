@@ -6,7 +6,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../services/toasts';
-import { askToConfirm } from '../stores/confirmation.store';
+import { useExpiryWarning } from './use-expiry-warning';
 import { useFormat } from './use-format';
 import { useBulkDecision, useRequestAction } from './use-requests';
 import { type SheetSubject, useSheetSubject } from './use-sheet-subject';
@@ -30,7 +30,6 @@ export interface Decisions {
 
 type Action = 'accept' | 'decline' | 'reopen';
 
-const NAMES_IN_WARNING = 5;
 const DONE = {
   accept: 'requests.accepted',
   decline: 'requests.declined',
@@ -44,6 +43,7 @@ export function useDecisions(
 ): Decisions {
   const { t } = useTranslation();
   const format = useFormat();
+  const confirmExpiry = useExpiryWarning();
   const single = useRequestAction();
   const bulk = useBulkDecision();
   const declining = useSheetSubject<IncomingRequest[]>();
@@ -91,25 +91,10 @@ export function useDecisions(
     bulk.run({ ids, action, message }, { onDone });
   }
 
-  function confirmExpiry(expiring: IncomingRequest[]): Promise<boolean> {
-    const names = [
-      ...new Set(expiring.map(({ passenger }) => format.name(passenger))),
-    ];
-    if (names.length > NAMES_IN_WARNING)
-      names.splice(NAMES_IN_WARNING, names.length, '…');
-    const isOneTrip = new Set(expiring.map(({ tripId }) => tripId)).size === 1;
-    return askToConfirm({
-      title: t(isOneTrip ? 'requests.fillsTitle' : 'requests.fillsTitleMany'),
-      message: t('requests.fillsMessage', { count: expiring.length, names }),
-      action: t('requests.acceptAnyway'),
-    });
-  }
-
   return {
     async accept(requests) {
       const expiring = expiredByAccepting(requests, pending);
-      if (expiring.length && !(await confirmExpiry(expiring))) return;
-      decide('accept', requests);
+      if (await confirmExpiry(expiring)) decide('accept', requests);
     },
     decline(requests, message) {
       declining.close();

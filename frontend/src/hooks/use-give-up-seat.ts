@@ -6,7 +6,7 @@ import { useRequestAction } from './use-requests';
 
 type OpenRequest = Pick<RequestSummary, 'id' | 'status' | 'standingSeatId'>;
 
-/** A rider withdraws a request, gives up a seat, or skips a standing seat's day. It asks first. */
+/** A rider withdraws a request, gives up a seat, or skips one trip of a standing seat. It asks first. */
 export function useGiveUpSeat(): {
   giveUp: (request: OpenRequest, when: WallClock) => Promise<void>;
   isPending: boolean;
@@ -24,9 +24,13 @@ export function useGiveUpSeat(): {
     }
     return request.standingSeatId
       ? {
-          title: t('standingSeats.skipTitle', { when: format.departure(when) }),
-          message: t('standingSeats.skipMessage'),
-          action: t('tripDetail.skipDay'),
+          title: t('standingSeats.skipTitle', {
+            when: format.day(when.localDate),
+          }),
+          message: t('standingSeats.skipMessage', {
+            times: [format.time(when.localTime)],
+          }),
+          action: t('tripDetail.skipTrip'),
         }
       : {
           title: t('tripDetail.cancelSeatTitle'),

@@ -16,6 +16,7 @@ import {
   actOnRequest,
   actOnRequests,
   type BulkDecision,
+  cancelRequests,
   fetchOpenRequests,
   fetchRequestHistory,
   fetchRiders,
@@ -86,6 +87,10 @@ export function useRequestAction(): Write<RequestDecision, SeatRequest> {
     dropDecided(queries, [request]);
     return request;
   }, RIDE_GROUPS);
+}
+
+export function useCancelRequests(): Write<string[], SeatRequest[]> {
+  return useWrite(cancelRequests, RIDE_GROUPS);
 }
 
 export function useBulkDecision(): Write<BulkDecision, BulkResult[]> {

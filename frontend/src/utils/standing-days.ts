@@ -1,7 +1,9 @@
 import type { StandingDay, StandingSeat } from '@carpool/common';
 
 /** The days on which a regular has no seat, and hasn't asked for one. */
-export function unbookedDays({ days }: StandingSeat): StandingDay[] {
+export function unbookedDays({
+  days,
+}: Pick<StandingSeat, 'days'>): StandingDay[] {
   return days.filter(
     ({ state, requestId }) => state === 'unbooked' && !requestId,
   );

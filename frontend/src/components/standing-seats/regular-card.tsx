@@ -1,7 +1,9 @@
-import type { StandingSeat } from '@carpool/common';
+import { expiredByStandingSeat, type StandingSeat } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExpiryWarning } from '../../hooks/use-expiry-warning';
 import { useFormat } from '../../hooks/use-format';
+import { useOpenRequests } from '../../hooks/use-requests';
 import { useStandingSeatAction } from '../../hooks/use-standing-seats';
 import { about } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
@@ -34,6 +36,8 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
   const { passenger, status, fullWeekdays } = seat;
   const name = format.name(passenger);
   const isPending = status === 'pending';
+  const waiting = useOpenRequests('pending', isPending).data ?? [];
+  const confirmExpiry = useExpiryWarning();
 
   function act(action: keyof typeof DONE, message?: string): void {
     setAsking(undefined);
@@ -45,6 +49,12 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
       },
     );
   }
+
+  async function accept(): Promise<void> {
+    if (await confirmExpiry(expiredByStandingSeat(seat, waiting)))
+      act('accept');
+  }
+
   // Neither a decline nor an ending can be undone here, so both ask first.
   const ask = (): void => setAsking(status);
 
@@ -71,12 +81,12 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
           of={name}
           inFlight={write.isPending ? sent : undefined}
           cannotAccept={fullWeekdays.length > 0}
-          onAccept={() => act('accept')}
+          onAccept={() => void accept()}
           onDecline={ask}
         />
       )}
       {status === 'accepted' && (
-        <Row wrap gap="m">
+        <Row wrap gap="l">
           <CallButton person={passenger} />
           <Button
             writes
@@ -94,7 +104,7 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
   return (
     <>
       {isPending ? (
-        <SwipeToDecide onAccept={() => act('accept')} onDecline={ask}>
+        <SwipeToDecide onAccept={() => void accept()} onDecline={ask}>
           {card}
         </SwipeToDecide>
       ) : (

@@ -56,7 +56,7 @@ function LegTimes({
       : [];
   });
   return (
-    <>
+    <Column gap="none">
       <AppText bold colour="heading">
         {t(
           isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes',
@@ -66,7 +66,10 @@ function LegTimes({
       {others.length > 0 && (
         <AppText variant="meta">{t('common.list', { items: others })}</AppText>
       )}
-    </>
+      {!isReturn && (
+        <AppText variant="meta">{format.route(leg.schedule)}</AppText>
+      )}
+    </Column>
   );
 }
 
@@ -80,14 +83,10 @@ export function SeatTerms({ seat }: { seat: StandingSeat }): ReactElement {
   );
   return (
     <Column gap="xs">
-      <Column gap="none">
-        {seat.legs.map((leg, index) => (
-          <LegTimes key={leg.schedule.id} leg={leg} isReturn={index > 0} />
-        ))}
-        <AppText variant="meta">{format.route(schedule)}</AppText>
-      </Column>
+      {seat.legs.map((leg, index) => (
+        <LegTimes key={leg.schedule.id} leg={leg} isReturn={index > 0} />
+      ))}
       <PickupFact pickup={seat.pickup} route={schedule} />
-      <Words text={seat.note} />
       {!seat.reason && (
         <Facts>
           <Fact
@@ -114,6 +113,7 @@ export function SeatTerms({ seat }: { seat: StandingSeat }): ReactElement {
           )}
         </Facts>
       )}
+      <Words text={seat.note} />
     </Column>
   );
 }

@@ -1,12 +1,15 @@
-import type { StandingDay, StandingSeat } from '@carpool/common';
+import type { LocalDate, StandingDay } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useGiveUpSeat } from '../../hooks/use-give-up-seat';
+import { View } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
+import { useCancelRequests } from '../../hooks/use-requests';
 import { describeProblem } from '../../services/i18n';
-import { Facts } from '../requests/request-facts';
+import { askToConfirm } from '../../stores/confirmation.store';
+import { themedStyles } from '../../styles/theme';
+import { SPACE } from '../../styles/tokens';
+import { unbookedDays } from '../../utils/standing-days';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact, type FactProps } from '../ui/fact';
@@ -22,64 +25,110 @@ const LOOKS = {
 } satisfies Record<string, Omit<FactProps, 'text'>>;
 
 interface Props {
-  day: StandingDay;
-  seat: StandingSeat;
+  date: LocalDate;
+  /** One, or two with the ride back. */
+  legs: StandingDay[];
 }
 
-/** One day of a rider's standing seat: skip it if booked, or go and ask for it. */
-export function StandingDayRow({ day, seat }: Props): ReactElement {
+/** It opens its trip, where that leg alone can be skipped. */
+function Leg({ leg }: { leg: StandingDay }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const when = useFormat().departure(day);
-  const { giveUp, isPending } = useGiveUpSeat();
-  const { tripId, requestId, reason } = day;
-  const state = day.state !== 'booked' && requestId ? 'asked' : day.state;
-  const openTrip = (): void => {
-    if (tripId) navigation.navigate('TripDetail', { tripId });
-  };
+  const { tripId } = leg;
+  const state = leg.state !== 'booked' && leg.requestId ? 'asked' : leg.state;
   return (
-    <Row testID="standing-day">
-      <Tappable disabled={!tripId} onPress={openTrip} style={styles.day}>
-        <AppText colour="heading">{when}</AppText>
-        <Facts>
-          <Fact {...LOOKS[state]} text={t(`standingSeats.day.${state}`)} />
-          {day.scheduleId !== seat.scheduleId && (
-            <Fact icon="return-down-back" text={t('standingSeats.back')} />
-          )}
-        </Facts>
-        {state === 'unbooked' && reason && (
-          <AppText variant="meta">
-            {describeProblem({
-              code: reason === 'not_enough_seats' ? 'trip_full' : reason,
-            })}
-          </AppText>
-        )}
-      </Tappable>
-      {state === 'booked' && requestId && (
-        <Button
-          writes
-          kind="link"
-          label={t('standingSeats.skip')}
-          name={t('standingSeats.skipNamed', { when })}
-          busy={isPending}
-          onPress={() =>
-            void giveUp(
-              { id: requestId, status: 'accepted', standingSeatId: seat.id },
-              day,
-            )
-          }
-        />
-      )}
-      {state === 'unbooked' && tripId && (
+    <Tappable
+      testID="standing-leg"
+      disabled={!tripId}
+      onPress={() => tripId && navigation.navigate('TripDetail', { tripId })}
+      style={useStyles().leg}
+    >
+      <AppText variant="meta" colour="text">
+        {useFormat().time(leg.localTime)}
+      </AppText>
+      <Fact {...LOOKS[state]} text={t(`standingSeats.day.${state}`)} />
+    </Tappable>
+  );
+}
+
+function Unbooked({ leg }: { leg: StandingDay }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const when = useFormat().departure(leg);
+  const { tripId, reason } = leg;
+  const code = reason === 'not_enough_seats' ? 'trip_full' : reason;
+  return (
+    <Row>
+      <AppText grow variant="meta">
+        {code ? describeProblem({ code }) : t('tripDetail.seatFreed')}
+      </AppText>
+      {tripId && (
         <Button
           kind="link"
           label={t('standingSeats.ask')}
           name={t('standingSeats.askNamed', { when })}
-          onPress={openTrip}
+          onPress={() => navigation.navigate('TripDetail', { tripId })}
         />
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ day: { flex: 1 } });
+/** One date of a rider's standing seat. Skipping it frees both legs. */
+export function StandingDayRow({ date, legs }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cancel = useCancelRequests();
+  const when = format.day(date);
+  const booked = legs.filter(({ state }) => state === 'booked');
+
+  async function skip(): Promise<void> {
+    const times = booked.map(({ localTime }) => format.time(localTime));
+    const isSure = await askToConfirm({
+      title: t('standingSeats.skipTitle', { when }),
+      message: t('standingSeats.skipMessage', { times }),
+      action: t('standingSeats.skipDay'),
+      isDestructive: true,
+    });
+    if (isSure) cancel.run(booked.flatMap(({ requestId }) => requestId ?? []));
+  }
+
+  return (
+    <View testID="standing-day" style={styles.day}>
+      <AppText bold colour="heading">
+        {when}
+      </AppText>
+      <Row>
+        {legs.map((leg) => (
+          <Leg key={leg.scheduleId} leg={leg} />
+        ))}
+        <View style={styles.action}>
+          {booked.length > 0 && (
+            <Button
+              writes
+              kind="link"
+              label={t('standingSeats.skip')}
+              name={t('standingSeats.skipNamed', { when })}
+              busy={cancel.isPending}
+              onPress={skip}
+            />
+          )}
+        </View>
+      </Row>
+      {unbookedDays({ days: legs }).map((leg) => (
+        <Unbooked key={leg.scheduleId} leg={leg} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  day: {
+    paddingTop: SPACE.s,
+    borderTopWidth: 1,
+    borderTopColor: colours.divider,
+  },
+  leg: { flex: 1, justifyContent: 'center' },
+  action: { minWidth: 55, alignItems: 'flex-end' },
+}));

@@ -32,7 +32,7 @@ export function MyRequestCard({
     status === 'pending'
       ? 'cancelRequest'
       : standingSeatId
-        ? 'skipDay'
+        ? 'skipTrip'
         : 'cancelSeat';
   return (
     <Card testID="my-request">

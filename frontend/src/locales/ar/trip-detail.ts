@@ -27,7 +27,7 @@ export const tripDetail = {
   cancelRequestTitle: 'نلغي طلبك؟',
   cancelSeatTitle: 'نلغي حجزك؟',
   cancelSeatMessage: 'هنبلّغ السائق، والمقعد هيبقى متاح لغيرك.',
-  skipDay: 'الاعتذار عن اليوم ده',
+  skipTrip: 'الاعتذار عن الرحلة دي',
   editTrip: 'تعديل الرحلة',
   openSchedule: 'فتح الجدول',
   cancelTrip: 'إلغاء الرحلة',

@@ -26,7 +26,7 @@ export const tripDetail = {
   cancelRequestTitle: 'Cancel your request?',
   cancelSeatTitle: 'Give up your seat?',
   cancelSeatMessage: 'The driver is told, and someone else can take it.',
-  skipDay: 'Skip this day',
+  skipTrip: 'Skip this trip',
   editTrip: 'Edit trip',
   openSchedule: 'Open the schedule',
   cancelTrip: 'Cancel trip',

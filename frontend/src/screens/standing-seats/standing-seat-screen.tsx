@@ -58,6 +58,7 @@ function EndButton({ seat }: { seat: StandingSeat }): ReactElement {
 
 function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
   const { t } = useTranslation();
+  const dates = [...new Set(seat.days.map(({ localDate }) => localDate))];
   return (
     <>
       <ChangedTerms seat={seat} />
@@ -81,11 +82,11 @@ function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
           {seat.days.length === 0 && (
             <AppText variant="meta">{t('standingSeats.noDays')}</AppText>
           )}
-          {seat.days.map((day) => (
+          {dates.map((date) => (
             <StandingDayRow
-              key={day.scheduleId + day.localDate}
-              day={day}
-              seat={seat}
+              key={date}
+              date={date}
+              legs={seat.days.filter(({ localDate }) => localDate === date)}
             />
           ))}
         </Card>
