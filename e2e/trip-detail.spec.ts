@@ -58,7 +58,7 @@ test('acceptance 5: a request is accepted, and the share drops to 60 EGP with no
     '1',
   );
   await expect(requestCard(driving, 'Mona')).toContainText(
-    /Female.*By the metro gate.*1 seat.*Share becomes 60 EGP/,
+    /Female.*1 seat.*Share becomes 60 EGP.*By the metro gate/,
   );
   await button(driving, 'Accept Mona').click();
 
