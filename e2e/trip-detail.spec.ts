@@ -154,7 +154,7 @@ test('a request that comes too late shows why and refreshes the trip, and keeps 
   );
 });
 
-test('a rider gives up a seat, then the driver calls the trip off', async ({
+test('a rider gives up a seat, then the driver edits the trip and calls it off', async ({
   server,
   open,
 }) => {
@@ -180,6 +180,11 @@ test('a rider gives up a seat, then the driver calls the trip off', async ({
   server.clock.advance(1);
   await button(riding, 'Ask again').click();
   await expect(text(driving, '1 request waiting')).toBeVisible();
+  await button(driving, 'Edit trip').click();
+  await driving.getByRole('textbox', { name: /^Notes/ }).fill('Meet at gate 2');
+  await button(driving, /^Save( changes)?$/).click();
+  await expect(text(riding, 'Meet at gate 2')).toBeVisible();
+
   await button(driving, 'Cancel trip').click();
   await expect(sheet(driving)).toContainText('Its riders lose their seats');
   await button(sheet(driving), 'Cancel trip').click();

@@ -8,7 +8,7 @@ import { SEAT_CLASH_SPAN } from '../trips/seats.ts';
 import { askForSeats } from './ask.ts';
 import { decideMany } from './bulk.ts';
 import { REQUEST_RULES } from './decide.ts';
-import { expiredByAccepting } from './incoming.ts';
+import { expiredByAccepting } from './expiry.ts';
 import { askOptionFor, hasRoomToReturn } from './options.ts';
 import { reorderPickups } from './riders.ts';
 
