@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { cairoNow } from '../stores/clock.store';
 
 /** A saved route, or just two points. */
-export type Way = { from: Point; to: Point } & Partial<
+type Way = { from: Point; to: Point } & Partial<
   Pick<SavedRoute, 'usualTime' | 'weekdays'>
 >;
 
