@@ -23,6 +23,13 @@ tour('offering a ride', async ({ server, open, t, stop, language }) => {
     await locator.evaluate((element) => element.scrollIntoView());
     await stop(page, name);
   };
+  await button(page, t('common.tabs.Settings')).click();
+  await text(page, t('settings.vehicles')).click();
+  await expect(text(page, t('vehicles.none'))).toBeVisible();
+  await stop(page, 'vehicles-empty');
+  await button(page, t('common.back')).click();
+  await expect(text(page, t('vehicles.none'))).toHaveCount(0);
+  await button(page, t('common.back')).click();
   await tab(page, t('common.tabs.Schedules')).click();
   await expect(text(page, t('schedules.none'))).toBeVisible();
   await stop(page, 'schedules-empty');

@@ -58,6 +58,14 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
   await tab(page, t('common.tabs.Schedules')).click();
   await expect(byTestId(page, 'schedule-card')).toHaveCount(2);
   await stop(page, 'schedules');
+  await byTestId(page, 'schedule-card').last().click();
+  await text(page, t('schedules.addReturn')).click();
+  await stopAtSheet(
+    'schedule-add-return',
+    button(page, t('schedules.publish')),
+  );
+  await close();
+  await button(page, t('common.back')).click();
   await byTestId(page, 'schedule-card').first().click();
   await expect(dayMarked('booked')).toBeVisible();
   await stop(page, 'schedule');
@@ -84,6 +92,10 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
 
   await text(page, t('schedules.stop.delete.action')).scrollIntoViewIfNeeded();
   await stop(page, 'schedule-actions');
+  await button(page, t('schedules.edit')).click();
+  await expect(button(page, t('schedules.review'))).toBeVisible();
+  await stop(page, 'edit-schedule');
+  await button(page, t('common.back')).click();
   await text(page, t('schedules.otherTimes')).click();
   await button(page, t('schedules.ramadan')).click();
   await field(page, t('offer.time')).fill('08:00');

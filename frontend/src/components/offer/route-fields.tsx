@@ -25,6 +25,7 @@ export function RouteFields({ form }: { form: RideForm }): ReactElement {
         start={from.value}
         end={to.value}
         onMove={from.onChange}
+        onMoveEnd={to.onChange}
       />
     </>
   );

@@ -11,6 +11,7 @@ import { MissingSchedule } from '../../components/schedules/missing-schedule';
 import { OtherTimesFields } from '../../components/schedules/other-times-fields';
 import { RepeatFields } from '../../components/schedules/repeat-fields';
 import { ReviewSheet } from '../../components/schedules/review-sheet';
+import { RouteLine } from '../../components/trips/route-line';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
 import { useRideForm } from '../../hooks/use-ride-form';
@@ -89,6 +90,7 @@ function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
     >
       {timesOnly ? (
         <>
+          <RouteLine route={schedule} />
           <WhenFields form={form} />
           <OtherTimesFields form={form} />
         </>

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/button';
-import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
-import { EmptyState } from '../../components/ui/states';
+import { EmptyState, PendingState } from '../../components/ui/states';
 import { VehicleCard } from '../../components/vehicles/vehicle-card';
 import { useVehicles } from '../../hooks/use-vehicles';
 
@@ -14,7 +13,6 @@ export function VehiclesScreen(): ReactElement {
   const vehicles = useVehicles();
   return (
     <Screen
-      fill
       title={t('vehicles.title')}
       footer={
         <Button
@@ -26,18 +24,17 @@ export function VehiclesScreen(): ReactElement {
         />
       }
     >
-      <QueryList
-        query={vehicles}
-        items={vehicles.data}
-        renderItem={(vehicle) => <VehicleCard vehicle={vehicle} />}
-        empty={
-          <EmptyState
-            icon="car-sport-outline"
-            title={t('vehicles.none')}
-            hint={t('vehicles.noneHint')}
-          />
-        }
-      />
+      {!vehicles.data && <PendingState query={vehicles} />}
+      {vehicles.data?.length === 0 && (
+        <EmptyState
+          icon="car-sport-outline"
+          title={t('vehicles.none')}
+          hint={t('vehicles.noneHint')}
+        />
+      )}
+      {vehicles.data?.map((vehicle) => (
+        <VehicleCard key={vehicle.id} vehicle={vehicle} />
+      ))}
     </Screen>
   );
 }
