@@ -15,7 +15,7 @@ export const NO_LIMITS = {
   codesPerDay: 1e9,
 };
 
-export class TestClock {
+class TestClock {
   instant = toInstant(START);
 
   now() {
