@@ -90,5 +90,6 @@ it('carpool demo has rides for the search that it suggests, at every start', asy
   expect(
     (await driver.ok.get('/requests', { status: 'pending' })).items,
   ).toHaveLength(2);
+  expect(demo.output).not.toContain('could not');
   await demo.stop();
 });
