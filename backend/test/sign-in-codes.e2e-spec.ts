@@ -188,3 +188,25 @@ describe('a gateway that fails', () => {
     await enter(gateway.codeFor(phone)).expect(200);
   });
 });
+
+it('leaves a deleted account’s number in no table', async () => {
+  const { token } = (await enter(await freshCode())).body;
+  const person = client(servers[0], token);
+  await person
+    .post('/me', { displayName: 'Mona', gender: 'female', language: 'en' })
+    .set('Idempotency-Key', 'one-tap')
+    .expect(201);
+  const tablesWithIt = async () =>
+    (
+      await servers[0].sql(
+        `select table_name from information_schema.tables
+         where table_schema in ('public', 'pgboss') and strpos(
+           query_to_xml(format('table %I.%I', table_schema, table_name), false, false, '')::text, $1) > 0
+         order by 1`,
+        [phone.slice(3)],
+      )
+    ).map(({ table_name }) => table_name);
+  expect(await tablesWithIt()).toEqual(['app_user', 'session']);
+  await person.ok.delete('/me');
+  expect(await tablesWithIt()).toEqual([]);
+});

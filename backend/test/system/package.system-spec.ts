@@ -83,7 +83,7 @@ it('lists the server’s dependencies where an install will find them', () => {
   expect(manifest).not.toHaveProperty('dependencies');
 });
 
-it(
+it.concurrent(
   'installs from `npm pack`, and runs the main job in production',
   async () => {
     const folder = carpool.folder();
@@ -96,7 +96,7 @@ it(
   INSTALL_TIMEOUT_MS,
 );
 
-it(
+it.concurrent(
   'installs from a git URL, and runs the main job in local mode',
   async () => {
     const installed = await install(
