@@ -7,7 +7,7 @@ import {
 } from '@carpool/common';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../services/toasts';
+import { dismissToasts, showToast } from '../services/toasts';
 import type { Ride, RideValues } from '../utils/ride-values';
 import { useDiscardGuard } from './use-discard-guard';
 import { type FieldsForm, useFieldsForm } from './use-fields-form';
@@ -60,7 +60,11 @@ export function useRideForm(values: RideValues, repeats: boolean): RideForm {
   return {
     control: form.control,
     setValue: form.setValue,
-    submit: (send) => form.handleSubmit((ride) => send(ride), pointAtErrors),
+    submit: (send) =>
+      form.handleSubmit((ride) => {
+        dismissToasts();
+        send(ride);
+      }, pointAtErrors),
     showRefusal: (refusal) => {
       const isShown = form.showRefusal(refusal);
       if (isShown) pointAtErrors();

@@ -169,7 +169,8 @@ export const schedules = {
   changedAlone: 'Changed on its own',
   kept: {
     title: 'Change these trips too?',
-    message: 'They stay as they were unless you say so.',
+    message:
+      'The schedule is saved. These stay as they were unless you say so.',
     banner_one: '{{count}} booked trip doesn’t match the schedule.',
     banner_other: '{{count}} booked trips don’t match the schedule.',
     review: 'Review',

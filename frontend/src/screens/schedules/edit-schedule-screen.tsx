@@ -65,9 +65,9 @@ function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
 
   function afterSaving(left: KeptTrip[]): void {
     setPatch(undefined);
+    if (HAS_SERVER && left.some(awaitsDecision)) return setKept(left);
     showToast(t('schedules.saved'));
-    if (HAS_SERVER && left.some(awaitsDecision)) setKept(left);
-    else leave();
+    leave();
   }
 
   return (
