@@ -181,8 +181,9 @@ test('a rider gives up a seat, then the driver edits the trip and calls it off',
   await button(riding, 'Ask again').click();
   await expect(text(driving, '1 request waiting')).toBeVisible();
   await button(driving, 'Edit trip').click();
-  await driving.getByRole('textbox', { name: /^Notes/ }).fill('Meet at gate 2');
-  await button(driving, /^Save( changes)?$/).click();
+  await text(driving, 'Notes and who can join').click();
+  await field(driving, 'Notes for riders').fill('Meet at gate 2');
+  await button(driving, 'Save changes').click();
   await expect(text(riding, 'Meet at gate 2')).toBeVisible();
 
   await button(driving, 'Cancel trip').click();
