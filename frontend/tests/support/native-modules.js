@@ -43,3 +43,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: ({ children }) => children,
+  Marker: ({ children }) => children,
+  Polyline: () => null,
+}));
