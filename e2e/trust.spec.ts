@@ -12,6 +12,7 @@ import {
   text,
   toast,
 } from './support/app.ts';
+import { openAsDriver, startOffer, toggle } from './support/commutes.ts';
 
 async function openSetting(page, name) {
   await tab(page, 'Settings').click();
@@ -132,4 +133,30 @@ test('a driver trusts, blocks, unblocks and reports a rider', async ({
   await tab(page, 'Blocked').click();
   await button(page, 'Unblock Mona').click();
   await expect(text(page, 'No one is blocked')).toBeVisible();
+});
+
+test('a woman offers a trip to the women of her circle', async ({
+  open,
+  server,
+}) => {
+  const driver = await signUpDriver(server, { gender: 'female' });
+  const [colleague, stranger] = [await signUp(server), await signUp(server)];
+  const man = await signUp(server, { gender: 'male' });
+  await circleOf(driver, colleague, man);
+  const page = await openAsDriver(open, driver);
+  await startOffer(page);
+  await field(page, 'Total fuel cost (EGP)').fill('120');
+  await button(page, /^Notes and who can join/).click();
+  await page.getByRole('checkbox', { name: 'Smart Village B12' }).click();
+  await expect(
+    page.getByRole('checkbox', { name: 'Everyone' }),
+  ).not.toBeChecked();
+  await toggle(page, 'Women only').click();
+  await button(page, 'Publish trip').click();
+  await expect(byTestId(page, 'trip-card')).toBeVisible();
+
+  const found = await Promise.all(
+    [colleague, stranger, man].map((person) => person.search()),
+  );
+  expect(found.map((trips) => trips.length)).toEqual([1, 0, 0]);
 });

@@ -40,7 +40,11 @@ export function ProfileHeader({ person, children }: Props): ReactElement {
         </Row>
         <Row wrap gap="l" style={styles.figures}>
           <Figure
-            value={format.number(person.tripsCompleted)}
+            value={
+              person.tripsCompleted
+                ? format.number(person.tripsCompleted)
+                : t('settings.noTrips')
+            }
             label={t('settings.tripsCompleted')}
           />
           <Figure

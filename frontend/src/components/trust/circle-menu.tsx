@@ -30,7 +30,7 @@ export function CircleMenu({ circle, onGone }: Props): ReactElement {
   const isOwner = circle.ownerId === userId;
 
   const rename: MenuAction = {
-    icon: 'pencil-outline',
+    icon: 'create-outline',
     label: t('trust.circles.rename'),
     onPress: () => setShown('name'),
   };

@@ -1,5 +1,7 @@
 export const settings = {
   tripsCompleted: 'الرحلات',
+  // The digit alone is only a dot.
+  noTrips: 'صفر',
   editProfile: 'تعديل بياناتك',
   profileSaved: 'بياناتك اتحفظت.',
   removePhoto: 'حذف الصورة',

@@ -1,5 +1,6 @@
 export const settings = {
   tripsCompleted: 'Trips',
+  noTrips: '0',
   editProfile: 'Edit profile',
   profileSaved: 'Your profile was saved.',
   removePhoto: 'Remove photo',

@@ -36,7 +36,9 @@ function Section({
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <Card>{children}</Card>
+      <Card>
+        <Column gap="m">{children}</Column>
+      </Card>
     </Column>
   );
 }
@@ -116,7 +118,7 @@ export function SettingsScreen(): ReactElement {
       <Card>
         <ProfileHeader person={useMe()}>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             colour="primary"
             name={t('settings.editProfile')}
             onPress={() => navigation.navigate('EditProfile')}
