@@ -66,6 +66,7 @@ async function start() {
   return wantsReload ? start() : app;
 }
 
+jest.useFakeTimers();
 beforeEach(() => AsyncStorage.clear());
 
 it('flips the direction with one reload each way, and keeps the session', async () => {
