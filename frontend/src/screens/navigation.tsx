@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -46,13 +46,13 @@ export function Navigation({ userId }: { userId?: string }): ReactElement {
         direction={useIsRtl() ? 'rtl' : 'ltr'}
         documentTitle={{ formatter: () => t('common.appName') }}
       >
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <RootStack />
           <ConfirmationSheet />
           {userId && <SignedInTasks />}
           {userId && <PreferencesSync />}
           {userId && isReady && <InviteOpener />}
-        </BottomSheetModalProvider>
+        </PortalProvider>
       </NavigationContainer>
     </PersistQueryClientProvider>
   );

@@ -1,4 +1,4 @@
-import { toast } from '@tamagui/toast';
+import type { toast as Toaster } from '@tamagui/toast';
 import { Keyboard } from 'react-native';
 
 export interface ToastAction {
@@ -12,6 +12,14 @@ export interface ToastOptions {
   durationMs?: number;
 }
 
+let connect: (toaster: typeof Toaster) => void;
+// In a browser the library loads after the first screen, and a toast waits for it.
+const connected = new Promise<typeof Toaster>((resolve) => (connect = resolve));
+
+export function connectToasts(toaster: typeof Toaster): void {
+  connect(toaster);
+}
+
 /** One toast at a time: a new one takes the place of the last. */
 export function showToast(
   message: string,
@@ -19,13 +27,15 @@ export function showToast(
 ): void {
   // The keyboard would cover it.
   if (isError) Keyboard.dismiss();
-  toast.dismiss();
-  (isError ? toast.error : toast.success)(message, {
-    duration: durationMs ?? (action || isError ? 8000 : 3000),
-    action: action && { label: action.label, onClick: action.onPress },
+  void connected.then((toast) => {
+    toast.dismiss();
+    (isError ? toast.error : toast.success)(message, {
+      duration: durationMs ?? (action || isError ? 8000 : 3000),
+      action: action && { label: action.label, onClick: action.onPress },
+    });
   });
 }
 
 export function dismissToasts(): void {
-  toast.dismiss();
+  void connected.then((toast) => toast.dismiss());
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { PendingState, type QueryStatus } from './states';
 
@@ -21,6 +21,16 @@ interface Props<Item> {
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
+}
+
+/** A browser reports a layout late, and FlashList throws if that row has gone since. */
+function Cell({ onLayout, ...view }: ViewProps): ReactElement {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => (report.current = undefined);
+  }, [onLayout]);
+  return <View {...view} onLayout={(event) => report.current?.(event)} />;
 }
 
 /** A list that mounts only visible rows, pages as it scrolls, and has all three states. */
@@ -44,6 +54,7 @@ export function QueryList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       getItemType={kindOf}
       renderItem={({ item }) => renderItem(item)}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : <PendingState query={query} />}

@@ -1,0 +1,119 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../styles/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/tokens';
+import { AppText } from '../ui/app-text';
+import { IconButton } from '../ui/icon-button';
+import { Column, Row } from '../ui/layout';
+
+export interface SheetProps {
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+}
+
+// The library's own backdrop, background and handle carry English labels.
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function OpenSheet({
+  onClose,
+  title,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <Animated.View
+      exiting={FadeOut.duration(150)}
+      style={StyleSheet.absoluteFill}
+    >
+      <GestureHandlerRootView>
+        <BottomSheet
+          onClose={onClose}
+          enablePanDownToClose
+          overDragResistanceFactor={0}
+          topInset={insets.top + SPACE.xl}
+          keyboardBlurBehavior="restore"
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={null}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              gap="m"
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACE.l },
+              ]}
+            >
+              <Row gap="none" style={styles.header}>
+                <AppText grow centred role="heading" variant="heading">
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  name={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  background: {
+    backgroundColor: colours.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  header: { paddingStart: TOUCH_TARGET, marginHorizontal: -SPACE.s },
+}));

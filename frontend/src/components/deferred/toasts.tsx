@@ -1,0 +1,99 @@
+import {
+  Toast,
+  toast as toaster,
+  type ToastT,
+  useToasts,
+} from '@tamagui/toast';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { connectToasts, dismissToasts } from '../../services/toasts';
+import { themedStyles } from '../../styles/theme';
+import { RADIUS, SOFT_SHADOW, SPACE } from '../../styles/tokens';
+import { AppText } from '../ui/app-text';
+import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/layout';
+
+/** Clear of the tab bar, a screen's footer and a sheet's last button. */
+const ABOVE_BARS = 80;
+
+function ToastCard({ toast }: { toast: ToastT }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { action, duration } = toast;
+  const isError = toast.type === 'error';
+  useEffect(() => {
+    const timer = setTimeout(dismissToasts, duration);
+    return () => clearTimeout(timer);
+  }, [duration]);
+
+  return (
+    <Row role="alert" testID="toast" style={styles.card}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={24}
+        colour={isError ? 'danger' : 'success'}
+      />
+      <AppText grow variant="meta" colour="text">
+        {String(toast.title)}
+      </AppText>
+      {action && (
+        <Button
+          kind="link"
+          label={action.label}
+          onPress={() => {
+            dismissToasts();
+            action.onClick?.(undefined as never);
+          }}
+        />
+      )}
+      <IconButton
+        icon="close"
+        name={t('common.dismiss')}
+        onPress={dismissToasts}
+      />
+    </Row>
+  );
+}
+
+function LatestToast(): ReactElement | null {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useToasts().toasts.find((candidate) => !candidate.delete);
+  return toast ? (
+    <View style={[styles.viewport, { bottom: bottom + ABOVE_BARS }]}>
+      <ToastCard key={toast.id} toast={toast} />
+    </View>
+  ) : null;
+}
+
+/** Tamagui keeps the toasts; they are drawn here so that they mirror, wrap and follow the theme. */
+export function Toasts(): ReactElement {
+  useEffect(() => connectToasts(toaster), []);
+  return (
+    <Toast>
+      <LatestToast />
+    </Toast>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  viewport: {
+    position: 'absolute',
+    start: SPACE.s,
+    end: SPACE.s,
+    zIndex: 1000,
+  },
+  card: {
+    paddingStart: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.box,
+    borderWidth: 1,
+    borderColor: colours.controlBorder,
+    backgroundColor: colours.surface,
+    boxShadow: SOFT_SHADOW,
+  },
+}));
