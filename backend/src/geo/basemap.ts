@@ -5,14 +5,15 @@ import { EGYPT, type GeoKind } from '@carpool/common';
 import type { Feature, Geometry, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
+import { correctInCairo } from './built-in/nile.ts';
 import type { Entry } from './entry.ts';
 
 /** ISO 3166 numbers: Egypt, then the countries that show beside it. */
 const EGYPT_ID = '818';
-const NEIGHBOUR_IDS = '148 196 232 275 368 376 400 422 434 682 729 760';
+const NEIGHBOUR_IDS = '148 196 275 300 368 376 400 422 434 682 729 760 792';
 /** The zoom from which a place is named. */
 const MIN_ZOOM: Partial<Record<GeoKind, number>> = {
-  city: 5,
+  city: 4,
   town: 8,
   district: 9,
   landmark: 12,
@@ -60,11 +61,20 @@ async function readGround(): Promise<Feature[]> {
       ...fine.filter((land) => isNeighbour(land) && touchesEgypt(land)),
     ],
     egypt: fine.filter(({ id }) => id === EGYPT_ID),
-    river: rivers.filter(touchesEgypt),
   };
-  return Object.entries(layers).flatMap(([layer, shapes]) =>
-    shapes.map(({ geometry }) => inLayer(layer, geometry)),
-  );
+  const lines = rivers.filter(touchesEgypt).flatMap(({ geometry }) => {
+    if (geometry.type === 'LineString') return [geometry.coordinates];
+    return geometry.type === 'MultiLineString' ? geometry.coordinates : [];
+  });
+  return [
+    ...Object.entries(layers).flatMap(([layer, shapes]) =>
+      shapes.map(({ geometry }) => inLayer(layer, geometry)),
+    ),
+    inLayer('river', {
+      type: 'MultiLineString',
+      coordinates: correctInCairo(lines),
+    }),
+  ];
 }
 
 /** GeoJSON text. `entries` has the most important first. */

@@ -1,5 +1,4 @@
 // A set of places, indexed by name and by position.
-import { setImmediate } from 'node:timers/promises';
 import {
   type GeoPlace,
   type Language,
@@ -14,7 +13,6 @@ import { NameIndex } from './search/name-index.ts';
 
 const RESULTS = 10;
 const STREET_WITHIN_M = 150;
-const ENTRIES_BETWEEN_PAUSES = 1000;
 
 function present(entry: Entry, language: Language): GeoPlace {
   const { id, kind, names, lat, lng } = entry;
@@ -53,14 +51,8 @@ export class Gazetteer {
     this.streets = new NearestStreets(entries);
   }
 
-  /** Indexes in slices, so that a running server keeps answering meanwhile. */
   static async of(entries: Entry[]): Promise<Gazetteer> {
-    const names = new NameIndex();
-    for (const [index, entry] of entries.entries()) {
-      names.add(entry);
-      if (index % ENTRIES_BETWEEN_PAUSES === 0) await setImmediate();
-    }
-    return new Gazetteer(entries, names);
+    return new Gazetteer(entries, await NameIndex.of(entries));
   }
 
   search(text: string, language: Language, near?: LatLng): GeoPlace[] {

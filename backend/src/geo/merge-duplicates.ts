@@ -23,6 +23,21 @@ const REACH_M: Record<GeoKind, number> = {
   spot: 60,
 };
 const CELL_M = { area: 24_000, street: 1000, point: 1200 };
+const CELLS_IN_A_ROW = 10_000;
+const CELLS_AROUND = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * CELLS_IN_A_ROW + column),
+);
+
+interface Anchor {
+  index: number;
+  at: LatLng;
+  reach: number;
+}
+
+function cellOf(point: LatLng, size: number): number {
+  const [x, y] = toPlane(point);
+  return Math.floor(y / size) * CELLS_IN_A_ROW + Math.floor(x / size);
+}
 
 export function isArabic(name: string): boolean {
   return /\p{Script=Arabic}/u.test(name);
@@ -86,28 +101,25 @@ export function mergeDuplicates(entries: Entry[]): Entry[] {
     parents[index] = root;
     return root;
   };
-  const cells = new Map<
-    string,
-    { index: number; at: LatLng; reach: number }[]
-  >();
+  const cellsByKey = new Map<string, Map<number, Anchor[]>>();
 
   for (const [index, entry] of entries.entries()) {
     const [reach, size] = [REACH_M[entry.kind], CELL_M[familyOf(entry)]];
+    const anchors = anchorsOf(entry).map((at) => ({ index, at, reach }));
     for (const key of keysOf(entry)) {
-      for (const at of anchorsOf(entry)) {
-        const [x = 0, y = 0] = toPlane(at).map((m) => Math.floor(m / size));
-        const around = [-1, 0, 1].flatMap((dx) =>
-          [-1, 0, 1].flatMap(
-            (dy) => cells.get(`${key} ${x + dx} ${y + dy}`) ?? [],
-          ),
-        );
-        for (const other of around) {
-          if (flatDistanceM(at, other.at) > reach + other.reach) continue;
-          const roots = [rootOf(index), rootOf(other.index)];
-          parents[Math.max(...roots)] = Math.min(...roots);
+      const cells = cellsByKey.get(key) ?? new Map<number, Anchor[]>();
+      cellsByKey.set(key, cells);
+      for (const anchor of anchors) {
+        const cell = cellOf(anchor.at, size);
+        for (const step of CELLS_AROUND) {
+          for (const other of cells.get(cell + step) ?? []) {
+            if (flatDistanceM(anchor.at, other.at) > reach + other.reach)
+              continue;
+            const [mine, theirs] = [rootOf(index), rootOf(other.index)];
+            parents[Math.max(mine, theirs)] = Math.min(mine, theirs);
+          }
         }
-        const cell = `${key} ${x} ${y}`;
-        cells.set(cell, [...(cells.get(cell) ?? []), { index, at, reach }]);
+        if (!cells.get(cell)?.push(anchor)) cells.set(cell, [anchor]);
       }
     }
   }

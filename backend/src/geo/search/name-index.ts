@@ -1,9 +1,12 @@
-// Finds places by name: a cheap count over the matching words picks a shortlist, which is then ranked with care.
-import { isFiller, type LatLng, wordsOf } from '@carpool/common';
+// Finds places by name: leads from each typed word pick a shortlist, which is then scored with care.
+import { setImmediate } from 'node:timers/promises';
+import { type LatLng, wordsOf } from '@carpool/common';
 import type { Entry } from '../entry.ts';
-import { prior, textFit, type TypedWord } from './ranking.ts';
-import { isGeneric } from './synonyms.ts';
-import { GENERIC_WEIGHT, type Term, Vocabulary } from './vocabulary.ts';
+import { Postings } from './postings.ts';
+import { prior, textFit } from './ranking.ts';
+import { inSearchOrder, Shortlister } from './shortlist.ts';
+import { type Term, toTerm } from './term.ts';
+import { type Lead, TypedWord } from './typed-word.ts';
 
 interface Name {
   entry: Entry;
@@ -13,46 +16,103 @@ interface Name {
 }
 
 const MAX_WORDS = 8;
-const SHORTLIST = 200;
 const ALIAS_FIT = 0.96;
 const MIN_FIT = 0.42;
 /** Results this far behind the best one are noise. */
 const MAX_LAG = 0.4;
+const ENTRIES_BETWEEN_PAUSES = 1000;
 
-export class NameIndex {
-  private readonly vocabulary = new Vocabulary();
-  private readonly names: Name[] = [];
-  private readonly areas = new Map<string, Term[]>();
-  // By name, and all zero between searches.
-  private total = new Float32Array(0);
-  private best = new Float32Array(0);
+function remembered<Value>(
+  make: (key: string) => Value,
+): (key: string) => Value {
+  const made = new Map<string, Value>();
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key) as Value;
+  };
+}
 
-  add(entry: Entry): void {
-    const area = this.areaTerms(entry);
+async function namesOf(entries: Entry[]): Promise<Name[]> {
+  const termFor = remembered(toTerm);
+  const areaTerms = remembered((text) => wordsOf(text).map(termFor));
+  const names: Name[] = [];
+  for (const [count, entry] of entries.entries()) {
+    if (count % ENTRIES_BETWEEN_PAUSES === 0) await setImmediate();
+    const area = areaTerms(Object.values(entry.area ?? {}).join(' '));
     const spellings = [entry.names.en, entry.names.ar, ...entry.aliases];
-    const seen = new Set<string>();
+    const seen = new Set(['']);
     for (const [index, spelling] of spellings.entries()) {
       const words = wordsOf(spelling);
-      if (!words.length || seen.has(String(words))) continue;
+      if (seen.has(String(words))) continue;
       seen.add(String(words));
-      const terms = words.map((word) => this.vocabulary.termFor(word));
-      for (const term of new Set(terms)) term.names.push(this.names.length);
-      this.names.push({ entry, terms, area, isAlias: index > 1 });
+      names.push({
+        entry,
+        terms: words.map(termFor),
+        area,
+        isAlias: index > 1,
+      });
     }
+  }
+  return names;
+}
+
+/** Half of all names hold "street", so such words count only where there is no other. */
+function telling<Word extends { weight: number }>(words: Word[]): Word[] {
+  const strong = words.filter(({ weight }) => weight === 1);
+  return strong.length ? strong : words;
+}
+
+function phraseOf(words: { spelling: string }[]): string {
+  return words.map(({ spelling }) => spelling).join(' ');
+}
+
+async function postingsBy(
+  names: Name[],
+  keysOf: (terms: Term[]) => string[],
+): Promise<Postings> {
+  const byKey = new Map<string, number[]>();
+  for (const [number, { terms }] of names.entries()) {
+    if (number % ENTRIES_BETWEEN_PAUSES === 0) await setImmediate();
+    for (const key of keysOf(telling(terms))) {
+      if (!byKey.get(key)?.push(number)) byKey.set(key, [number]);
+    }
+  }
+  return new Postings(byKey);
+}
+
+export class NameIndex {
+  private constructor(
+    private readonly names: Name[],
+    private readonly bySpelling: Postings,
+    private readonly bySkeleton: Postings,
+    private readonly byPhrase: Postings,
+    private readonly shortlister: Shortlister,
+  ) {}
+
+  /** Works in slices, so that a running server keeps answering meanwhile. */
+  static async of(entries: Entry[]): Promise<NameIndex> {
+    const names = await namesOf(inSearchOrder(entries));
+    return new NameIndex(
+      names,
+      await postingsBy(names, (terms) => terms.map((term) => term.spelling)),
+      await postingsBy(names, (terms) => terms.map((term) => term.skeleton)),
+      await postingsBy(names, (terms) =>
+        terms.length > 1 ? [phraseOf(terms)] : [],
+      ),
+      new Shortlister(names),
+    );
   }
 
   search(text: string, near: LatLng | undefined, limit: number): Entry[] {
     const scores = new Map<Entry, number>();
     const words = wordsOf(text, { unfinished: true }).slice(0, MAX_WORDS);
     for (const spacing of this.spacingsOf(words)) {
-      const typed = spacing.map((word, index) => ({
-        matches: this.vocabulary.match(word, index === spacing.length - 1),
-        weight: isGeneric(word) || isFiller(word) ? GENERIC_WEIGHT : 1,
-      }));
-      for (const { entry, terms, area, isAlias } of this.shortlist(
-        typed,
-        near,
-      )) {
+      const typed = spacing.map(
+        (word, at) =>
+          new TypedWord(word, at === spacing.length - 1, this.knows(word)),
+      );
+      for (const number of this.shortlister.pick(this.leadsOf(typed), near)) {
+        const { entry, terms, area, isAlias } = this.names[number] as Name;
         const fit = textFit(typed, terms, area) * (isAlias ? ALIAS_FIT : 1);
         const score = fit + prior(entry, near);
         if (fit >= MIN_FIT && score > (scores.get(entry) ?? 0)) {
@@ -65,80 +125,39 @@ export class NameIndex {
     return ranked.filter(([, score]) => score > least).map(([entry]) => entry);
   }
 
-  private areaTerms({ area }: Entry): Term[] {
-    const text = area ? `${area.en} ${area.ar}` : '';
-    const terms =
-      this.areas.get(text) ??
-      wordsOf(text).map((word) => this.vocabulary.termFor(word));
-    this.areas.set(text, terms);
-    return terms;
+  private knows(word: string): boolean {
+    return this.bySpelling.of(word) !== undefined;
+  }
+
+  private leadsOf(typed: TypedWord[]): Lead[][] {
+    const words = telling(typed);
+    const leads = words.map((word) =>
+      word.leads(this.bySpelling, this.bySkeleton),
+    );
+    if (words.length < 2) return leads;
+    // Common words are followed only nearby, but together they may be rare.
+    return [
+      ...leads,
+      [{ names: this.byPhrase.startingWith(phraseOf(words)), fit: 1 }],
+    ];
   }
 
   /** The words as typed, and with one space added or dropped where that makes known words. */
   private spacingsOf(words: string[]): string[][] {
-    const knows = (word: string): boolean => this.vocabulary.has(word);
     const respaced = words.flatMap((word, at) => {
       const joined = word + (words[at + 1] ?? ' ');
-      if (knows(joined)) return [words.toSpliced(at, 2, joined)];
-      if (knows(word)) return [];
+      if (this.knows(joined)) return [words.toSpliced(at, 2, joined)];
+      if (this.knows(word) || toTerm(word).weight < 1) return [];
       const [, abu, rest] = /^(abou|abu|abo)(.+)/.exec(word) ?? [];
       if (abu && rest) return [words.toSpliced(at, 1, abu, rest)];
-      for (let cut = word.length - 2; cut > 1; cut--) {
+      for (let cut = word.length - 3; cut > 2; cut--) {
         const parts = wordsOf(`${word.slice(0, cut)} ${word.slice(cut)}`);
-        if (parts.length > 1 && parts.every(knows)) {
+        if (parts.length > 1 && parts.every((part) => this.knows(part))) {
           return [words.toSpliced(at, 1, ...parts)];
         }
       }
       return [];
     });
     return [words, ...respaced.slice(0, 2)];
-  }
-
-  private shortlist(typed: TypedWord[], near: LatLng | undefined): Name[] {
-    const found = this.countMatches(typed);
-    const rough = new Float64Array(found.length);
-    const names = found.map((number, index) => {
-      const name = this.names[number] as Name;
-      rough[index] =
-        (this.total[number] ?? 0) +
-        prior(name.entry, near) -
-        0.03 * name.terms.length;
-      this.total[number] = 0;
-      return name;
-    });
-    if (names.length <= SHORTLIST) return names;
-    const least = rough.toSorted().at(-SHORTLIST) ?? 0;
-    return names
-      .filter((_, index) => (rough[index] ?? 0) >= least)
-      .slice(0, 2 * SHORTLIST);
-  }
-
-  /** Adds each typed word's best fit to `total`, and gives the names that it touched. */
-  private countMatches(typed: TypedWord[]): number[] {
-    if (this.total.length < this.names.length) {
-      this.total = new Float32Array(this.names.length);
-      this.best = new Float32Array(this.names.length);
-    }
-    const { total, best } = this;
-    // Half of all names hold "street", so such words count only when they stand alone.
-    const telling = typed.filter(({ weight }) => weight === 1);
-    const found: number[] = [];
-    for (const { matches } of telling.length ? telling : typed) {
-      const touched: number[] = [];
-      for (const [term, fit] of matches) {
-        if (term.weight < 1 && telling.length > 1) continue;
-        for (const number of term.names) {
-          const before = best[number] ?? 0;
-          if (!before) touched.push(number);
-          if (fit > before) best[number] = fit;
-        }
-      }
-      for (const number of touched) {
-        if (!total[number]) found.push(number);
-        total[number] = (total[number] ?? 0) + (best[number] ?? 0);
-        best[number] = 0;
-      }
-    }
-    return found;
   }
 }

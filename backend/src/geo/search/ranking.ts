@@ -1,14 +1,11 @@
 // How well a name answers what was typed, and how likely its place is to be meant.
 import type { GeoKind, LatLng } from '@carpool/common';
+import type { Entry } from '../entry.ts';
 import { flatDistanceM } from '../plane.ts';
-import type { Matches, Term } from './vocabulary.ts';
+import type { Term } from './term.ts';
+import type { TypedWord } from './typed-word.ts';
 
-export interface TypedWord {
-  matches: Matches;
-  weight: number;
-}
-
-const PROMINENCE: Record<GeoKind, number> = {
+export const PROMINENCE: Record<GeoKind, number> = {
   city: 0.2,
   district: 0.19,
   town: 0.16,
@@ -24,13 +21,15 @@ const IN_AREA = 0.85;
 /** What a name loses if none of its other words was typed. */
 const UNTYPED_WORDS = 0.3;
 
-/** Nearness fades evenly with each tenfold distance, and is gone at 1,000 km. */
-export function prior(
-  place: LatLng & { kind: GeoKind },
-  near: LatLng | undefined,
-): number {
-  const km = near ? flatDistanceM(near, place) / 1000 : 999;
-  return PROMINENCE[place.kind] + NEARNESS * (1 - Math.log10(1 + km) / 3);
+/** Fades evenly with each tenfold distance, and is gone at 1,000 km. */
+export function nearness(metres: number): number {
+  return NEARNESS * (1 - Math.log10(1 + metres / 1000) / 3);
+}
+
+export function prior(place: Entry, near: LatLng | undefined): number {
+  return (
+    PROMINENCE[place.kind] + (near ? nearness(flatDistanceM(near, place)) : 0)
+  );
 }
 
 /** From 0 to 1. Each word of the name answers at most one typed word. */
@@ -41,19 +40,19 @@ export function textFit(
 ): number {
   const unused = [...name];
   let [asked, answered, covered] = [0, 0, 0];
-  for (const { matches, weight } of typed) {
+  for (const word of typed) {
     let [best, bestAt] = [0, -1];
     for (const [at, term] of unused.entries()) {
-      const fit = matches.get(term) ?? 0;
+      const fit = word.fit(term);
       if (fit > best) [best, bestAt] = [fit, at];
     }
     for (const term of area) {
-      const fit = (matches.get(term) ?? 0) * IN_AREA;
+      const fit = word.fit(term) * IN_AREA;
       if (fit > best && (bestAt < 0 || covered)) [best, bestAt] = [fit, -1];
     }
     if (bestAt >= 0) covered += unused.splice(bestAt, 1)[0]?.weight ?? 0;
-    asked += weight;
-    answered += weight * best;
+    asked += word.weight;
+    answered += word.weight * best;
   }
   const uncovered = unused.reduce((sum, term) => sum + term.weight, 0);
   return (

@@ -16,7 +16,7 @@ export function CreditLine({ credits, bottom }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.corner, { bottom }]}>
+    <View style={[styles.corner, { bottom: bottom + SPACE.xs }]}>
       <AppText variant="caption" allowFontScaling={false} style={styles.text}>
         {credits.map((credit) => t(`map.credits.${credit}`)).join(' · ')}
       </AppText>
@@ -27,9 +27,9 @@ export function CreditLine({ credits, bottom }: Props): ReactElement {
 const useStyles = themedStyles((colours) => ({
   corner: {
     position: 'absolute',
-    end: 0,
-    paddingHorizontal: SPACE.s,
-    borderTopStartRadius: SPACE.xs,
+    end: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: SPACE.xs,
     backgroundColor: colours.surface,
     pointerEvents: 'none',
   },

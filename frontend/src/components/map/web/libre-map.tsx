@@ -30,6 +30,9 @@ setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre/worker.mjs`);
 /** In degrees: how far past Egypt the map can be dragged. */
 const SLACK = 5;
 const MAX_PIXEL_RATIO = 2;
+const ZOOM_AMONG_ROADS = 15;
+/** Any closer, and a map without roads would show nothing to go by. */
+const ZOOM_AMONG_NAMES = 12;
 
 function toBounds(
   { west, south, east, north }: Bounds,
@@ -107,7 +110,8 @@ export function LibreMap({
     if (!map || !height) return;
     map.fitBounds(toBounds(frame), {
       padding: padding(inset, height),
-      animate,
+      maxZoom: roadsVersion ? ZOOM_AMONG_ROADS : ZOOM_AMONG_NAMES,
+      animate: animate && isDrawn,
       duration: 400,
     });
   });
@@ -118,9 +122,9 @@ export function LibreMap({
 
   useEffect(() => {
     wasMovedByHand.current = false;
-    fit(interactive && Boolean(map?.isStyleLoaded()));
+    fit(interactive);
   }, [map, frame, interactive]);
-  useEffect(() => refit(), [inset.top, inset.bottom]);
+  useEffect(() => refit(), [inset.top, inset.bottom, roadsVersion]);
 
   useEffect(() => {
     if (!map) return undefined;

@@ -57,9 +57,19 @@ function groundLayers({ scheme }: Look): LayerSpecification[] {
       layout: { 'line-join': 'round', 'line-cap': 'round' },
       paint: {
         'line-color': ground.water,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 5, 1.5, 11, 8],
+        'line-width': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          5,
+          1.5,
+          11,
+          8,
+          13,
+          20,
+        ],
         // It is too coarse to be drawn among streets.
-        'line-opacity': ['interpolate', ['linear'], ['zoom'], 11, 1, 12, 0],
+        'line-opacity': ['interpolate', ['linear'], ['zoom'], 12, 1, 13, 0],
       },
     },
   ];
