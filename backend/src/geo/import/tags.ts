@@ -76,6 +76,7 @@ export function describe(
   if (!kind || REGIONS.test(tags.place ?? tags.kind ?? '')) return undefined;
   const others = Object.keys(tags)
     .filter((key) => OTHER_NAME.test(key))
+    .sort()
     .flatMap((key) => tags[key]?.split(';') ?? []);
   // The script decides a name's language, since the tags are often filled in the wrong one.
   const all = [tags['name:en'], tags['name:ar'], tags.name, ...others]

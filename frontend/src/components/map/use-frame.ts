@@ -4,12 +4,14 @@ import type { Bounds, MapLine, MapMarker } from './map-props';
 
 const GREATER_CAIRO = { south: 29.9, west: 31.1, north: 30.17, east: 31.45 };
 /** In degrees: a lone point is shown with its neighbourhood. */
-const MIN_SPAN = 0.02;
+const LONE_SPAN = 0.02;
+const MIN_SPAN = 0.003;
 
 function span(values: number[]): [number, number] {
   const low = values.reduce((a, b) => Math.min(a, b));
   const high = values.reduce((a, b) => Math.max(a, b));
-  const growth = Math.max(0, MIN_SPAN - (high - low)) / 2;
+  const growth =
+    Math.max(0, (values.length > 1 ? MIN_SPAN : LONE_SPAN) - (high - low)) / 2;
   return [low - growth, high + growth];
 }
 

@@ -30,9 +30,9 @@ setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre/worker.mjs`);
 /** In degrees: how far past Egypt the map can be dragged. */
 const SLACK = 5;
 const MAX_PIXEL_RATIO = 2;
-const ZOOM_AMONG_ROADS = 15;
-/** Any closer, and a map without roads would show nothing to go by. */
-const ZOOM_AMONG_NAMES = 12;
+const CLOSEST_FIT = 16;
+/** Any closer, and a lone pin on a map without roads would have nothing around it. */
+const LONE_PIN_FIT = 12;
 
 function toBounds(
   { west, south, east, north }: Bounds,
@@ -110,7 +110,7 @@ export function LibreMap({
     if (!map || !height) return;
     map.fitBounds(toBounds(frame), {
       padding: padding(inset, height),
-      maxZoom: roadsVersion ? ZOOM_AMONG_ROADS : ZOOM_AMONG_NAMES,
+      maxZoom: roadsVersion || markers.length > 1 ? CLOSEST_FIT : LONE_PIN_FIT,
       animate: animate && isDrawn,
       duration: 400,
     });
