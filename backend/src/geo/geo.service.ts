@@ -1,4 +1,4 @@
-import { unwatchFile, watchFile } from 'node:fs';
+import { existsSync, unwatchFile, watchFile } from 'node:fs';
 import {
   type GeoPlace,
   type GeoRoute,
@@ -45,7 +45,7 @@ async function loadBuiltIn(): Promise<MapData> {
 export class GeoService implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(GeoService.name);
   private readonly folder: GeoFolder;
-  /** Loaded by the first call that needs it, so that a server starts at once. */
+  /** Loaded when first needed, so that a server starts at once. */
   private current?: Promise<MapData>;
   private reloading = Promise.resolve();
 
@@ -63,6 +63,11 @@ export class GeoService implements OnModuleInit, OnModuleDestroy {
 
   onModuleDestroy(): void {
     unwatchFile(this.folder.manifestFile, this.reload);
+  }
+
+  /** A large import takes seconds to load, which the first search should not wait for. */
+  loadImportAhead(): void {
+    if (existsSync(this.folder.manifestFile)) void this.data();
   }
 
   async search(
