@@ -4,7 +4,7 @@ import type { Bounds, MapLine, MapMarker } from './map-props';
 
 const GREATER_CAIRO = { south: 29.9, west: 31.1, north: 30.17, east: 31.45 };
 /** In degrees: a lone point is shown with its neighbourhood. */
-const LONE_SPAN = 0.02;
+const LONE_SPAN = 0.007;
 const MIN_SPAN = 0.003;
 
 function span(values: number[]): [number, number] {
