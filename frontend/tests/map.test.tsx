@@ -4,8 +4,8 @@ import '../src/services/i18n';
 
 const mockFit = jest.fn();
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ fitToCoordinates: mockFit }));
     return <View {...props} testID="phone-map" />;
