@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { i18n } from '../../frontend/src/services/i18n.ts';
+import { atDoubleTextSize } from '../screens/large-text.ts';
 import { expect, test } from './app.ts';
 
 const picturesDir = fileURLToPath(
@@ -53,6 +54,13 @@ async function audit(page: Page, name: string) {
     .toEqual([]);
 }
 
+async function checkLargeText(page: Page, name: string, picture: string) {
+  const faults = await atDoubleTextSize(page, async () => {
+    if (process.env.ALL_LOOKS) await page.screenshot({ path: picture });
+  });
+  expect.soft(faults, `${name}: text at 200%`).toEqual([]);
+}
+
 /** `visit` gets `open` in the look under test, `t` for its language, and `stop(page, name)`. */
 export function tour(title: string, visit) {
   for (const look of looks) {
@@ -72,10 +80,12 @@ export function tour(title: string, visit) {
         async stop(page: Page, name: string) {
           await expect(page.getByRole('progressbar')).toHaveCount(0);
           await page.evaluate(() => document.fonts.ready);
-          await page.screenshot({
-            path: `${picturesDir}/${name}.${nameOf(look)}.png`,
-          });
+          const picture = `${picturesDir}/${name}.${nameOf(look)}`;
+          await page.screenshot({ path: `${picture}.png` });
           if (AUDITED.includes(nameOf(look))) await audit(page, name);
+          if (look.theme === 'dark' && look.width === 360) {
+            await checkLargeText(page, name, `${picture}.200.png`);
+          }
         },
       });
     });

@@ -1,0 +1,106 @@
+// A browser has no font scale, so this stands in for a phone's: text grows, and icons and boxes don't.
+import type { Page } from '@playwright/test';
+
+/** Runs in the page. Returns the texts that it enlarged, each with the inline style that it had. */
+function enlargeText(scale: number) {
+  // react-native-web drops the two props that limit scaling, so they are read from React.
+  function scaleOf(element) {
+    const key = Object.keys(element).find((k) => k.startsWith('__reactFiber'));
+    const host = element[key];
+    for (let at = host?.return; at && !at.stateNode; at = at.return) {
+      const props = at.memoizedProps;
+      if (props?.allowFontScaling === false) return 1;
+      if (props?.maxFontSizeMultiplier) {
+        return Math.min(scale, props.maxFontSizeMultiplier);
+      }
+    }
+    return scale;
+  }
+  const hasWords = (element) =>
+    element.matches('input, textarea') ||
+    [...element.childNodes].some(
+      (node) => node.nodeType === Node.TEXT_NODE && node.data.trim(),
+    );
+
+  const texts = [...document.querySelectorAll('#root *')]
+    .filter(hasWords)
+    .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+    .map((element) => {
+      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, fontFamily };
+    })
+    .filter(({ fontFamily }) => !/ionicons/i.test(fontFamily));
+  return texts.map(({ element, fontSize, lineHeight }) => {
+    const { style } = element;
+    const before = { fontSize: style.fontSize, lineHeight: style.lineHeight };
+    const factor = scaleOf(element);
+    style.fontSize = `${parseFloat(fontSize) * factor}px`;
+    if (lineHeight !== 'normal') {
+      style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+    }
+    return { element, before };
+  });
+}
+
+/** Runs in the page: each text that is shortened, spills out of a box or the screen, or splits a word. */
+function unreadableTexts(texts) {
+  const SLACK = 2;
+  const rectsOf = (node, start = 0, end = node.length) => {
+    const range = new Range();
+    range.setStart(node, start);
+    range.setEnd(node, end);
+    return [...range.getClientRects()];
+  };
+  const splitsWord = (node) =>
+    [...node.data.matchAll(/[\p{L}\p{N}]+/gu)].some(({ 0: word, index }) => {
+      const parts = rectsOf(node, index, index + word.length);
+      return parts.some(({ top }) => top >= parts[0].bottom - SLACK);
+    });
+  function spills(element) {
+    const own = element.getBoundingClientRect();
+    for (let box = element.parentElement; box; box = box.parentElement) {
+      const { overflowX, overflowY, display } = getComputedStyle(box);
+      if (display === 'contents') continue;
+      if (overflowX === 'auto') return false;
+      const { left, right, top, bottom } = box.getBoundingClientRect();
+      if (own.left < left - SLACK || own.right > right + SLACK) return true;
+      if (overflowY === 'auto') return false;
+      if (own.top < top - SLACK || own.bottom > bottom + SLACK) return true;
+    }
+    return false;
+  }
+  function faultOf(element) {
+    if (spills(element)) return 'spills';
+    if (element.matches('input, textarea')) return null;
+    const isShortened =
+      element.scrollWidth > element.clientWidth + SLACK ||
+      (getComputedStyle(element).overflowY !== 'visible' &&
+        element.scrollHeight > element.clientHeight + SLACK);
+    if (isShortened) return 'shortened';
+    const nodes = [...element.childNodes].filter((node) => node.data);
+    return nodes.some(splitsWord) ? 'splits a word' : null;
+  }
+
+  // What is hidden from screen readers is a picture: a map's marker, an initial, a plate.
+  return texts
+    .filter(({ element }) => !element.closest('[aria-hidden=true]'))
+    .map(({ element }) => [faultOf(element), element.textContent])
+    .filter(([fault]) => fault)
+    .map(([fault, words]) => `${fault}: ${words}`);
+}
+
+/** Doubles the text, runs `meanwhile`, and puts it back. Returns what could not be read. */
+export async function atDoubleTextSize(
+  page: Page,
+  meanwhile?: () => Promise<unknown>,
+) {
+  const texts = await page.evaluateHandle(enlargeText, 2);
+  await meanwhile?.();
+  const faults = await texts.evaluate(unreadableTexts);
+  await texts.evaluate((enlarged) => {
+    for (const { element, before } of enlarged) {
+      Object.assign(element.style, before);
+    }
+  });
+  return [...new Set(faults)];
+}
