@@ -91,6 +91,8 @@ export function Tabs(): ReactElement {
         tabBarActiveTintColor: colours.tabActive,
         tabBarInactiveTintColor: colours.textMuted,
         tabBarLabelPosition: 'below-icon',
+        // Five words can't grow side by side. iOS enlarges one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: {
           backgroundColor: colours.danger,

@@ -24,7 +24,12 @@ export function ChoiceField<Value extends string | number>({
 }: Props<Value>): ReactElement {
   return (
     <FieldFrame {...frame}>
-      <Row wrap role="radiogroup" aria-label={frame.label}>
+      <Row
+        wrap
+        gap={options.length > 5 ? 'xs' : 's'}
+        role="radiogroup"
+        aria-label={frame.label}
+      >
         {options.map(({ value: option, ...chip }) => (
           <Chip
             key={option}

@@ -43,7 +43,7 @@ export function SwitchField({
           disabled && styles.trackOff,
         ]}
       >
-        <View style={styles.thumb}>
+        <View style={[styles.thumb, !value && styles.thumbOff]}>
           {value && <Icon name="checkmark" size={16} colour="success" />}
         </View>
       </View>
@@ -55,12 +55,17 @@ const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   track: {
     width: 50,
-    padding: 3,
+    padding: 1,
+    borderWidth: 2,
+    borderColor: colours.controlBorder,
     borderRadius: RADIUS.round,
-    backgroundColor: colours.controlBorder,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colours.success },
-  trackOff: { backgroundColor: colours.divider },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: colours.success,
+    backgroundColor: colours.success,
+  },
+  trackOff: { borderColor: colours.divider, backgroundColor: colours.divider },
   thumb: {
     width: 24,
     height: 24,
@@ -68,5 +73,9 @@ const useStyles = themedStyles((colours) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
     backgroundColor: colours.surface,
+  },
+  thumbOff: {
+    backgroundColor: colours.controlBorder,
+    transform: [{ scale: 0.75 }],
   },
 }));

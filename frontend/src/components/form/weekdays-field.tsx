@@ -19,6 +19,7 @@ export function WeekdaysField({
   ...frame
 }: Props): ReactElement {
   const format = useFormat();
+  const columns = among ? 3 : 4;
   const toggle = (day: number): void =>
     onChange(
       value.includes(day)
@@ -32,6 +33,7 @@ export function WeekdaysField({
           <Chip
             key={day}
             role="checkbox"
+            columns={columns}
             label={format.weekday(day)}
             chosen={value.includes(day)}
             onPress={() => toggle(day)}
@@ -39,7 +41,7 @@ export function WeekdaysField({
         ))}
         {!among && (
           <Chip
-            icon="briefcase-outline"
+            columns={columns}
             label={format.weekdays(WORK_WEEK)}
             onPress={() => onChange(WORK_WEEK)}
           />

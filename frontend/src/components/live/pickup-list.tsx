@@ -49,10 +49,10 @@ export function PickupList({ ride }: { ride: Ride }): ReactElement {
         {riders.map((rider, index) => {
           const { passenger, pickup, note } = rider;
           const isWaiting = rider.status === 'accepted';
-          const facts = [
-            t(`common.gender.${passenger.gender}`),
-            t('common.seats', { count: rider.seats }),
-          ];
+          const facts = t('common.dotted', {
+            first: t(`common.gender.${passenger.gender}`),
+            second: t('common.seats', { count: rider.seats }),
+          });
           return (
             <NumberedRow
               key={rider.id}
@@ -67,7 +67,7 @@ export function PickupList({ ride }: { ride: Ride }): ReactElement {
                       ? t('live.you', about(me))
                       : format.name(passenger)}
                   </AppText>
-                  <AppText variant="meta">{facts.join(' · ')}</AppText>
+                  <AppText variant="meta">{facts}</AppText>
                   {isWaiting && pickup && (
                     <AppText variant="meta">{pickup.address}</AppText>
                   )}

@@ -28,7 +28,13 @@ export function InboxButton(): ReactElement {
       />
       {count > 0 && (
         <View aria-hidden style={styles.badge}>
-          <AppText variant="caption" bold centred colour="onAccent">
+          <AppText
+            variant="caption"
+            bold
+            centred
+            allowFontScaling={false}
+            colour="onAccent"
+          >
             {format.number(count > MOST_SHOWN ? `${MOST_SHOWN}+` : count)}
           </AppText>
         </View>

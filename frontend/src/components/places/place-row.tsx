@@ -50,7 +50,7 @@ export function PlaceRow({
         </AppText>
         {[...new Set(details)].map((detail) =>
           detail && detail !== title ? (
-            <AppText key={detail} variant="meta" numberOfLines={2}>
+            <AppText key={detail} variant="meta">
               {detail}
             </AppText>
           ) : null,

@@ -47,13 +47,11 @@ export function PointButton({
       >
         <Icon name={icon} colour={colour} />
         <Column grow gap="none" style={styles.words}>
-          <AppText numberOfLines={2} colour={name ? 'text' : 'placeholder'}>
+          <AppText colour={name ? 'text' : 'placeholder'}>
             {name ?? placeholder}
           </AppText>
           {address !== undefined && (
-            <AppText variant="caption" numberOfLines={1}>
-              {address}
-            </AppText>
+            <AppText variant="caption">{address}</AppText>
           )}
         </Column>
       </Tappable>

@@ -26,7 +26,7 @@ export function SearchPill({
   const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={styles.pill}>
-      <AppText grow numberOfLines={1} colour="textSecondary">
+      <AppText grow colour="textSecondary">
         {label}
       </AppText>
       <View style={styles.cap}>

@@ -45,7 +45,10 @@ export function RequestStatusFact({
   const word = t(`trips.requestStatus.${status}`);
   const text =
     reason && reason !== 'declined'
-      ? `${word} · ${t(`trips.requestReason.${reason}`)}`
+      ? t('common.dotted', {
+          first: word,
+          second: t(`trips.requestReason.${reason}`),
+        })
       : word;
   return <Fact {...REQUEST_LOOKS[status]} text={text} />;
 }

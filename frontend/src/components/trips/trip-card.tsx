@@ -29,7 +29,11 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const isDriving = trip.driverId === useMe().id;
   const isAboard =
     isDriving || (myRequest !== undefined && holdsSeat(myRequest));
-  const showsSeats = !isOver(trip) && (!myRequest || isOpenRequest(myRequest));
+  const isTurnedAway = myRequest !== undefined && !isOpenRequest(myRequest);
+  const showsSeats = !isOver(trip) && !isTurnedAway;
+  // "Scheduled" beside "Declined" would read as a booking.
+  const showsStatus =
+    (isDriving || myRequest) && !(isTurnedAway && trip.status === 'scheduled');
   const open = (): void =>
     navigation.navigate(
       isAboard && trip.status === 'active' ? 'ActiveTrip' : 'TripDetail',
@@ -47,7 +51,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
       <RouteLine route={trip} />
       {!isDriving && <PersonLine person={trip.driver} />}
       <Row wrap gap="m" style={{ rowGap: 5 }}>
-        {(isDriving || myRequest) && <TripStatusFact status={trip.status} />}
+        {showsStatus && <TripStatusFact status={trip.status} />}
         {myRequest && <RequestStatusFact request={myRequest} />}
         {isDriving && (
           <Fact

@@ -13,6 +13,8 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   chosen?: boolean;
   disabled?: boolean;
+  /** In a grid of this many columns, it keeps its place when the tick appears. */
+  columns?: number;
 }
 
 export function Chip({
@@ -22,6 +24,7 @@ export function Chip({
   role = 'button',
   chosen = false,
   disabled,
+  columns,
 }: Props): ReactElement {
   const styles = useStyles();
   const shownIcon = chosen ? 'checkmark' : icon;
@@ -32,7 +35,14 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : chosen}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.chip, chosen && styles.chosen]}
+      style={[
+        styles.chip,
+        chosen && styles.chosen,
+        columns !== undefined && [
+          styles.cell,
+          { minWidth: `${85 / columns}%` },
+        ],
+      ]}
     >
       {shownIcon && <Icon name={shownIcon} size={18} colour={colour} />}
       <AppText variant="meta" colour={colour} bold={chosen}>
@@ -50,8 +60,10 @@ const useStyles = themedStyles((colours) => ({
     gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.box,
     backgroundColor: colours.field,
   },
+  cell: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
   chosen: { backgroundColor: colours.sageSelected },
 }));

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../styles/theme';
 import { SPACE, TOUCH_TARGET } from '../../styles/tokens';
 import { AppText } from './app-text';
+import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { OfflineBar } from './offline-bar';
@@ -80,6 +81,7 @@ export function Screen({
               grow
               role="heading"
               variant="heading"
+              maxFontSizeMultiplier={1.5}
               style={!hasBack && styles.rootTitle}
             >
               {title}
@@ -97,7 +99,7 @@ export function Screen({
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -118,13 +120,5 @@ const useStyles = themedStyles((colours) => ({
     padding: SPACE.l,
     paddingTop: SPACE.xs,
     gap: SPACE.m,
-  },
-  footer: {
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.s,
-    borderTopWidth: 1,
-    borderTopColor: colours.divider,
-    backgroundColor: colours.surface,
   },
 }));

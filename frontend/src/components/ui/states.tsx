@@ -35,7 +35,7 @@ export function EmptyState({
           {hint}
         </AppText>
       ) : null}
-      {children}
+      {children ? <Column style={styles.next}>{children}</Column> : null}
     </Column>
   );
 }
@@ -88,4 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xl,
     paddingHorizontal: SPACE.l,
   },
+  next: { maxWidth: '100%', marginTop: SPACE.s },
 });

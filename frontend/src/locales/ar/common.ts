@@ -29,6 +29,8 @@ export const common = {
   everyDay: 'كل يوم',
   dayRange: '{{from}}–{{to}}',
   dayAndTime: '{{day}}، {{time}}',
+  // A middle dot reads as the digit zero.
+  dotted: '{{first}}، {{second}}',
   list: '\u200f{{items}}',
   route: '\u200f{{from}} ← {{to}}',
   money: '{{amount}} ج.م',

@@ -11,7 +11,7 @@ export const live = {
   markPickedUp: '{{name}} ركب',
   markPickedUp_female: '{{name}} ركبت',
   inCar: 'في العربية',
-  cancel: 'إلغاء',
+  cancel: 'إلغاء حجزي',
   cancelTitle: 'نلغي الحجز؟',
   cancelMessage: 'العربية في الطريق فعلًا، وهنبلّغ السائق.',
   cancelMessage_female: 'العربية في الطريق فعلًا، وهنبلّغ السائقة.',

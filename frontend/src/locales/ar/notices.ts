@@ -94,6 +94,6 @@ export const notices = {
   quote: '«{{message}}»',
   reminder: {
     title: 'رحلتك هتتحرك الساعة {{time}}',
-    with: 'مع {{name}} · {{car}} · {{plate}}',
+    with: 'مع {{name}}، {{car}}، {{plate}}',
   },
 };

@@ -83,7 +83,7 @@ export const places = {
     straight: '{{distance}} في خط مستقيم',
     about: 'حوالي {{duration}}',
     reverse: 'عكس الاتجاه',
-    wayBack: 'حفظ مشوار الرجوع',
+    wayBack: 'حفظ مشوار العودة',
     findRides: 'البحث عن رحلات',
     offerOnce: 'عرض مرة واحدة',
     offerWeekly: 'عرض كل أسبوع',

@@ -29,6 +29,7 @@ export const common = {
   everyDay: 'Every day',
   dayRange: '{{from}}–{{to}}',
   dayAndTime: '{{day}}, {{time}}',
+  dotted: '{{first}} · {{second}}',
   list: '{{items}}',
   route: '{{from}} → {{to}}',
   money: '{{amount}} EGP',

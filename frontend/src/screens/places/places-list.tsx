@@ -2,18 +2,17 @@ import type { Place } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { KIND_ICONS, PlaceRow } from '../../components/places/place-row';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
+import { Footer } from '../../components/ui/footer';
 import { Icon } from '../../components/ui/icon';
 import { IconButton } from '../../components/ui/icon-button';
-import { Column, Row } from '../../components/ui/layout';
+import { Row } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { EmptyState } from '../../components/ui/states';
 import { useOrderPlaces, usePlaces } from '../../hooks/use-places';
 import { HAS_SERVER } from '../../services/backend';
-import { SPACE } from '../../styles/tokens';
 
 interface CardProps {
   place: Place;
@@ -105,7 +104,7 @@ export function PlacesList(): ReactElement {
           />
         }
       />
-      <Column style={styles.actions}>
+      <Footer>
         {order ? (
           <Button
             writes
@@ -132,11 +131,7 @@ export function PlacesList(): ReactElement {
             </Row>
           </>
         )}
-      </Column>
+      </Footer>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-});

@@ -2,13 +2,14 @@ import type { SavedRoute } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RouteFacts } from '../../components/places/route-facts';
 import { RouteLine } from '../../components/trips/route-line';
 import { AppText } from '../../components/ui/app-text';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { Fact } from '../../components/ui/fact';
+import { Footer } from '../../components/ui/footer';
 import { Row } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { EmptyState } from '../../components/ui/states';
@@ -59,7 +60,7 @@ export function RoutesList(): ReactElement {
           />
         }
       />
-      <View style={styles.actions}>
+      <Footer>
         <Button
           writes
           kind="add"
@@ -67,12 +68,11 @@ export function RoutesList(): ReactElement {
           label={t('places.route.add')}
           onPress={() => navigation.navigate('RouteForm')}
         />
-      </View>
+      </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   facts: { rowGap: SPACE.xs },
-  actions: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
 });

@@ -205,6 +205,7 @@ export function SavedRouteScreen({
         <IconButton
           writes
           icon="create-outline"
+          colour="primary"
           name={t('places.route.edit')}
           onPress={() => navigation.navigate('RouteForm', params)}
         />

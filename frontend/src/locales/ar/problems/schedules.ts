@@ -4,7 +4,7 @@ export const scheduleProblems = {
   invalid_month: 'الشهر يتكتب بالشكل ده: YYYY-MM.',
   overrides_overlap: 'مينفعش تغييرين للميعاد في نفس اليوم.',
   no_days_in_range: 'مفيش ولا يوم من الأيام المختارة في الفترة دي.',
-  return_at_departure: 'ميعاد الرجوع لازم يكون غير ميعاد الذهاب.',
+  return_at_departure: 'ميعاد العودة لازم يكون غير ميعاد الذهاب.',
   same_vehicle: 'لازم اختيار عربية تانية.',
   vehicle_too_small: 'عدد مقاعد العربية لازم يكون {{min}} أو أكتر.',
   vehicle_in_use: 'فيه رحلات جاية أو جداول محتاجة العربية دي زي ما هي.',
