@@ -19,4 +19,8 @@ tour('My Trips', async ({ server, open, t, stop }) => {
   await tab(page, t('trips.scope.past')).click();
   await expect(text(page, t('trips.none'))).toBeVisible();
   await stop(page, 'my-trips-empty');
+  await tab(page, t('trips.scope.upcoming')).click();
+  await page.context().setOffline(true);
+  await expect(text(page, t('common.offline'))).toBeVisible();
+  await stop(page, 'offline');
 });

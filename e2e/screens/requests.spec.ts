@@ -116,6 +116,9 @@ tour('a driver’s requests', async ({ server, open, t, stop, language }) => {
   await button(page, t('common.done')).hover();
   await stop(page, 'requests-results');
   await button(page, t('common.done')).click();
+  await tab(page, t('requests.tabs.accepted')).click();
+  await expect(byTestId(page, 'request-card')).toHaveCount(3);
+  await stop(page, 'requests-accepted');
   await tab(page, t('requests.tabs.history')).click();
   await expect(byTestId(page, 'request-card')).toHaveCount(1);
   await stop(page, 'requests-history');
@@ -129,6 +132,12 @@ tour('a driver’s requests', async ({ server, open, t, stop, language }) => {
   await button(page, t('requests.manageRiders')).click();
   await expect(byTestId(page, 'rider')).toHaveCount(3);
   await stop(page, 'trip-riders');
+  await button(
+    page,
+    t('requests.removeNamed', { name: riders[0].user.displayName }),
+  ).click();
+  await sheet(page).hover();
+  await stop(page, 'remove-rider');
 });
 
 tour('asking for a seat', async ({ server, open, t, stop, language }) => {

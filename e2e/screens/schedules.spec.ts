@@ -92,6 +92,16 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
 
   await text(page, t('schedules.stop.delete.action')).scrollIntoViewIfNeeded();
   await stop(page, 'schedule-actions');
+  await text(page, t('schedules.stop.pause.action')).click();
+  await stopAtSheet(
+    'schedule-pause',
+    button(page, t('schedules.stop.pause.andTell')),
+  );
+  await close();
+  await button(page, t('schedules.takeLeave')).click();
+  await dayMarked('empty').click();
+  await text(page, t('schedules.pickLastDay')).scrollIntoViewIfNeeded();
+  await stop(page, 'schedule-days-off');
   await button(page, t('schedules.edit')).click();
   await expect(button(page, t('schedules.review'))).toBeVisible();
   await stop(page, 'edit-schedule');

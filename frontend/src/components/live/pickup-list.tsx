@@ -10,7 +10,7 @@ import { CallButton } from '../requests/call-button';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
-import { Column, Row } from '../ui/layout';
+import { Column, MainColumn, Row } from '../ui/layout';
 import { NumberedRow } from '../ui/numbered-row';
 
 function PickedUpButton({ rider }: { rider: TripRider }): ReactElement {
@@ -60,8 +60,8 @@ export function PickupList({ ride }: { ride: Ride }): ReactElement {
               number={index + 1}
               isLast={index === riders.length - 1}
             >
-              <Row>
-                <Column grow gap="none">
+              <Row wrap>
+                <MainColumn gap="none">
                   <AppText bold colour="heading">
                     {passenger.id === me.id
                       ? t('live.you', about(me))
@@ -71,7 +71,7 @@ export function PickupList({ ride }: { ride: Ride }): ReactElement {
                   {isWaiting && pickup && (
                     <AppText variant="meta">{pickup.address}</AppText>
                   )}
-                </Column>
+                </MainColumn>
                 {!isWaiting && (
                   <Fact
                     icon="checkmark-circle"

@@ -11,7 +11,7 @@ import { SwitchField } from '../form/switch-field';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
-import { Column, Row } from '../ui/layout';
+import { Column, MainColumn, Row } from '../ui/layout';
 
 /** What this phone allows: notifications and location. */
 export function DeviceSettings(): ReactElement {
@@ -31,15 +31,15 @@ export function DeviceSettings(): ReactElement {
             : useSettings.setState({ wantsNotifications: false })
         }
       />
-      <Row>
-        <Column grow gap="none">
+      <Row wrap>
+        <MainColumn gap="none">
           <AppText>{t('live.location')}</AppText>
           <Fact
             icon={isAllowed ? 'checkmark-circle' : 'alert-circle-outline'}
             colour={isAllowed ? 'success' : 'textSecondary'}
             text={t(`live.access.${location}`)}
           />
-        </Column>
+        </MainColumn>
         {!isAllowed && (
           <Button
             kind="link"

@@ -37,7 +37,12 @@ export function PickerFrame({ title, onBack, children }: Props): ReactElement {
               name={t('common.back')}
               onPress={onBack}
             />
-            <AppText grow role="heading" variant="heading">
+            <AppText
+              grow
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </AppText>
           </Row>

@@ -1,6 +1,7 @@
 import type { PlaceKind } from '@carpool/common';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
@@ -39,11 +40,14 @@ export function PlaceRow({
   testID,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const row = (
     <Row gap="m" style={styles.row} testID={testID}>
-      <View style={[styles.disc, styles[fill]]}>
-        <Icon name={icon} colour="text" />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.disc, styles[fill]]}>
+          <Icon name={icon} colour="text" />
+        </View>
+      )}
       <Column grow gap="none">
         <AppText bold colour="heading">
           {title}

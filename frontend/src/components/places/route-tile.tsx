@@ -57,7 +57,7 @@ export function RouteTile({
       style={[styles.tile, { width: side, minHeight: side }]}
     >
       <Column gap="xs" style={styles.body}>
-        <AppText variant="meta" bold colour="heading" numberOfLines={2}>
+        <AppText variant="meta" bold colour="heading">
           {route.label}
         </AppText>
         <Row gap="none">

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { AppText } from '../ui/app-text';
 import { Avatar } from '../ui/avatar';
-import { Column, Row } from '../ui/layout';
+import { Column, MainColumn, Row } from '../ui/layout';
 
 interface Props {
   person: Person;
@@ -29,9 +29,9 @@ export function ProfileHeader({ person, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row gap="m">
+    <Row wrap gap="m">
       <Avatar person={person} size={80} />
-      <Column grow gap="xs">
+      <MainColumn gap="xs">
         <Row gap="none">
           <AppText grow variant="heading" style={styles.name}>
             {format.name(person)}
@@ -52,7 +52,7 @@ export function ProfileHeader({ person, children }: Props): ReactElement {
             label={t('signIn.gender')}
           />
         </Row>
-      </Column>
+      </MainColumn>
     </Row>
   );
 }

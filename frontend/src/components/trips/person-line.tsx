@@ -5,15 +5,15 @@ import { useFormat } from '../../hooks/use-format';
 import { AppText } from '../ui/app-text';
 import { Avatar } from '../ui/avatar';
 import { Fact } from '../ui/fact';
-import { Column, Row } from '../ui/layout';
+import { MainColumn, Row } from '../ui/layout';
 
 /** Who someone is, wherever a ride is arranged: photo, name, gender and trips. */
 export function PersonLine({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
+    <Row wrap>
       <Avatar person={person} />
-      <Column grow gap="none">
+      <MainColumn gap="none">
         <AppText bold colour="heading">
           {useFormat().name(person)}
         </AppText>
@@ -27,7 +27,7 @@ export function PersonLine({ person }: { person: Person }): ReactElement {
             text={t('common.tripsCompleted', { count: person.tripsCompleted })}
           />
         </Row>
-      </Column>
+      </MainColumn>
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/use-is-offline';
+import { useIsLargeText } from '../../styles/text-size';
 import { usePalette } from '../../styles/theme';
 import {
   type ColourName,
@@ -58,6 +59,7 @@ export function Button({
 }: Props): ReactElement {
   const colours = usePalette();
   const isOff = (useIsOffline() && writes) || disabled;
+  const isLargeText = useIsLargeText();
   const usual: Look = LOOKS[kind];
   const look: Look = isOff
     ? {
@@ -78,6 +80,7 @@ export function Button({
         look.fill && { backgroundColor: colours[look.fill] },
         look.outline && { borderWidth: 1, borderColor: colours[look.outline] },
         grow && styles.grow,
+        grow && isLargeText && styles.wide,
       ]}
     >
       {busy ? (
@@ -107,4 +110,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  wide: { flexBasis: 220 },
 });

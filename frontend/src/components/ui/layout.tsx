@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useIsLargeText } from '../../styles/text-size';
 import { SPACE } from '../../styles/tokens';
 
 interface Props extends ViewProps {
@@ -39,6 +40,21 @@ export function Row({
         },
         style,
       ]}
+    />
+  );
+}
+
+/** The words in a wrapping row. They take the room left, or a whole line when text is large. */
+export function MainColumn({
+  style,
+  ...column
+}: Omit<Props, 'grow'>): ReactElement {
+  const isLarge = useIsLargeText();
+  return (
+    <Column
+      {...column}
+      grow={!isLarge}
+      style={[isLarge && { width: '100%' }, style]}
     />
   );
 }

@@ -28,7 +28,13 @@ export function NumberedRow({
     <View testID={testID}>
       <Row style={styles.row}>
         <View style={styles.disc}>
-          <AppText variant="caption" bold centred colour="onAccent">
+          <AppText
+            variant="caption"
+            bold
+            centred
+            maxFontSizeMultiplier={1.4}
+            colour="onAccent"
+          >
             {useFormat().number(number)}
           </AppText>
         </View>

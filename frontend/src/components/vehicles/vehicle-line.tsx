@@ -2,7 +2,7 @@ import type { TripVehicle } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../ui/app-text';
-import { Column, Row } from '../ui/layout';
+import { MainColumn, Row } from '../ui/layout';
 import { PlateBadge } from './plate-badge';
 
 /** What a rider looks for in the street: make, colour and plate. */
@@ -13,8 +13,8 @@ export function VehicleLine({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Column grow gap="none">
+    <Row wrap>
+      <MainColumn gap="none">
         <AppText bold colour="heading">
           {t('vehicles.name', { make: vehicle.make, model: vehicle.model })}
         </AppText>
@@ -24,7 +24,7 @@ export function VehicleLine({
             seats: t('common.seats', { count: vehicle.seats }),
           })}
         </AppText>
-      </Column>
+      </MainColumn>
       <PlateBadge plate={vehicle} />
     </Row>
   );

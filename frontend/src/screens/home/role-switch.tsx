@@ -22,6 +22,7 @@ export function RoleSwitch(): ReactElement {
   const me = useMe();
   return (
     <Row
+      wrap
       gap="none"
       role="radiogroup"
       aria-label={t('home.role')}
@@ -51,7 +52,8 @@ export function RoleSwitch(): ReactElement {
 const useStyles = themedStyles((colours) => ({
   track: { borderRadius: RADIUS.box, backgroundColor: colours.field },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '49%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
