@@ -30,7 +30,8 @@ export class SessionsService {
     jobs: Jobs,
   ) {
     this.findCaller = db.prepare(
-      ['sid'],
+      { sid: 'uuid' },
+      1,
       ({ sid }) => sql`
         select s.id as "sessionId", s.phone, u.id as "userId"
         from session s left join app_user u on u.phone = s.phone

@@ -5,7 +5,6 @@ import {
   presentTrip,
   type RideSearch,
   toInstant,
-  toIso,
   type Trip,
 } from '@carpool/common';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -22,6 +21,8 @@ import {
 
 const BEFORE_ANY_ROW = { key: -1, id: '00000000-0000-0000-0000-000000000000' };
 
+const LANES = 4;
+
 @Injectable()
 export class SearchService implements OnModuleInit {
   private query!: (
@@ -34,7 +35,7 @@ export class SearchService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.query = this.db.prepare([...SEARCH_PARAMETERS], (given) =>
+    this.query = this.db.prepare(SEARCH_PARAMETERS, LANES, (given) =>
       searchSql(this.db, given),
     );
   }
@@ -67,8 +68,8 @@ export class SearchService implements OnModuleInit {
       toLng,
       wantedAt,
       cellPairs: cellPairsNear(search),
-      earliest: toIso(Math.max(wantedAt - reach, this.clock.now() + 1)),
-      latest: toIso(wantedAt + reach),
+      earliest: Math.max(wantedAt - reach, this.clock.now() + 1),
+      latest: wantedAt + reach,
       afterGap: cursor.key,
       afterId: cursor.id,
       rowLimit: limit + 1,

@@ -5,40 +5,38 @@ import { goesTheSameWaySql } from '../trips/same-way.sql.ts';
 import { tripRowColumns } from '../trips/trip-source.sql.ts';
 import { isOfferedToSql } from '../trust/visibility.sql.ts';
 
-export const SEARCH_PARAMETERS = [
-  'viewerId',
-  'fromLat',
-  'fromLng',
-  'toLat',
-  'toLng',
-  'wantedAt',
-  'cellPairs',
-  'earliest',
-  'latest',
-  'afterGap',
-  'afterId',
-  'rowLimit',
-] as const;
+export const SEARCH_PARAMETERS = {
+  viewerId: 'uuid',
+  fromLat: 'float8',
+  fromLng: 'float8',
+  toLat: 'float8',
+  toLng: 'float8',
+  wantedAt: 'float8',
+  cellPairs: 'float8[]',
+  earliest: 'float8',
+  latest: 'float8',
+  afterGap: 'float8',
+  afterId: 'uuid',
+  rowLimit: 'int',
+};
 
-export type SearchParameter = (typeof SEARCH_PARAMETERS)[number];
+export type SearchParameter = keyof typeof SEARCH_PARAMETERS;
 
 export function searchSql(
   db: Database,
   given: Record<SearchParameter, Sql>,
 ): Sql {
-  const viewerId = sql`${given.viewerId}::uuid`;
+  const { viewerId } = given;
   const gap = sql`abs(round(date_part('epoch', t.depart_at) * 1000) - ${given.wantedAt})`;
-  // A value behind a subquery is hidden from the planner, which then keeps one plan for all searches.
-  const opaque = (value: Sql, type: string): Sql =>
-    sql`(select ${value}::${sql.raw(type)})`;
   return sql`
-    select ${tripRowColumns(db, viewerId)} from trip t, (select ${given.fromLat}::float8 from_lat, ${given.fromLng}::float8 from_lng,
-      ${given.toLat}::float8 to_lat, ${given.toLng}::float8 to_lng) wanted
-    where t.cell_pair = any(${opaque(given.cellPairs, 'float8[]')}::float8[])
-      and t.depart_at between ${opaque(given.earliest, 'timestamptz')} and ${opaque(given.latest, 'timestamptz')}
+    select ${tripRowColumns(db, viewerId)}
+    from trip t, (select ${given.fromLat} from_lat, ${given.fromLng} from_lng,
+      ${given.toLat} to_lat, ${given.toLng} to_lng) wanted
+    where t.cell_pair = any(${given.cellPairs})
+      and t.depart_at between to_timestamp(${given.earliest} / 1000) and to_timestamp(${given.latest} / 1000)
       and t.status = 'scheduled' and t.seats_taken < t.seats and t.driver_id <> ${viewerId}
       and ${goesTheSameWaySql('t', 'wanted')}
       and ${isOfferedToSql('t', viewerId)}
-      and (${gap}, t.id) > (${given.afterGap}::float8, ${given.afterId}::uuid)
-    order by ${gap}, t.id limit ${opaque(given.rowLimit, 'int')}`;
+      and (${gap}, t.id) > (${given.afterGap}, ${given.afterId})
+    order by ${gap}, t.id limit ${given.rowLimit}`;
 }

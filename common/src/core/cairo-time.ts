@@ -2,6 +2,7 @@
 import { tzOffset } from '@date-fns/tz';
 import {
   DAY,
+  HOUR,
   type Instant,
   type LocalDate,
   type LocalTime,
@@ -17,8 +18,17 @@ export interface CairoClock extends WallClock {
   offsetMinutes: number;
 }
 
-export function cairoOffsetMinutes(instant: Instant): number {
-  return tzOffset('Africa/Cairo', new Date(instant));
+// Asking Intl is slow, and the clock changes only on the hour.
+const offsetByHour = new Map<number, number>();
+const HOURS_REMEMBERED = 20_000;
+
+function cairoOffsetMinutes(instant: Instant): number {
+  const hour = Math.floor(instant / HOUR);
+  const offset =
+    offsetByHour.get(hour) ?? tzOffset('Africa/Cairo', new Date(instant));
+  if (offsetByHour.size >= HOURS_REMEMBERED) offsetByHour.clear();
+  offsetByHour.set(hour, offset);
+  return offset;
 }
 
 export function toCairo(instant: Instant): WallClock {

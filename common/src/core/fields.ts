@@ -1,6 +1,7 @@
 // The parsers behind every input. Forms and DTOs both use them.
 import type { ProblemCode } from '../problems/catalogue.ts';
 import {
+  invalidFields,
   type Problem,
   problem,
   type ProblemParams,
@@ -24,6 +25,24 @@ export function fault(
   params?: ProblemParams,
 ): { fault: Problem } {
   return { fault: problem(code, params) };
+}
+
+/** The values that `fields` names, parsed. Refuses with every fault at once. */
+export function parseFields(
+  fields: Record<string, Field<unknown>>,
+  given: Record<string, unknown>,
+  isRequired: (name: string) => boolean,
+): Record<string, unknown> {
+  const values: Record<string, unknown> = {};
+  const faults: Record<string, Problem> = {};
+  for (const [name, field] of Object.entries(fields)) {
+    if (given[name] == null && !isRequired(name)) continue;
+    const parsed = field.parse(given[name]);
+    if (parsed.fault) faults[name] = parsed.fault;
+    else values[name] = parsed.value;
+  }
+  if (Object.keys(faults).length) throw invalidFields(faults);
+  return values;
 }
 
 export function defineField<Value>(

@@ -24,11 +24,16 @@ const cursorField = defineField<Cursor>({ type: 'string' }, (raw) => {
     : fault('invalid_value');
 });
 
+export const pageFields = {
+  limit: integer(1, LIMITS.page),
+  cursor: cursorField,
+};
+
 export class PageDto {
-  @Parse(integer(1, LIMITS.page), { optional: true })
+  @Parse(pageFields.limit, { optional: true })
   limit: number = LIMITS.defaultPage;
 
-  @Parse(cursorField, { optional: true })
+  @Parse(pageFields.cursor, { optional: true })
   cursor?: Cursor;
 }
 

@@ -1,22 +1,41 @@
+// Search parses its query directly: class-validator took a tenth of its time.
 import {
   dateTimeField,
+  LIMITS,
+  parseFields,
+  pointFields,
   SEARCH_WINDOW,
   type SearchInput,
   searchWindowField,
 } from '@carpool/common';
-import { IntersectionType } from '@nestjs/swagger';
-import { Parse } from '../../core/http/input.ts';
-import { PageDto } from '../../core/http/page.dto.ts';
-import { RouteEndsDto } from '../../core/http/point.dto.ts';
+import { applyDecorators, createParamDecorator } from '@nestjs/common';
+import { ApiQuery } from '@nestjs/swagger';
+import type { Request } from 'express';
+import { type PageDto, pageFields } from '../../core/http/page.dto.ts';
 
-export class SearchDto
-  extends IntersectionType(RouteEndsDto, PageDto)
-  implements SearchInput
-{
-  /** The wanted departure with its time; Cairo time unless it has an offset. */
-  @Parse(dateTimeField) date!: string;
+export type SearchDto = Required<SearchInput> & PageDto;
 
-  /** Minutes either side. */
-  @Parse(searchWindowField, { optional: true })
-  window: number = SEARCH_WINDOW.default;
+const REQUIRED = {
+  fromLat: pointFields.lat,
+  fromLng: pointFields.lng,
+  toLat: pointFields.lat,
+  toLng: pointFields.lng,
+  date: dateTimeField,
+};
+const FIELDS = { ...REQUIRED, window: searchWindowField, ...pageFields };
+const DEFAULTS = { window: SEARCH_WINDOW.default, limit: LIMITS.defaultPage };
+
+const isRequired = (name: string): boolean => name in REQUIRED;
+
+export const SearchQuery = createParamDecorator((_, context) => {
+  const { query } = context.switchToHttp().getRequest<Request>();
+  return { ...DEFAULTS, ...parseFields(FIELDS, query, isRequired) };
+});
+
+export function ApiSearchQuery(): MethodDecorator {
+  return applyDecorators(
+    ...Object.entries(FIELDS).map(([name, { schema }]) =>
+      ApiQuery({ name, schema, required: isRequired(name) }),
+    ),
+  );
 }

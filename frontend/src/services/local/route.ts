@@ -1,7 +1,6 @@
 import {
   type Field,
-  invalidFields,
-  type Problem,
+  parseFields,
   refuse,
   type UserRecord,
 } from '@carpool/common';
@@ -21,16 +20,10 @@ export class Call {
 
   /** The body or the query, with each value that has a parser put through it. */
   input<Input>(fields: Record<string, Field<unknown>> = {}): Input {
-    const values = { ...this.given };
-    const faults: Record<string, Problem> = {};
-    for (const [name, field] of Object.entries(fields)) {
-      if (values[name] == null) continue;
-      const { value, fault } = field.parse(values[name]);
-      if (fault) faults[name] = fault;
-      values[name] = value;
-    }
-    if (Object.keys(faults).length) throw invalidFields(faults);
-    return values as Input;
+    return {
+      ...this.given,
+      ...parseFields(fields, this.given, () => false),
+    } as Input;
   }
 }
 
