@@ -9,7 +9,7 @@ import {
   stdTimeFunctions,
 } from 'pino';
 
-export function createLog(level: Level): Logger {
+export function createLog(level: Level, file?: string): Logger {
   return pino(
     {
       level,
@@ -17,7 +17,13 @@ export function createLog(level: Level): Logger {
       timestamp: stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
     },
-    destination({ sync: false }),
+    // A write for each line would cost a search 7% of its time.
+    destination({
+      dest: file,
+      sync: false,
+      minLength: 4096,
+      periodicFlush: 200,
+    }),
   );
 }
 
