@@ -1,7 +1,12 @@
 import { Migration } from '@mikro-orm/migrations';
 
-export class Migration0001Core extends Migration {
+export class Migration0001Initial extends Migration {
   override up(): void {
+    this.addSql(`create table "holiday_change" (
+        "id" text not null,
+        "holiday" jsonb null,
+        primary key ("id")
+      );`);
     this.addSql(`create table "idempotency_key" (
         "id" text not null,
         "body_hash" text not null,
@@ -19,6 +24,26 @@ export class Migration0001Core extends Migration {
         primary key ("id")
       );`);
     this.addSql(`create index "session_phone_index" on "session" ("phone");`);
+    this.addSql(`create table "sign_in_code" (
+        "id" uuid not null,
+        "phone_hash" text not null,
+        "address_hash" text not null,
+        "code_hash" text null,
+        "tries" int not null,
+        "created_at" timestamptz not null,
+        primary key ("id")
+      );`);
+    this.addSql(
+      `create index "sign_in_code_phone_hash_index" on "sign_in_code" ("phone_hash");`,
+    );
+    this.addSql(
+      `create index "sign_in_code_created_at_index" on "sign_in_code" ("created_at");`,
+    );
+    this.addSql(`create table "socket_io_attachments" (
+        "id" bigserial primary key,
+        "created_at" timestamptz not null default now(),
+        "payload" bytea not null
+      );`);
     this.addSql(`create table "app_user" (
         "id" uuid not null,
         "phone" text null,
@@ -29,6 +54,7 @@ export class Migration0001Core extends Migration {
         "share_phone" boolean not null,
         "photo_id" uuid null,
         "trips_completed" int not null,
+        "suspended_at" timestamptz null,
         "created_at" timestamptz not null,
         primary key ("id")
       );`);
@@ -92,6 +118,40 @@ export class Migration0001Core extends Migration {
     this.addSql(
       `alter table "trip" add constraint "trip_never_oversold" check (seats_taken >= 0 and seats_taken <= seats);`,
     );
+    this.addSql(`create table "standing_seat" (
+        "id" uuid not null,
+        "passenger_id" uuid not null,
+        "driver_id" uuid not null,
+        "legs" jsonb not null,
+        "schedule_id" uuid not null,
+        "return_schedule_id" uuid null,
+        "seats" smallint not null,
+        "note" text not null,
+        "status" text not null,
+        "reason" text null,
+        "message" text not null,
+        "turn" int not null,
+        "created_at" timestamptz not null,
+        "decided_at" timestamptz null,
+        primary key ("id")
+      );`);
+    this.addSql(
+      `create index "standing_seat_return_index" on "standing_seat" ("return_schedule_id") where reason is null;`,
+    );
+    this.addSql(
+      `create index "standing_seat_schedule_index" on "standing_seat" ("schedule_id") where reason is null;`,
+    );
+    this.addSql(
+      `create index "standing_seat_driver_id_created_at_id_index" on "standing_seat" ("driver_id", "created_at", "id");`,
+    );
+    this.addSql(
+      `create index "standing_seat_passenger_id_created_at_id_index" on "standing_seat" ("passenger_id", "created_at", "id");`,
+    );
+    this.addSql(`create table "sent_alert" (
+        "user_id" uuid not null,
+        "offer_id" uuid not null,
+        primary key ("user_id", "offer_id")
+      );`);
     this.addSql(`create table "seat_request" (
         "id" uuid not null,
         "trip_id" uuid not null,
@@ -112,6 +172,9 @@ export class Migration0001Core extends Migration {
         primary key ("id")
       );`);
     this.addSql(
+      `create index "seat_request_picked_up_index" on "seat_request" ("passenger_id", "driver_id") where status = 'pickedUp';`,
+    );
+    this.addSql(
       `create index "seat_request_pending_index" on "seat_request" ("depart_at") where status = 'pending';`,
     );
     this.addSql(
@@ -124,10 +187,111 @@ export class Migration0001Core extends Migration {
       `create index "seat_request_trip_id_passenger_id_index" on "seat_request" ("trip_id", "passenger_id");`,
     );
     this.addSql(
-      `create index "seat_request_picked_up_index" on "seat_request" ("passenger_id", "driver_id") where status = 'pickedUp';`,
+      `create unique index "seat_request_one_open_unique" on "seat_request" ("trip_id", "passenger_id") where reason is null;`,
+    );
+    this.addSql(`create table "schedule" (
+        "id" uuid not null,
+        "driver_id" uuid not null,
+        "vehicle_id" uuid not null,
+        "from_lat" double precision not null,
+        "from_lng" double precision not null,
+        "from_address" text not null,
+        "to_lat" double precision not null,
+        "to_lng" double precision not null,
+        "to_address" text not null,
+        "seats" smallint not null,
+        "fuel_cost" smallint not null,
+        "notes" text not null,
+        "circle_ids" uuid[] not null,
+        "women_only" boolean not null,
+        "vehicle" jsonb not null,
+        "depart_time" text not null,
+        "weekdays" jsonb not null,
+        "weekday_times" jsonb not null,
+        "overrides" jsonb not null,
+        "skips" jsonb not null,
+        "start_date" text not null,
+        "end_date" text not null,
+        "active" boolean not null,
+        "paired_schedule_id" uuid null,
+        "is_return" boolean not null,
+        "paired_day_shift" smallint not null,
+        "top_up_on" text null,
+        "reminded_of" text null,
+        "created_at" timestamptz not null,
+        primary key ("id")
+      );`);
+    this.addSql(
+      `create index "schedule_reminder_index" on "schedule" ("end_date") where active and reminded_of is distinct from end_date;`,
     );
     this.addSql(
-      `create unique index "seat_request_one_open_unique" on "seat_request" ("trip_id", "passenger_id") where reason is null;`,
+      `create index "schedule_top_up_index" on "schedule" ("top_up_on", "id") where top_up_on is not null;`,
+    );
+    this.addSql(
+      `create index "schedule_driver_id_created_at_id_index" on "schedule" ("driver_id", "created_at", "id");`,
+    );
+    this.addSql(`create table "report" (
+        "id" uuid not null,
+        "reporter_id" uuid not null,
+        "reported_id" uuid not null,
+        "reason" text not null,
+        "message" text not null,
+        "created_at" timestamptz not null,
+        "closed_at" timestamptz null,
+        primary key ("id")
+      );`);
+    this.addSql(
+      `create index "report_reported_id_index" on "report" ("reported_id");`,
+    );
+    this.addSql(
+      `create index "report_reporter_id_created_at_index" on "report" ("reporter_id", "created_at");`,
+    );
+    this.addSql(`create table "place" (
+        "id" uuid not null,
+        "user_id" uuid not null,
+        "label" text not null,
+        "address" text not null,
+        "lat" double precision not null,
+        "lng" double precision not null,
+        "kind" text not null,
+        "note" text not null,
+        "provider_place_id" text null,
+        "position" int not null,
+        "created_at" timestamptz not null,
+        primary key ("id")
+      );`);
+    this.addSql(`create index "place_user_id_index" on "place" ("user_id");`);
+    this.addSql(
+      `create unique index "place_one_of_a_kind_unique" on "place" ("user_id", "kind") where kind <> 'custom';`,
+    );
+    this.addSql(`create table "saved_route" (
+        "id" uuid not null,
+        "user_id" uuid not null,
+        "label" text not null,
+        "from_place_id" uuid not null,
+        "to_place_id" uuid not null,
+        "usual_time" text null,
+        "weekdays" jsonb not null,
+        "alert" boolean not null,
+        "from_lat" double precision not null,
+        "from_lng" double precision not null,
+        "to_lat" double precision not null,
+        "to_lng" double precision not null,
+        "cell_pair" double precision not null,
+        "created_at" timestamptz not null,
+        primary key ("id")
+      );`);
+    this.addSql(
+      `create index "saved_route_alert_index" on "saved_route" ("cell_pair", "usual_time") where alert;`,
+    );
+    this.addSql(
+      `create index "saved_route_to_place_id_index" on "saved_route" ("to_place_id");`,
+    );
+    this.addSql(
+      `create index "saved_route_user_id_index" on "saved_route" ("user_id");`,
+    );
+    this.addSql(
+      `alter table "saved_route" add constraint "saved_route_from_place_id_to_place_id_unique" unique ("from_place_id", "to_place_id");`,
     );
     this.addSql(`create table "photo" (
         "id" uuid not null,
@@ -152,11 +316,23 @@ export class Migration0001Core extends Migration {
     this.addSql(
       `create index "notice_user_id_created_at_id_index" on "notice" ("user_id", "created_at", "id");`,
     );
+    this.addSql(`create table "invite_guesses" (
+        "user_id" uuid not null,
+        "guesses" int not null,
+        "since" timestamptz not null,
+        primary key ("user_id")
+      );`);
+    this.addSql(`create table "former_number" (
+        "phone_hash" text not null,
+        "user_id" uuid not null,
+        primary key ("phone_hash")
+      );`);
     this.addSql(`create table "circle" (
         "id" uuid not null,
         "owner_id" uuid not null,
         "name" text not null,
         "invite_code" text not null,
+        "removed_ids" uuid[] not null,
         "created_at" timestamptz not null,
         primary key ("id")
       );`);
@@ -169,6 +345,9 @@ export class Migration0001Core extends Migration {
         "created_at" timestamptz not null,
         primary key ("circle_id", "user_id")
       );`);
+    this.addSql(
+      `create index "circle_member_circle_id_created_at_user_id_index" on "circle_member" ("circle_id", "created_at", "user_id");`,
+    );
     this.addSql(
       `create index "circle_member_user_id_circle_id_index" on "circle_member" ("user_id", "circle_id");`,
     );
@@ -206,16 +385,52 @@ export class Migration0001Core extends Migration {
       `alter table "trip" add constraint "trip_driver_id_foreign" foreign key ("driver_id") references "app_user" ("id");`,
     );
     this.addSql(
+      `alter table "standing_seat" add constraint "standing_seat_passenger_id_foreign" foreign key ("passenger_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "standing_seat" add constraint "standing_seat_driver_id_foreign" foreign key ("driver_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "sent_alert" add constraint "sent_alert_user_id_foreign" foreign key ("user_id") references "app_user" ("id");`,
+    );
+    this.addSql(
       `alter table "seat_request" add constraint "seat_request_trip_id_foreign" foreign key ("trip_id") references "trip" ("id");`,
     );
     this.addSql(
       `alter table "seat_request" add constraint "seat_request_passenger_id_foreign" foreign key ("passenger_id") references "app_user" ("id");`,
     );
     this.addSql(
+      `alter table "schedule" add constraint "schedule_driver_id_foreign" foreign key ("driver_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "report" add constraint "report_reporter_id_foreign" foreign key ("reporter_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "report" add constraint "report_reported_id_foreign" foreign key ("reported_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "place" add constraint "place_user_id_foreign" foreign key ("user_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "saved_route" add constraint "saved_route_user_id_foreign" foreign key ("user_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "saved_route" add constraint "saved_route_from_place_id_foreign" foreign key ("from_place_id") references "place" ("id");`,
+    );
+    this.addSql(
+      `alter table "saved_route" add constraint "saved_route_to_place_id_foreign" foreign key ("to_place_id") references "place" ("id");`,
+    );
+    this.addSql(
       `alter table "photo" add constraint "photo_user_id_foreign" foreign key ("user_id") references "app_user" ("id");`,
     );
     this.addSql(
       `alter table "notice" add constraint "notice_user_id_foreign" foreign key ("user_id") references "app_user" ("id");`,
+    );
+    this.addSql(
+      `alter table "invite_guesses" add constraint "invite_guesses_user_id_foreign" foreign key ("user_id") references "app_user" ("id") on update cascade on delete cascade;`,
+    );
+    this.addSql(
+      `alter table "former_number" add constraint "former_number_user_id_foreign" foreign key ("user_id") references "app_user" ("id");`,
     );
     this.addSql(
       `alter table "circle" add constraint "circle_owner_id_foreign" foreign key ("owner_id") references "app_user" ("id");`,
