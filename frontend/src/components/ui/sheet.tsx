@@ -2,7 +2,6 @@ import { Portal } from '@gorhom/portal';
 import type { ReactElement } from 'react';
 import type { SheetProps } from '../deferred/open-sheet';
 import { useParts } from '../deferred/use-parts';
-import { useCountAsOpenSheet } from './open-sheets';
 
 /** A bottom sheet as tall as its content. Text fields in it need `inSheet`. */
 export function Sheet({
@@ -10,7 +9,6 @@ export function Sheet({
   ...sheet
 }: SheetProps & { isOpen: boolean }): ReactElement | null {
   const parts = useParts();
-  useCountAsOpenSheet(isOpen);
   return isOpen && parts ? (
     <Portal>
       <parts.OpenSheet {...sheet} />

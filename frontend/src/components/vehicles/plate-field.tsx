@@ -57,6 +57,7 @@ export function PlateField({ value, onChange, error }: Props): ReactElement {
             <Chip
               key={letter}
               label={letter}
+              columns={6}
               onPress={() => type(value + letter)}
             />
           ))}

@@ -24,7 +24,7 @@ export const notices = {
     rider_removed: '{{name}} took your seat back',
     seat_freed: 'A seat is free again',
     trip_changed: '{{name}} changed your trip',
-    trip_cancelled: '{{name}} called off the trip',
+    trip_cancelled: 'Called off by {{name}}',
     trip_started: '{{name}} has set off',
     schedule_changed: '{{name}} changed your regular ride',
     schedule_ending: 'Your schedule ends on {{day}}',

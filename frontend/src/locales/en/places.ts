@@ -86,7 +86,7 @@ export const places = {
     wayBack: 'Save the way back',
     findRides: 'Find rides',
     offerOnce: 'Offer once',
-    offerWeekly: 'Offer every week',
+    offerWeekly: 'Offer weekly',
     rides_zero: 'No rides yet',
     rides_one: '{{count}} ride',
     rides_other: '{{count}} rides',

@@ -8,8 +8,10 @@ import { IconButton } from '../../components/ui/icon-button';
 import { Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { useMe } from '../../hooks/use-me';
+import { useSavedRoutes } from '../../hooks/use-saved-routes';
 import { useSettings } from '../../stores/settings.store';
-import { NextTrip, TripUnderWay } from './next-trip';
+import { CommuteSetup } from './commute-setup';
+import { NextTrip, TripUnderWay, useNextTrip } from './next-trip';
 import { PlaceChips } from './place-chips';
 import { RoleSwitch } from './role-switch';
 import { RouteRail } from './route-rail';
@@ -23,6 +25,12 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const isDriver = useSettings((settings) => settings.role === 'driver');
   const name = FIRST_NAME.exec(useMe().displayName)?.[0];
+  const nextTrip = useNextTrip();
+  const hasNoRoutes = useSavedRoutes().data?.length === 0;
+  // Whoever is on a schedule has a commute already.
+  const setup = hasNoRoutes && !nextTrip?.scheduleId && (
+    <CommuteSetup isDriver={isDriver} />
+  );
 
   const actions = (
     <Row gap="none">
@@ -57,8 +65,10 @@ export function HomeScreen(): ReactElement {
       />
       <PlaceChips isDriver={isDriver} />
       <RouteRail isDriver={isDriver} />
+      {!nextTrip && setup}
       <NextTrip />
       {isDriver && <SkipNextTripButton />}
+      {nextTrip && setup}
     </Screen>
   );
 }

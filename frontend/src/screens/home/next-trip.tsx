@@ -1,4 +1,4 @@
-import { isOpenRequest } from '@carpool/common';
+import { isOpenRequest, type Trip } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../components/places/section-heading';
@@ -20,13 +20,17 @@ export function TripUnderWay(): ReactElement | null {
 }
 
 /** The next trip that is still on. */
-export function NextTrip(): ReactElement {
-  const { t } = useTranslation();
-  const upcoming = useMyTrips('upcoming');
-  const trip = upcoming.data?.find(
+export function useNextTrip(): Trip | undefined {
+  return useMyTrips('upcoming').data?.find(
     ({ status, myRequest }) =>
       status === 'scheduled' && (!myRequest || isOpenRequest(myRequest)),
   );
+}
+
+export function NextTrip(): ReactElement {
+  const { t } = useTranslation();
+  const upcoming = useMyTrips('upcoming');
+  const trip = useNextTrip();
 
   return (
     <Column>

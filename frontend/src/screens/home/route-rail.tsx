@@ -14,7 +14,6 @@ import { useRouteRides, useSavedRoutes } from '../../hooks/use-saved-routes';
 import { useTakeRoute } from '../../hooks/use-take-route';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SPACE } from '../../styles/tokens';
-import { CommuteSetup } from './commute-setup';
 import { Rail } from './rail';
 
 type Tile = ComponentProps<typeof RouteTile>;
@@ -78,8 +77,7 @@ export function RouteRail({
   const tiles = useTiles(routes ?? [], isDriver);
   const add = (): void => navigation.navigate('RouteForm');
 
-  if (!routes) return null;
-  if (routes.length === 0) return <CommuteSetup isDriver={isDriver} />;
+  if (!routes?.length) return null;
   return (
     <Column gap="none">
       <SectionHeading

@@ -89,7 +89,7 @@ function Results({
           <AppText centred role="heading" variant="title">
             {t('search.none')}
           </AppText>
-          <AppText centred colour="textMuted">
+          <AppText centred colour="textMuted" style={styles.hint}>
             {t('search.noneHint')}
           </AppText>
           <SaveRouteButton {...save} toWait />
@@ -161,5 +161,6 @@ const styles = StyleSheet.create({
   smallMap: { height: '24%' },
   controls: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
   summary: { justifyContent: 'space-between', marginBottom: SPACE.xs },
+  hint: { marginBottom: SPACE.s },
   none: { paddingTop: SPACE.xl },
 });

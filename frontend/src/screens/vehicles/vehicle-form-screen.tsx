@@ -60,7 +60,18 @@ export function VehicleFormScreen({
   );
 
   return (
-    <Screen title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')}>
+    <Screen
+      title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')}
+      footer={
+        <Button
+          kind="submit"
+          label={t('vehicles.save')}
+          onPress={submit}
+          busy={save.isPending}
+          writes
+        />
+      }
+    >
       {WORDS.map((name) => (
         <FormTextField
           key={name}
@@ -86,13 +97,6 @@ export function VehicleFormScreen({
         value={plate.field.value}
         onChange={plate.field.onChange}
         error={plate.fieldState.error?.message}
-      />
-      <Button
-        kind="submit"
-        label={t('vehicles.save')}
-        onPress={submit}
-        busy={save.isPending}
-        writes
       />
     </Screen>
   );
