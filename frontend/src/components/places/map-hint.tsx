@@ -19,7 +19,11 @@ export function MapHint({ text, error }: Props): ReactElement | null {
         {error ? (
           <Fact icon="alert-circle" colour="danger" text={error} />
         ) : (
-          <Fact icon="hand-left-outline" text={text ?? ''} />
+          <Fact
+            maxFontSizeMultiplier={1.4}
+            icon="hand-left-outline"
+            text={text ?? ''}
+          />
         )}
       </View>
     </View>

@@ -26,7 +26,7 @@ interface Props {
 
 const TILE = 120;
 
-/** A tile's side, which grows with the phone's text size. */
+/** A tile's width, which grows with the phone's text size. */
 export function useTileSide(): number {
   return TILE * Math.max(1, useWindowDimensions().fontScale);
 }
@@ -54,7 +54,7 @@ export function RouteTile({
     <Tappable
       testID="route-tile"
       onPress={onPress}
-      style={[styles.tile, { width: side, minHeight: side }]}
+      style={[styles.tile, { width: side, minHeight: TILE }]}
     >
       <Column gap="xs" style={styles.body}>
         <AppText variant="meta" bold colour="heading">

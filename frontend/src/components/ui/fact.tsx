@@ -10,14 +10,26 @@ export interface FactProps {
   text: string;
   /** A coloured fact is a status, and is set in bold. */
   colour?: ColourName;
+  /** For one that would otherwise cover what it describes. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** An icon and a few words: a detail on a card, or a status. */
-export function Fact({ icon, text, colour }: FactProps): ReactElement {
+export function Fact({
+  icon,
+  text,
+  colour,
+  ...limit
+}: FactProps): ReactElement {
   return (
     <Row gap="xs" style={styles.fact}>
       <Icon name={icon} size={16} colour={colour ?? 'textSecondary'} />
-      <AppText variant="meta" colour={colour} bold={colour !== undefined}>
+      <AppText
+        {...limit}
+        variant="meta"
+        colour={colour}
+        bold={colour !== undefined}
+      >
         {text}
       </AppText>
     </Row>
