@@ -269,6 +269,38 @@ describe('the stream is cut both ways', () => {
   });
 });
 
+it('keeps fellow riders with a block between them from each other, not from the driver', async () => {
+  const { driver, rider, trip, start } = await bookedTrip();
+  const [blocked, third] = [await signUp(server), await signUp(server)];
+  for (const each of [blocked, third]) await driver.seat(each, trip);
+  await rider.ok.put(`/blocks/${blocked.id}`);
+  await start();
+  await rider.ok.put(`/blocks/${driver.id}`);
+  const people = [driver, rider, blocked, third];
+  const phones = await Promise.all(people.map((each) => phoneOf(each, trip)));
+  for (const phone of phones) await phone.join();
+  const whoSeesWhom = async () => {
+    for (const phone of phones) phone.ping();
+    await settle(...phones);
+    return phones.map(({ pings }) =>
+      pings
+        .splice(0)
+        .map(({ userId }) => people.findIndex(({ id }) => id === userId))
+        .sort(),
+    );
+  };
+
+  expect(await whoSeesWhom()).toEqual([
+    [1, 2, 3],
+    [0, 3],
+    [0, 3],
+    [0, 1, 2],
+  ]);
+  await third.ok.put(`/blocks/${blocked.id}`);
+  await server.app.get(LiveRoomsService).recheck();
+  expect(await whoSeesWhom()).toEqual([[1, 2, 3], [0, 3], [0], [0, 1]]);
+});
+
 it('relays and evicts across two servers', async () => {
   const second = await startServer({ databaseUrl: server.config.databaseUrl });
   try {

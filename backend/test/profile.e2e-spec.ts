@@ -211,4 +211,6 @@ it('exports all of a user’s data, past a page, and no one else’s number', as
   expect(JSON.stringify(data).match(/\+201\d{9}/g)).toEqual([driver.phone]);
   const { requests, standingSeats } = await rider.ok.get('/me/export');
   expect([requests.length, standingSeats.length]).toEqual([10, 1]);
+  for (const { createdAt } of [data.schedules[0], standingSeats[0]])
+    expect(createdAt).toBe('2027-01-10T04:00:00.000Z');
 });

@@ -98,9 +98,13 @@ describe('asking', () => {
 
   it('is allowed once more after a decline, and no more', async () => {
     const { driver, rider, trip } = await setUp();
-    for (let round = 0; round < 2; round++) {
+    for (const mayAskAgain of [true, false]) {
       const [request] = await askInTurn(server, [rider], trip);
       await act(driver, 'decline', request).expect(200);
+      expect([
+        await rider.ok.get(`/trips/${trip.id}`),
+        ...(await rider.ok.get('/trips')).items,
+      ]).toMatchObject([{ mayAskAgain }, { mayAskAgain }]);
     }
     expect(await outcomeOf(ask(rider, trip))).toEqual([409, 'asked_too_often']);
   });

@@ -242,7 +242,9 @@ it('reports the dates that it cannot book, and books them when they come free', 
   expect(await unbookedAt('2027-01-11T00:05')).toMatchObject([
     { dates: jan(24), reason: 'rider_double_booked' },
   ]);
-  expect(await unbookedAt('2027-01-12T00:05')).toEqual([]);
+  expect(await unbookedAt('2027-01-12T00:05')).toMatchObject([
+    { dates: jan(25) },
+  ]);
   expect(daysIn(await read(rider, seat), 'unbooked')).toEqual(jan(13, 24, 25));
 });
 
@@ -296,7 +298,15 @@ it('tells its rider once for each edit, and of skips on their own days only', as
     await told(() =>
       edit({ departTime: '07:10', notes: 'No smoking', bothLegs: true }),
     ),
-  ).toMatchObject([{ kind: 'schedule_changed', changes: ['time'] }]);
+  ).toMatchObject([
+    { kind: 'schedule_changed', changes: ['time'], localTime: '07:10' },
+  ]);
+  const overrides = [
+    { from: '2027-03-01', to: '2027-03-07', departTime: '09:00' },
+  ];
+  expect(await told(() => edit({ overrides }))).toMatchObject([
+    { localTime: '09:00', dates: ['2027-03-01', '2027-03-07'] },
+  ]);
   expect(await told(() => edit({ departTime: '07:10' }))).toEqual([]);
   expect(await told(() => skip(onDay('2027-02-02')))).toEqual([]);
   expect(

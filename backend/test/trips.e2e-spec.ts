@@ -33,7 +33,6 @@ describe('publishing', () => {
     [{ fromLat: 48.85 }, 'fromLat', 'outside_egypt'],
     [{ toLat: MAADI.lat, toLng: MAADI.lng }, 'toAddress', 'same_start_and_end'],
     [{ womenOnly: true }, 'womenOnly', 'women_drivers_only'],
-    [{ circleIds: [crypto.randomUUID()] }, 'circleIds', 'unknown_circle'],
   ])('refuses %j beside its field', async (input, field, code) => {
     const driver = await signUpDriver(server);
     const { status, body } = await driver.post(
@@ -46,13 +45,34 @@ describe('publishing', () => {
     expect(await idsIn(driver, 'upcoming')).toEqual([]);
   });
 
-  it('refuses someone else’s car', async () => {
+  it('answers 404 to someone else’s car or circle, beside its field', async () => {
     const [driver, other] = [
       await signUpDriver(server),
       await signUpDriver(server),
     ];
-    const { body } = await driver.post('/trips', other.tripInput());
-    expect(body.fields.vehicleId.code).toBe('unknown_vehicle');
+    const circle = await other.ok.post('/circles', { name: 'Office' });
+    const trip = await driver.publish();
+    const timetable = {
+      departTime: '07:00',
+      weekdays: [0],
+      endDate: '2027-02-01',
+    };
+    for (const [field, value, code] of [
+      ['vehicleId', other.vehicle.id, 'unknown_vehicle'],
+      ['circleIds', [circle.id], 'unknown_circle'],
+    ]) {
+      const input = driver.tripInput({ ...timetable, [field]: value });
+      for (const { status, body } of [
+        await driver.post('/trips', input),
+        await driver.patch(`/trips/${trip.id}`, input),
+        await driver.post('/schedules', input),
+      ]) {
+        expect([status, body]).toMatchObject([
+          404,
+          { code, fields: { [field]: { code } } },
+        ]);
+      }
+    }
   });
 
   it('takes Arabic digits and keeps text as it was sent', async () => {

@@ -111,7 +111,7 @@ describe('a vehicle in use', () => {
       owner.post(`${path}/replace`, { vehicleId }),
     ]);
     expect(replies.map(({ status }) => status)).toEqual([
-      404, 404, 404, 404, 400,
+      404, 404, 404, 404, 404,
     ]);
   });
 });

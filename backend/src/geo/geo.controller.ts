@@ -33,11 +33,12 @@ export class GeoController {
   /** Up to 10 places, best first, named in the `Accept-Language`. */
   @Get('search')
   async search(
-    @Query() { q, lat, lng }: GeoSearchDto,
+    @Query() { q, lat, lng, limit }: GeoSearchDto,
     @AcceptedLanguage() language: Language,
   ): Promise<Page<GeoPlace>> {
     const near = lat && lng ? { lat, lng } : undefined;
-    return { items: await this.geo.search(q, language, near) };
+    const places = await this.geo.search(q, language, near);
+    return { items: places.slice(0, limit) };
   }
 
   /** The nearest street, or else the nearest known place. */

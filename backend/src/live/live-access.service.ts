@@ -5,17 +5,29 @@ import {
   type LiveTrip,
   type ProblemCode,
   sharingEndsAt,
+  unseenOnTrip,
 } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
 import { Database, sqlIds } from '../core/database/database.ts';
+import { blockedIdsOf } from '../trust/visibility.sql.ts';
+
+/** What lets a socket stay in a trip's room. */
+export interface Pass {
+  until: Instant;
+  /** Members whose positions it does not get. */
+  unseenIds: string[];
+}
 
 export type Access =
-  | { refusal: ProblemCode; until?: undefined }
-  | { refusal?: undefined; until: Instant };
+  | { refusal: ProblemCode; pass?: undefined }
+  | { refusal?: undefined; pass: Pass };
 
-type Row = LiveTrip & { id: string; seats: LiveSeat[] };
+type Row = LiveTrip & {
+  id: string;
+  seats: (LiveSeat & { blockedIds: string[] })[];
+};
 
 @Injectable()
 export class LiveAccessService {
@@ -32,7 +44,8 @@ export class LiveAccessService {
       select t.id, t.driver_id as "driverId", t.status,
         round(date_part('epoch', t.started_at) * 1000) as "startedAt",
         (select coalesce(json_agg(json_build_object(
-            'passengerId', r.passenger_id, 'status', r.status)), '[]')
+            'passengerId', r.passenger_id, 'status', r.status,
+            'blockedIds', ${blockedIdsOf(sql`r.passenger_id`)})), '[]')
           from seat_request r where r.trip_id = t.id) as seats
       from trip t where t.id = any(${sqlIds(tripIds)})`);
     const trips = new Map(rows.map((row) => [row.id, row]));
@@ -40,9 +53,11 @@ export class LiveAccessService {
       const trip = trips.get(tripId);
       if (!trip) return { refusal: 'not_found' };
       const refusal = liveRefusal(trip, trip.seats, userId, this.clock.now());
-      return refusal
-        ? { refusal }
-        : { until: sharingEndsAt(trip.startedAt as Instant) };
+      if (refusal) return { refusal };
+      const until = sharingEndsAt(trip.startedAt as Instant);
+      return {
+        pass: { until, unseenIds: unseenOnTrip(trip, trip.seats, userId) },
+      };
     };
   }
 }

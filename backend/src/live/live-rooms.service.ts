@@ -1,17 +1,12 @@
-import {
-  type CutOff,
-  cutOffsIn,
-  type Instant,
-  type JoinAnswer,
-} from '@carpool/common';
+import { type CutOff, cutOffsIn, type JoinAnswer } from '@carpool/common';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import type { Socket } from 'socket.io';
 import { Broadcaster, userRoom } from '../core/broadcaster.ts';
 import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { LedgerService } from '../trips/ledger.service.ts';
-import { LiveAccessService } from './live-access.service.ts';
-import { PeerRelay } from './peer-relay.ts';
+import { LiveAccessService, type Pass } from './live-access.service.ts';
+import { PeerRelay, type Signed } from './peer-relay.ts';
 
 const tripRoom = (tripId: string): string => `trip:${tripId}`;
 /** Holds a socket while its join is checked. Nothing is sent to it. */
@@ -24,8 +19,8 @@ export function userOf(socket: Socket): string {
 /** Who is in each active trip's room. Only joining and `recheck` read the database. */
 @Injectable()
 export class LiveRoomsService implements OnApplicationBootstrap {
-  /** For each socket here, the trips that it joined and when each runs out. */
-  private readonly passes = new WeakMap<Socket, Map<string, Instant>>();
+  /** For each socket here, a pass for each trip that it joined. */
+  private readonly passes = new WeakMap<Socket, Map<string, Pass>>();
   private peers!: PeerRelay;
 
   constructor(
@@ -43,7 +38,9 @@ export class LiveRoomsService implements OnApplicationBootstrap {
   }
 
   onApplicationBootstrap(): void {
-    this.peers = new PeerRelay(this.broadcaster.server);
+    this.peers = new PeerRelay(this.broadcaster.server, (event, payload) =>
+      this.deliver(event, payload),
+    );
   }
 
   /**
@@ -54,14 +51,14 @@ export class LiveRoomsService implements OnApplicationBootstrap {
     void socket.join(doorway(tripId));
     try {
       const judge = await this.access.judge([tripId]);
-      const { refusal, until } = judge(tripId, userOf(socket));
+      const { refusal, pass } = judge(tripId, userOf(socket));
       if (refusal || !socket.rooms.has(doorway(tripId))) {
         this.leave(socket, tripId);
         return { ok: false, code: refusal ?? 'not_found' };
       }
       void socket.join(tripRoom(tripId));
-      const passes = this.passes.get(socket) ?? new Map<string, Instant>();
-      this.passes.set(socket, passes.set(tripId, until));
+      const passes = this.passes.get(socket) ?? new Map<string, Pass>();
+      this.passes.set(socket, passes.set(tripId, pass));
       return { ok: true };
     } finally {
       void socket.leave(doorway(tripId));
@@ -76,14 +73,14 @@ export class LiveRoomsService implements OnApplicationBootstrap {
   /** Sends to the trip's other members, if the socket is one itself. */
   relay(socket: Socket, event: string, payload: { tripId: string }): void {
     const room = tripRoom(payload.tripId);
-    const until = this.passes.get(socket)?.get(payload.tripId) ?? 0;
+    const until = this.passes.get(socket)?.get(payload.tripId)?.until ?? 0;
     if (!socket.rooms.has(room) || this.clock.now() >= until) return;
     const signed = { ...payload, userId: userOf(socket) };
-    socket.local.to(room).emit(event, signed);
-    this.peers.send(room, event, signed);
+    this.deliver(event, signed, socket.id);
+    this.peers.send(event, signed);
   }
 
-  /** Checks all members here again, in case another server's eviction was lost on its way. */
+  /** Checks all members here again, for a new block, or another server's eviction lost on its way. */
   async recheck(): Promise<void> {
     const members = [
       ...this.broadcaster.server.sockets.sockets.values(),
@@ -98,8 +95,31 @@ export class LiveRoomsService implements OnApplicationBootstrap {
       new Set(members.map(({ tripId }) => tripId)),
     );
     for (const { socket, tripId } of members) {
-      if (judge(tripId, userOf(socket)).refusal) this.leave(socket, tripId);
+      const { pass } = judge(tripId, userOf(socket));
+      const passes = this.passes.get(socket);
+      if (!pass) this.leave(socket, tripId);
+      else if (passes?.has(tripId)) passes.set(tripId, pass);
     }
+  }
+
+  /** To the room's members on this server. */
+  private deliver(
+    event: string,
+    payload: Signed,
+    senderSocketId?: string,
+  ): void {
+    const { server } = this.broadcaster;
+    const room = tripRoom(payload.tripId);
+    const leftOut = [...(server.sockets.adapter.rooms.get(room) ?? [])].filter(
+      (id) => {
+        const socket = server.sockets.sockets.get(id) as Socket;
+        const pass = this.passes.get(socket)?.get(payload.tripId);
+        return (
+          id === senderSocketId || pass?.unseenIds.includes(payload.userId)
+        );
+      },
+    );
+    server.local.to(room).except(leftOut).emit(event, payload);
   }
 
   private evict({ tripId, userId }: CutOff): void {

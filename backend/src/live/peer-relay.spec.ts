@@ -22,7 +22,7 @@ it('keeps the longest pings, however many, below the size that the adapter store
     ts: longest,
   });
   for (let count = 0; count < 100; count++) {
-    relay.send(`trip:${tripId}`, 'ping', { ...ping, userId: randomUUID() });
+    relay.send('ping', { ...ping, userId: randomUUID() });
   }
   await setImmediate();
   expect(batches.flatMap(([, batch]) => batch)).toHaveLength(100);

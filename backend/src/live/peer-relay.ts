@@ -1,6 +1,12 @@
 import type { Server } from 'socket.io';
 
-type Delivery = [room: string, event: string, payload: object];
+/** A member's event, with its sender as the server knows them. */
+export interface Signed {
+  tripId: string;
+  userId: string;
+}
+
+type Delivery = [event: string, payload: Signed];
 
 const BATCH_EVENT = 'live:batch';
 /** Keeps a batch under the 8 kB past which the adapter would store it in a table. */
@@ -13,11 +19,12 @@ const BATCH_SIZE = 22;
 export class PeerRelay {
   private waiting: Delivery[] = [];
 
-  constructor(private readonly server: Server) {
+  constructor(
+    private readonly server: Server,
+    deliver: (...delivery: Delivery) => void,
+  ) {
     server.on(BATCH_EVENT, (batch: Delivery[]) => {
-      for (const [room, event, payload] of batch) {
-        server.local.to(room).emit(event, payload);
-      }
+      for (const delivery of batch) deliver(...delivery);
     });
   }
 

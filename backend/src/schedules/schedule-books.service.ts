@@ -2,8 +2,6 @@ import {
   type Instant,
   type Ledger,
   ScheduleBook,
-  type ScheduleRecord,
-  type StandingSeatRecord,
   toCairo,
   topUpSchedules,
 } from '@carpool/common';
@@ -67,20 +65,6 @@ export class ScheduleBooks {
   async erase(userId: string): Promise<void> {
     await this.db.rows(sql`
       delete from standing_seat where passenger_id = ${userId} or driver_id = ${userId}`);
-  }
-
-  async exportFor(userId: string): Promise<{
-    schedules: ScheduleRecord[];
-    standingSeats: StandingSeatRecord[];
-  }> {
-    return {
-      schedules: await this.store.schedulesWhere(
-        sql`s.driver_id = ${userId} order by s.created_at, s.id`,
-      ),
-      standingSeats: await this.store.seatsWhere(
-        sql`ss.passenger_id = ${userId} order by ss.created_at, ss.id`,
-      ),
-    };
   }
 
   private runWith<Result>(

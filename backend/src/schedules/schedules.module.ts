@@ -5,6 +5,7 @@ import { TripsModule } from '../trips/trips.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { VehiclesModule } from '../vehicles/vehicles.module.ts';
 import { BookStore } from './book-store.ts';
+import { EmptiedTripsJob } from './emptied-trips.job.ts';
 import { EndingReminderJob } from './ending-reminder.job.ts';
 import { HolidayChangeEntity } from './holidays/holiday-change.entity.ts';
 import { HolidaysController } from './holidays/holidays.controller.ts';
@@ -46,8 +47,9 @@ import { TopUpJob } from './top-up.job.ts';
     StandingSeatsService,
     HolidaysService,
     TopUpJob,
+    EmptiedTripsJob,
     EndingReminderJob,
   ],
-  exports: [ScheduleBooks],
+  exports: [ScheduleBooks, ScheduleReadsService, StandingSeatsService],
 })
 export class SchedulesModule {}

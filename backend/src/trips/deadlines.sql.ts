@@ -3,6 +3,8 @@ import {
   AUTO_COMPLETE_AFTER,
   CANCEL_UNSTARTED_AFTER,
   type Instant,
+  OVER_AFTER,
+  START_OPENS_BEFORE,
 } from '@carpool/common';
 import { sql } from 'kysely';
 import { type Sql, sqlInstant } from '../core/database/database.ts';
@@ -30,4 +32,14 @@ export function requestStatusSql(now: Instant): Sql {
   return sql`(case when ${hasLapsedSql(now)} then 'expired'
     when r.reason is null and ${isAbandonedSql(now)} then 'cancelled'
     else r.status end)`;
+}
+
+// Bounds on a departure, which let an index skip years of other trips.
+
+export function mayBeUnfinishedSql(departAt: Sql, now: Instant): Sql {
+  return sql`${departAt} > ${sqlInstant(now - OVER_AFTER)}`;
+}
+
+export function mayHaveStartedSql(departAt: Sql, now: Instant): Sql {
+  return sql`${departAt} <= ${sqlInstant(now + START_OPENS_BEFORE)}`;
 }

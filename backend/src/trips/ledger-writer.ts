@@ -37,6 +37,9 @@ export class LedgerWriter {
     for (const request of changes.reopened) {
       await this.inbox.withdrawDecline(request);
     }
+    await this.inbox.markStartsRead(
+      trips.filter(({ status }) => status === 'completed'),
+    );
     await this.inbox.send(changes.notices);
 
     this.db.afterCommit(() => {

@@ -1,6 +1,4 @@
 import {
-  AUTO_COMPLETE_AFTER,
-  CANCEL_UNSTARTED_AFTER,
   type Instant,
   mayReadTrip,
   type Page,
@@ -8,7 +6,6 @@ import {
   presentTrip,
   refuse,
   requestAsOf,
-  START_OPENS_BEFORE,
   type Trip,
   type TripScope,
 } from '@carpool/common';
@@ -18,7 +15,11 @@ import { Clock } from '../core/clock.ts';
 import { Database, type Sql, sqlInstant } from '../core/database/database.ts';
 import { byInstant, toPage } from '../core/http/page.dto.ts';
 import { ViewersService } from '../trust/viewers.service.ts';
-import { tripStatusSql } from './deadlines.sql.ts';
+import {
+  mayBeUnfinishedSql,
+  mayHaveStartedSql,
+  tripStatusSql,
+} from './deadlines.sql.ts';
 import type { MyTripsDto } from './dto/trip.dto.ts';
 import {
   toTripSource,
@@ -28,9 +29,8 @@ import {
 
 /** The departures that a tab can hold, so that an index skips years of others. */
 function withinReach(scope: TripScope, departAt: Sql, now: Instant): Sql {
-  const longestLife = CANCEL_UNSTARTED_AFTER + AUTO_COMPLETE_AFTER;
-  const notLongGone = sql`${departAt} > ${sqlInstant(now - longestLife)}`;
-  const mayHaveStarted = sql`${departAt} <= ${sqlInstant(now + START_OPENS_BEFORE)}`;
+  const notLongGone = mayBeUnfinishedSql(departAt, now);
+  const mayHaveStarted = mayHaveStartedSql(departAt, now);
   return {
     upcoming: notLongGone,
     active: sql`${notLongGone} and ${mayHaveStarted}`,
@@ -65,7 +65,9 @@ export class TripReadsService {
       select ${tripRowColumns(this.db, readerId)} from trip t where t.id = ${id}`);
     if (!row) refuse('not_found');
     const now = this.clock.now();
-    const own = row.myRequest ? [requestAsOf(row.myRequest, row, now)] : [];
+    const own = (row.myRequests ?? []).map((each) =>
+      requestAsOf(each, row, now),
+    );
     if (!mayReadTrip(row, await this.viewers.get(readerId), own))
       refuse('not_found');
     return presentTrip(toTripSource(row), now);
@@ -99,7 +101,7 @@ export class TripReadsService {
     return toPage(
       rows,
       query,
-      (row) => ({ key: (row.myRequest ?? row).departAt, id: row.id }),
+      (row) => ({ key: (row.myRequests?.at(-1) ?? row).departAt, id: row.id }),
       (row) => presentMyTrip(toTripSource(row), now),
     );
   }

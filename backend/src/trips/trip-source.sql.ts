@@ -12,22 +12,24 @@ import { TripEntity } from './trip.entity.ts';
 
 export type TripRow = TripRecord & {
   driver: UserRecord;
-  myRequest: RequestRecord | null;
+  /** Oldest first. */
+  myRequests: RequestRecord[] | null;
 };
 
 /** Selects a `TripRow` for each trip `t`: all that showing it to the reader takes. */
 export function tripRowColumns(db: Database, readerId: Sql | string): Sql {
   return sql`${db.columns(TripEntity, 't')},
     (select ${db.object(UserEntity, 'u')} from app_user u where u.id = t.driver_id) as driver,
-    (select ${db.object(SeatRequestEntity, 'mine')} from seat_request mine
-      where mine.trip_id = t.id and mine.passenger_id = ${readerId}
-      order by mine.created_at desc, mine.id desc limit 1) as "myRequest"`;
+    (select json_agg(${db.object(SeatRequestEntity, 'mine')} order by mine.created_at, mine.id)
+      from seat_request mine
+      where mine.trip_id = t.id and mine.passenger_id = ${readerId}) as "myRequests"`;
 }
 
 export function toTripSource(row: TripRow): TripSource {
   return {
     trip: row,
     driver: row.driver,
-    myRequest: row.myRequest ?? undefined,
+    myRequest: row.myRequests?.at(-1),
+    earlierRequests: row.myRequests?.slice(0, -1),
   };
 }

@@ -2,6 +2,7 @@ import { refuse, type Viewer } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Database, sqlIds } from '../core/database/database.ts';
+import { isClosedSql } from '../users/users.service.ts';
 import { blockedIdsOf, circleIdsOf } from './visibility.sql.ts';
 
 @Injectable()
@@ -12,6 +13,7 @@ export class ViewersService {
     const id = sql`u.id`;
     return this.db.rows<Viewer>(sql`
       select u.id, u.display_name as "displayName", u.gender,
+        ${isClosedSql('u')} as "isClosed",
         ${circleIdsOf(id)} as "circleIds",
         ${blockedIdsOf(id)} as "blockedIds",
         array(select driver_id from trusted_rider where rider_id = u.id) as "trustedByIds"

@@ -13,11 +13,17 @@ import {
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database, sqlIds } from '../core/database/database.ts';
+import { Database, type Sql, sqlIds } from '../core/database/database.ts';
 import { newId } from '../core/ids.ts';
 import { actingUserId } from './acting-user.ts';
 import { FormerNumbersService } from './former-numbers.service.ts';
 import { UserEntity } from './user.entity.ts';
+
+/** The account is deleted or suspended. */
+export function isClosedSql(alias: string): Sql {
+  const user = sql.raw(alias);
+  return sql`(${user}.phone is null or ${user}.suspended_at is not null)`;
+}
 
 @Injectable()
 export class UsersService {
@@ -89,7 +95,7 @@ export class UsersService {
   async lock(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     const users = await this.db.rows<{ id: string; isClosed: boolean }>(sql`
-      select id, phone is null or suspended_at is not null as "isClosed"
+      select id, ${isClosedSql('app_user')} as "isClosed"
       from app_user where id = any(${sqlIds(ids)})
       order by id for no key update`);
     if (users.some(({ id, isClosed }) => isClosed && id === actingUserId())) {

@@ -53,6 +53,12 @@ describe('with nothing imported', () => {
     });
   });
 
+  it('gives no more places than the limit', async () => {
+    const all = await search('new');
+    expect(all.length).toBeGreaterThan(2);
+    expect(await search('new', { limit: 2 })).toEqual(all.slice(0, 2));
+  });
+
   it('gives a straight line, marked approximate', async () => {
     const line = await user.ok.get('/geo/route', COMMUTE);
     expect(line).toMatchObject({ approximate: true, distanceM: 25_943 });

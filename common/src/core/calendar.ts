@@ -20,6 +20,10 @@ export function toIso(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+export function optionalIso(instant: Instant | null): string | undefined {
+  return instant === null ? undefined : toIso(instant);
+}
+
 export function wallClockAtOffset(
   instant: Instant,
   offsetMinutes: number,

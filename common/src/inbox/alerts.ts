@@ -1,6 +1,6 @@
 // What a phone brings to its user's attention, and when.
 import { DAY, type Instant } from '../core/calendar.ts';
-import { START_OPENS_BEFORE } from '../trips/deadlines.ts';
+import { startOpensAt } from '../trips/deadlines.ts';
 import type { Trip } from '../trips/present.ts';
 import { holdsSeat } from '../trips/records.ts';
 import type { Notice } from './notice.ts';
@@ -25,7 +25,7 @@ export function departureReminders(
     )
     .map((trip) => ({
       trip,
-      at: Date.parse(trip.departAt) - START_OPENS_BEFORE,
+      at: startOpensAt(Date.parse(trip.departAt)),
     }));
 }
 

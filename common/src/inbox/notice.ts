@@ -2,6 +2,7 @@ import {
   type Instant,
   type LocalDate,
   type LocalTime,
+  optionalIso,
   toIso,
 } from '../core/calendar.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
@@ -45,6 +46,10 @@ export interface NoticeDetails {
   toAddress?: string;
   /** The days concerned, where one notice stands for several trips. */
   dates?: LocalDate[];
+  /** Days that an edit added, on which the reader's standing seat could not be booked. */
+  unbookedDates?: LocalDate[];
+  /** A schedule's new last day. */
+  endDate?: LocalDate;
   changes?: TripChange[];
   plate?: Plate;
   reason?: ProblemCode | 'not_started';
@@ -92,6 +97,6 @@ export function presentNotice(
     tripId: notice.tripId ?? undefined,
     actor: actor && presentPerson(actor),
     createdAt: toIso(notice.createdAt),
-    readAt: notice.readAt === null ? undefined : toIso(notice.readAt),
+    readAt: optionalIso(notice.readAt),
   };
 }

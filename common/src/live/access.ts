@@ -1,13 +1,14 @@
 // Who may see a trip's live positions, and who stops being allowed to.
 import type { Instant } from '../core/calendar.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
-import { AUTO_COMPLETE_AFTER } from '../trips/deadlines.ts';
+import { sharingEndsAt } from '../trips/deadlines.ts';
 import type { LedgerChanges } from '../trips/ledger.ts';
 import {
   holdsSeat,
   type RequestRecord,
   type TripRecord,
 } from '../trips/records.ts';
+import { type Viewer } from '../trust/visibility.ts';
 
 /** The acknowledgement of `trip:join`. */
 export interface JoinAnswer {
@@ -17,11 +18,6 @@ export interface JoinAnswer {
 
 export type LiveTrip = Pick<TripRecord, 'driverId' | 'status' | 'startedAt'>;
 export type LiveSeat = Pick<RequestRecord, 'passengerId' | 'status'>;
-
-/** When sharing stops, even if nobody ends the trip. */
-export function sharingEndsAt(startedAt: Instant): Instant {
-  return startedAt + AUTO_COMPLETE_AFTER;
-}
 
 /** Why the user may not join the trip's room. An outsider learns nothing of the trip. */
 export function liveRefusal(
@@ -39,6 +35,16 @@ export function liveRefusal(
   return trip.status === 'active' && now < sharingEndsAt(trip.startedAt)
     ? undefined
     : 'trip_ended';
+}
+
+/** Fellow riders with a block between them don't see each other. A driver and a rider must, to meet. */
+export function unseenOnTrip(
+  { driverId }: LiveTrip,
+  requests: (LiveSeat & Pick<Viewer, 'blockedIds'>)[],
+  userId: string,
+): string[] {
+  const own = requests.find(({ passengerId }) => passengerId === userId);
+  return own?.blockedIds.filter((id) => id !== driverId) ?? [];
 }
 
 /** One rider who loses a trip's stream or, without `userId`, everyone on it. */

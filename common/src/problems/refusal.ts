@@ -53,7 +53,11 @@ export function refuseField(
   throw invalidFields({ [field]: problem(code, params) });
 }
 
-/** A sign-in code's fault is the reply's own code, and also stands beside the field. */
+/** The fault is the reply's own code and status, and also stands beside the field. */
+export function refuseAt(field: string, code: ProblemCode): never {
+  throw new Refusal({ ...problem(code), fields: { [field]: problem(code) } });
+}
+
 export function refuseCode(code: 'wrong_code' | 'code_expired'): never {
-  throw new Refusal({ ...problem(code), fields: { code: problem(code) } });
+  return refuseAt('code', code);
 }

@@ -17,8 +17,8 @@ export type RequestReason = keyof typeof closedRequestProblems;
 
 export const tripProblems = {
   ...closedRequestProblems,
-  unknown_vehicle: [400, 'Choose one of your cars.'],
-  unknown_circle: [400, 'Choose circles that you belong to.'],
+  unknown_vehicle: [404, 'Choose one of your cars.'],
+  unknown_circle: [404, 'Choose circles that you belong to.'],
   more_seats_than_vehicle: [400, 'This car’s seats number only {{max}}.'],
   same_start_and_end: [400, 'Choose a destination away from the start.'],
   women_drivers_only: [400, 'Only a woman can offer a women-only ride.'],

@@ -6,10 +6,11 @@ import {
   startOf,
 } from '../core/point.ts';
 import { refuse, refuseField } from '../problems/refusal.ts';
+import { barToAsking } from '../trips/ask-again.ts';
 import type { Ledger } from '../trips/ledger.ts';
 import { tell } from '../trips/notify.ts';
 import { MAX_TRIP_SEATS } from '../trips/offer.ts';
-import { isOpenRequest, type RequestRecord } from '../trips/records.ts';
+import type { RequestRecord } from '../trips/records.ts';
 import { checkScheduled, readableTrip } from '../trips/run-trip.ts';
 import { SEARCH_RADIUS_M } from '../trips/search.ts';
 import { checkSeatsFit, takeSeats } from '../trips/seats.ts';
@@ -40,17 +41,6 @@ export function chosenPickup(
   return pickup && distanceM(pickup, startOf(route)) > 0 ? pickup : undefined;
 }
 
-function checkMayAskAgain(earlier: RequestRecord[]): void {
-  if (earlier.some(isOpenRequest)) refuse('already_requested');
-  if (earlier.some(({ reason }) => reason === 'removed')) refuse('removed');
-  const firstDecline = earlier.findIndex(({ status }) => status === 'declined');
-  // A try that a full trip cut short is not used up.
-  const askedSince = earlier
-    .slice(firstDecline + 1)
-    .some(({ reason }) => reason !== 'trip_full');
-  if (firstDecline >= 0 && askedSince) refuse('asked_too_often');
-}
-
 /** Adds a pending request that `takeSeats` would seat now. It tells no one. */
 export function addRequest(
   ledger: Ledger,
@@ -63,11 +53,8 @@ export function addRequest(
   if (trip.driverId === passengerId) refuse('own_trip');
   checkScheduled(trip);
   if (trip.departAt <= ledger.now) refuse('trip_departed');
-  checkMayAskAgain(
-    ledger
-      .requestsOn(tripId)
-      .filter((other) => other.passengerId === passengerId),
-  );
+  const bar = barToAsking(ledger.requestsOf(passengerId, tripId));
+  if (bar) refuse(bar);
   checkPickup(trip, input.pickup);
   checkSeatsFit(ledger, trip, { passengerId, seats: input.seats });
 

@@ -83,12 +83,10 @@ const reopen: RequestRule = (ledger, userId, requestId) => {
   checkStatus(trip, 'scheduled', 'active');
   if (trip.departAt <= ledger.now) refuse('trip_departed');
   if (freeSeats(trip) === 0) refuse('trip_full');
-  if (!isOfferedTo(trip, ledger.person(passengerId))) refuse('unavailable');
+  const rider = ledger.person(passengerId);
+  if (rider.isClosed || !isOfferedTo(trip, rider)) refuse('unavailable');
   if (isBookedElsewhere(ledger, passengerId, trip)) refuse('booked_elsewhere');
-  const latest = ledger
-    .requestsOn(trip.id)
-    .filter((other) => other.passengerId === passengerId)
-    .at(-1);
+  const latest = ledger.requestsOf(passengerId, trip.id).at(-1);
   if (latest?.id !== requestId) refuse('already_requested');
 
   return ledger.putRequest({

@@ -13,7 +13,7 @@ export function askOptionFor(trip: Trip, now: Instant): AskOption {
   if (last && isOpenRequest(last)) return 'asked';
   const isAhead =
     trip.status === 'scheduled' && Date.parse(trip.departAt) > now;
-  if (!isAhead || last?.reason === 'removed') return 'closed';
+  if (!isAhead || trip.mayAskAgain === false) return 'closed';
   if (freeSeats(trip) === 0) return 'full';
   return last && last.seats <= freeSeats(trip) ? 'again' : 'ask';
 }

@@ -252,7 +252,7 @@ describe('what a rider is offered', () => {
     ['again', closed('trip_full')],
     ['ask', closed('trip_full', 2)],
     ['full', { seatsTaken: 3, ...closed('trip_full') }],
-    ['closed', closed('removed')],
+    ['closed', { ...closed('declined'), mayAskAgain: false }],
     ['closed', { status: 'active' }],
     ['closed', { departAt: '2027-01-10T04:00Z' }],
   ])('is %s for %j', (option, change) => {

@@ -1,5 +1,6 @@
 import { toCairo } from '../core/cairo-time.ts';
 import type { LocalDate } from '../core/calendar.ts';
+import { IdIndex } from '../core/id-index.ts';
 import { refuse } from '../problems/refusal.ts';
 import { legOn, type StandingSeatRecord } from '../standing-seats/records.ts';
 import type { Ledger } from '../trips/ledger.ts';
@@ -21,10 +22,6 @@ export interface BookChanges {
   standingSeats: StandingSeatRecord[];
 }
 
-function file(index: Map<string, Set<string>>, key: string, id: string): void {
-  index.set(key, (index.get(key) ?? new Set<string>()).add(id));
-}
-
 /**
  * A working copy of schedules and standing seats, over the ledger that holds
  * their trips. Like the ledger, it leaves the given state alone.
@@ -36,8 +33,8 @@ export class ScheduleBook {
 
   private readonly scheduleById = new Map<string, ScheduleRecord>();
   private readonly seatById = new Map<string, StandingSeatRecord>();
-  private readonly tripIdsBySchedule = new Map<string, Set<string>>();
-  private readonly seatIdsBySchedule = new Map<string, Set<string>>();
+  private readonly tripIdsBySchedule = new IdIndex();
+  private readonly seatIdsBySchedule = new IdIndex();
   private readonly writtenScheduleIds = new Set<string>();
   private readonly writtenSeatIds = new Set<string>();
 
@@ -48,7 +45,7 @@ export class ScheduleBook {
     for (const row of state.schedules) this.scheduleById.set(row.id, row);
     for (const seat of state.standingSeats ?? []) this.holdSeat(seat);
     for (const { id, scheduleId } of ledger.trips()) {
-      if (scheduleId) file(this.tripIdsBySchedule, scheduleId, id);
+      if (scheduleId) this.tripIdsBySchedule.add(scheduleId, id);
     }
   }
 
@@ -88,7 +85,8 @@ export class ScheduleBook {
 
   /** Soonest first, cancelled ones too. */
   tripsOf(scheduleId: string): TripRecord[] {
-    return [...(this.tripIdsBySchedule.get(scheduleId) ?? [])]
+    return this.tripIdsBySchedule
+      .get(scheduleId)
       .map((id) => this.ledger.trip(id))
       .sort((a, b) => a.departAt - b.departAt);
   }
@@ -103,7 +101,7 @@ export class ScheduleBook {
 
   addTrip(scheduleId: string, plan: TripPlan): TripRecord {
     const trip = addTrip(this.ledger, plan, scheduleId);
-    file(this.tripIdsBySchedule, scheduleId, trip.id);
+    this.tripIdsBySchedule.add(scheduleId, trip.id);
     return trip;
   }
 
@@ -117,7 +115,8 @@ export class ScheduleBook {
 
   /** The pending and accepted standing seats with a leg on the schedule. */
   openSeatsOn(scheduleId: string): StandingSeatRecord[] {
-    return [...(this.seatIdsBySchedule.get(scheduleId) ?? [])]
+    return this.seatIdsBySchedule
+      .get(scheduleId)
       .map((id) => this.seat(id))
       .filter((seat) => !seat.reason && legOn(seat, scheduleId));
   }
@@ -141,7 +140,7 @@ export class ScheduleBook {
   private holdSeat(seat: StandingSeatRecord): void {
     this.seatById.set(seat.id, seat);
     for (const { scheduleId } of seat.legs) {
-      file(this.seatIdsBySchedule, scheduleId, seat.id);
+      this.seatIdsBySchedule.add(scheduleId, seat.id);
     }
   }
 }

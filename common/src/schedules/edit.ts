@@ -46,6 +46,8 @@ function patched(
   const chosen =
     book.vehicles.find(({ id }) => id === next.vehicleId) ??
     (mayKeepCopy ? copy : undefined);
+  // The call named no car, so a 404 would read as if the schedule were gone.
+  if (!chosen && !patch.vehicleId) refuseField('vehicleId', 'unknown_vehicle');
   return {
     ...current,
     ...offer,

@@ -6,7 +6,7 @@ import type { TripPlan } from '../trips/offer.ts';
 import { holdsSeat, type TripRecord } from '../trips/records.ts';
 import { callOffTrip, recordDeadlines } from '../trips/run-trip.ts';
 import type { ScheduleBook } from './book.ts';
-import { planSchedule } from './plan.ts';
+import { planSchedule, type SchedulePlan } from './plan.ts';
 import type { ScheduleRecord } from './records.ts';
 import type {
   ChangedTrip,
@@ -91,6 +91,18 @@ export function dropTrip(
   callOffTrip(ledger, trip.id, 'schedule_changed');
 }
 
+/** The part of a plan that concerns the trips which exist. */
+export function changeTrips(
+  ledger: Ledger,
+  plan: SchedulePlan,
+  effect: ScheduleEffect,
+): void {
+  for (const { trip } of plan.cancel) dropTrip(ledger, trip, effect);
+  for (const { trip, wanted } of plan.update) {
+    moveTrip(ledger, trip, wanted, effect);
+  }
+}
+
 export function followSchedule(
   book: ScheduleBook,
   schedule: ScheduleRecord,
@@ -103,10 +115,7 @@ export function followSchedule(
   for (const { id, status } of trips) {
     if (status === 'cancelled') recordDeadlines(ledger, id);
   }
-  for (const { trip } of plan.cancel) dropTrip(ledger, trip, effect);
-  for (const { trip, wanted } of plan.update) {
-    moveTrip(ledger, trip, wanted, effect);
-  }
+  changeTrips(ledger, plan, effect);
   for (const wanted of plan.create) {
     const { id, localDate, localTime } = book.addTrip(schedule.id, wanted);
     const scheduleId = schedule.id;

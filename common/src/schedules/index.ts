@@ -1,6 +1,7 @@
 export * from './book.ts';
 export * from './edit.ts';
 export { asPreview } from './effect.ts';
+export * from './emptied.ts';
 export * from './fields.ts';
 export * from './holidays.ts';
 export { keptTrips } from './kept.ts';

@@ -1,13 +1,14 @@
 // Trips that differ from their schedule, and the explicit step that makes them follow it.
 import { toCairo } from '../core/cairo-time.ts';
 import { type Problem, problem, Refusal, refuse } from '../problems/refusal.ts';
+import { differencesFrom } from '../trips/differences.ts';
 import { checkBookedLimits } from '../trips/edit-trip.ts';
 import { type Ledger, refusalOf } from '../trips/ledger.ts';
 import { plannedFields, type TripPlan } from '../trips/offer.ts';
 import type { TripRecord } from '../trips/records.ts';
 import type { ScheduleBook } from './book.ts';
 import { byDeparture, changedTrip, dropTrip, moveTrip } from './effect.ts';
-import { differencesFrom, planSchedule, type StrayTrip } from './plan.ts';
+import { planSchedule, type StrayTrip } from './plan.ts';
 import type { ScheduleRecord } from './records.ts';
 import type { KeptTrip, ScheduleEffect } from './replies.ts';
 

@@ -1,11 +1,10 @@
 // The one planning function. Publishing, previews, edits and top-ups all use it.
 import { fromCairo, toCairo } from '../core/cairo-time.ts';
 import type { Instant, LocalDate } from '../core/calendar.ts';
-import { changesBetween } from '../trips/edit-trip.ts';
-import { plannedFields, type TripPlan } from '../trips/offer.ts';
+import { differencesFrom, type TripDifference } from '../trips/differences.ts';
+import type { TripPlan } from '../trips/offer.ts';
 import type { TripRecord } from '../trips/records.ts';
 import type { ScheduleRecord } from './records.ts';
-import type { TripDifference } from './replies.ts';
 import {
   datesIn,
   departTimeOn,
@@ -35,23 +34,6 @@ function wantedOn(
   if (!runsOn(schedule, date)) return undefined;
   const departAt = fromCairo(date, departTimeOn(schedule, date));
   return { offer: schedule, vehicle: schedule.vehicle, departAt };
-}
-
-function audienceOf({ circleIds, womenOnly }: TripRecord): string {
-  return [womenOnly, ...[...circleIds].sort()].join();
-}
-
-export function differencesFrom(
-  trip: TripRecord,
-  plan: TripPlan,
-): TripDifference[] {
-  const planned = { ...trip, ...plannedFields(plan) };
-  const differences: TripDifference[] = changesBetween(trip, planned);
-  if (planned.seats !== trip.seats) differences.push('seats');
-  if (planned.fuelCost !== trip.fuelCost) differences.push('cost');
-  if (planned.notes !== trip.notes) differences.push('notes');
-  if (audienceOf(planned) !== audienceOf(trip)) differences.push('audience');
-  return differences;
 }
 
 /** A trip edited alone is its driver's own work, which only a skip or a pause overrules. */

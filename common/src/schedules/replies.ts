@@ -25,6 +25,7 @@
  */
 import type { LocalDate, LocalTime, WallClock } from '../core/calendar.ts';
 import type { Problem } from '../problems/refusal.ts';
+import { type TripDifference } from '../trips/differences.ts';
 import type { Offer, TripStatus } from '../trips/records.ts';
 import type { Person } from '../users/user.ts';
 import type { TripVehicle } from '../vehicles/vehicle.ts';
@@ -80,16 +81,6 @@ export interface ChangedTrip extends EffectEntry {
   /** Who holds seats on it, or held them until it was cancelled. */
   riders: SeatedRider[];
 }
-
-export type TripDifference =
-  | 'date'
-  | 'time'
-  | 'route'
-  | 'vehicle'
-  | 'seats'
-  | 'cost'
-  | 'notes'
-  | 'audience';
 
 /** A trip that differs from its schedule and was left as it is. */
 export interface KeptTrip extends ChangedTrip {

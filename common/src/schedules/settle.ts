@@ -1,10 +1,10 @@
 import { addDays } from '../core/calendar.ts';
-import { bookStandingSeats } from '../standing-seats/booking.ts';
+import { bookStandingSeats, isOnHold } from '../standing-seats/booking.ts';
 import {
   reviewTerms,
   type ScheduleChange,
-  tellRegulars,
 } from '../standing-seats/schedule-changes.ts';
+import { tellRegulars } from '../standing-seats/schedule-news.ts';
 import type { ScheduleBook } from './book.ts';
 import { checkRegularsFit, checkRoomToRun } from './check.ts';
 import { followSchedule, inDepartureOrder, noEffect } from './effect.ts';
@@ -53,9 +53,17 @@ export function settle(
   alignTrips(book, book.withPair(schedule), alignTripIds, effect);
   reviewTerms(book, changes, effect);
   // Terms that were put back release the other leg too.
-  bookStandingSeats(book, book.withPair(schedule));
+  const misses = bookStandingSeats(book, book.withPair(schedule));
   effect.kept = keptTrips(book, saved);
-  tellRegulars(book, changes);
+
+  const createdIds = effect.created.map(({ tripId }) => tripId);
+  tellRegulars(
+    book,
+    changes,
+    misses.filter(
+      (miss) => createdIds.includes(miss.trip.id) && !isOnHold(miss),
+    ),
+  );
   mergeTripNotices(book.ledger);
   return { schedule, effect: inDepartureOrder(effect) };
 }

@@ -1,5 +1,9 @@
 import { addDays, type LocalDate } from '../core/calendar.ts';
-import { bookStandingSeats, reportMisses } from '../standing-seats/booking.ts';
+import {
+  bookStandingSeats,
+  isOnHold,
+  reportMisses,
+} from '../standing-seats/booking.ts';
 import { endLegs } from '../standing-seats/end.ts';
 import type { ScheduleBook } from './book.ts';
 import { mergeTripNotices } from './merge-notices.ts';
@@ -41,7 +45,8 @@ export function topUpSchedules(book: ScheduleBook): void {
   endLegs(book, idsOf(ended.filter(({ endDate }) => endDate < graceStart)));
 
   const misses = bookStandingSeats(book, due).filter(
-    ({ trip, isRepeat }) => createdIds.has(trip.id) && !isRepeat,
+    (miss) =>
+      createdIds.has(miss.trip.id) && !(miss.isRepeat && isOnHold(miss)),
   );
   reportMisses(ledger, misses);
   mergeTripNotices(ledger);

@@ -34,14 +34,17 @@ export interface Miss {
   isRepeat: boolean;
 }
 
+/** The whole standing seat is held back, which one notice can say for all its dates. */
+export function isOnHold({ reason }: Miss): boolean {
+  return reason === 'needs_confirming' || reason === 'unavailable';
+}
+
 export function openRequestOf(
   ledger: Ledger,
   { passengerId }: StandingSeatRecord,
   tripId: string,
 ): RequestRecord | undefined {
-  return ledger
-    .requestsOn(tripId)
-    .find((each) => each.passengerId === passengerId && isOpenRequest(each));
+  return ledger.requestsOf(passengerId, tripId).find(isOpenRequest);
 }
 
 /** Cancelled trips count too, or a pause would bring a dropped day back. */
@@ -140,6 +143,10 @@ export function bookStandingSeats(
     );
 }
 
+export function datesOfMisses(misses: Miss[]): LocalDate[] {
+  return [...new Set(misses.map(({ trip }) => trip.localDate))].sort();
+}
+
 /** One notice for each standing seat, however many dates it missed. */
 export function reportMisses(ledger: Ledger, misses: Miss[]): void {
   const bySeat = new Map<string, [Miss, ...Miss[]]>();
@@ -150,7 +157,7 @@ export function reportMisses(ledger: Ledger, misses: Miss[]): void {
   }
   for (const missed of bySeat.values()) {
     const [{ seat, leg, reason }] = missed;
-    const dates = [...new Set(missed.map(({ trip }) => trip.localDate))].sort();
+    const dates = datesOfMisses(missed);
     const isShared = missed.every((miss) => miss.reason === reason);
     const details = { dates, reason: isShared ? reason : undefined };
     tellOfSeat(ledger, 'rider', seat, 'standing_seat_unbooked', details, leg);

@@ -1,5 +1,10 @@
 import { fromCairo } from '../core/cairo-time.ts';
-import { type LocalDate, toIso, weekdayOf } from '../core/calendar.ts';
+import {
+  type LocalDate,
+  optionalIso,
+  toIso,
+  weekdayOf,
+} from '../core/calendar.ts';
 import { startOf } from '../core/point.ts';
 import { refuse } from '../problems/refusal.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
@@ -167,7 +172,7 @@ export function presentStandingSeat(
     termsKey: termsKeyOf(legs.map(({ schedule }) => schedule)),
     fullWeekdays: seat.status === 'pending' ? fullWeekdays(book, seat) : [],
     createdAt: toIso(seat.createdAt),
-    decidedAt: seat.decidedAt === null ? undefined : toIso(seat.decidedAt),
+    decidedAt: optionalIso(seat.decidedAt),
   };
 }
 

@@ -10,6 +10,17 @@ import {
 export const START_OPENS_BEFORE = 30 * MINUTE;
 export const CANCEL_UNSTARTED_AFTER = 3 * HOUR;
 export const AUTO_COMPLETE_AFTER = 6 * HOUR;
+/** This long after its departure a trip is over, however late it started. */
+export const OVER_AFTER = CANCEL_UNSTARTED_AFTER + AUTO_COMPLETE_AFTER;
+
+export function startOpensAt(departAt: Instant): Instant {
+  return departAt - START_OPENS_BEFORE;
+}
+
+/** When a started trip completes and its sharing stops, even if nobody ends it. */
+export function sharingEndsAt(startedAt: Instant): Instant {
+  return startedAt + AUTO_COMPLETE_AFTER;
+}
 
 /** Returns the same object when no deadline has passed. */
 export function tripAsOf(trip: TripRecord, now: Instant): TripRecord {
@@ -23,7 +34,7 @@ export function tripAsOf(trip: TripRecord, now: Instant): TripRecord {
       endedAt: abandonedAt,
     };
   }
-  const endedAt = (trip.startedAt ?? now) + AUTO_COMPLETE_AFTER;
+  const endedAt = sharingEndsAt(trip.startedAt ?? now);
   if (trip.status === 'active' && now >= endedAt) {
     return { ...trip, status: 'completed', endedAt };
   }

@@ -1,9 +1,9 @@
 import { toCairo, toInstant } from '../core/cairo-time.ts';
 import { givenValues } from '../core/patch.ts';
-import { endOf, routeBetween, startOf } from '../core/point.ts';
-import type { TripChange } from '../inbox/notice.ts';
 import { refuse, refuseField } from '../problems/refusal.ts';
-import { toTripVehicle, type VehicleRecord } from '../vehicles/vehicle.ts';
+import { toPlate } from '../vehicles/plate.ts';
+import type { VehicleRecord } from '../vehicles/vehicle.ts';
+import { changesBetween, differencesFrom } from './differences.ts';
 import type { Ledger } from './ledger.ts';
 import { tell } from './notify.ts';
 import {
@@ -21,20 +21,6 @@ import {
   expirePendingIfFull,
   isBookedElsewhere,
 } from './seats.ts';
-
-const WATCHED: Record<TripChange, (trip: TripRecord) => unknown> = {
-  time: (trip) => trip.departAt,
-  route: (trip) => routeBetween(startOf(trip), endOf(trip)),
-  vehicle: (trip) => toTripVehicle(trip.vehicle),
-};
-
-/** The differences that riders are told about. */
-export function changesBetween(a: TripRecord, b: TripRecord): TripChange[] {
-  return (Object.keys(WATCHED) as TripChange[]).filter(
-    (change) =>
-      JSON.stringify(WATCHED[change](a)) !== JSON.stringify(WATCHED[change](b)),
-  );
-}
 
 export function checkBookedLimits(
   ledger: Ledger,
@@ -75,9 +61,9 @@ export function replanTrip(
 
   const changes = changesBetween(before, after);
   if (changes.length === 0) return after;
-  const { plateLetters, plateDigits } = after.vehicle;
+
   const plate = changes.includes('vehicle')
-    ? { plateLetters, plateDigits }
+    ? toPlate(after.vehicle)
     : undefined;
   for (const request of ledger.requestsOn(tripId).filter(isOpenRequest)) {
     ledger.putRequest({ ...request, departAt: after.departAt });
@@ -109,5 +95,7 @@ export function editTrip(
     refuseField('departAt', 'schedule_date_fixed');
   }
   const plan = { offer, vehicle, departAt };
+  // Saving a form unchanged must not take the trip out of its schedule's later edits.
+  if (differencesFrom(trip, plan).length === 0) return trip;
   return replanTrip(ledger, tripId, plan, trip.scheduleId !== null);
 }

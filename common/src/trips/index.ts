@@ -1,5 +1,6 @@
 export * from './cost-share.ts';
 export * from './deadlines.ts';
+export * from './differences.ts';
 export * from './edit-trip.ts';
 export * from './ledger.ts';
 export * from './notify.ts';

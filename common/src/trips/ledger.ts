@@ -1,4 +1,5 @@
 import type { Instant } from '../core/calendar.ts';
+import { IdIndex } from '../core/id-index.ts';
 import type { NoticeDraft } from '../inbox/notice.ts';
 import { type ErrorBody, Refusal, refuse } from '../problems/refusal.ts';
 import type { Viewer } from '../trust/visibility.ts';
@@ -28,10 +29,6 @@ export interface LedgerChanges {
   completedBy: string[];
 }
 
-function addTo(index: Map<string, Set<string>>, key: string, id: string): void {
-  index.set(key, (index.get(key) ?? new Set<string>()).add(id));
-}
-
 /**
  * A working copy of trips and requests as of `now`. Rules read and write it,
  * and it leaves the given state alone: the caller saves `changes()`, or shows
@@ -48,8 +45,8 @@ export class Ledger {
   private readonly storedRequests = new Map<string, RequestRecord>();
   private readonly writtenTrips = new Map<string, TripRecord>();
   private readonly writtenRequests = new Map<string, RequestRecord>();
-  private readonly requestIdsByTrip = new Map<string, Set<string>>();
-  private readonly requestIdsByRider = new Map<string, Set<string>>();
+  private readonly requestIdsByTrip = new IdIndex();
+  private readonly requestIdsByRider = new IdIndex();
 
   constructor(state: LedgerState, now: Instant, newId: () => string) {
     this.now = now;
@@ -88,6 +85,13 @@ export class Ledger {
   /** Oldest first. */
   requestsBy(riderId: string): RequestRecord[] {
     return this.requestsIn(this.requestIdsByRider.get(riderId));
+  }
+
+  /** One rider's on one trip, oldest first. */
+  requestsOf(riderId: string, tripId: string): RequestRecord[] {
+    return this.requestsOn(tripId).filter(
+      ({ passengerId }) => passengerId === riderId,
+    );
   }
 
   /** The trip before deadlines are applied. */
@@ -139,12 +143,12 @@ export class Ledger {
   }
 
   private index(request: RequestRecord): void {
-    addTo(this.requestIdsByTrip, request.tripId, request.id);
-    addTo(this.requestIdsByRider, request.passengerId, request.id);
+    this.requestIdsByTrip.add(request.tripId, request.id);
+    this.requestIdsByRider.add(request.passengerId, request.id);
   }
 
-  private requestsIn(ids: Iterable<string> = []): RequestRecord[] {
-    return [...ids]
+  private requestsIn(ids: string[]): RequestRecord[] {
+    return ids
       .map((id) => this.request(id))
       .sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
   }

@@ -16,7 +16,7 @@ import {
   type RoutePoints,
   startOf,
 } from '../core/point.ts';
-import { refuseField } from '../problems/refusal.ts';
+import { refuseAt, refuseField } from '../problems/refusal.ts';
 import type { Viewer } from '../trust/visibility.ts';
 import {
   toTripVehicle,
@@ -88,8 +88,7 @@ export function checkOffer(
   vehicle: VehicleRecord | null | undefined,
   current?: Offer,
 ): TripVehicle {
-  if (vehicle?.ownerId !== driver.id)
-    refuseField('vehicleId', 'unknown_vehicle');
+  if (vehicle?.ownerId !== driver.id) refuseAt('vehicleId', 'unknown_vehicle');
   checkSeatsInVehicle(offer.seats, vehicle);
   if (distanceM(startOf(offer), endOf(offer)) < SAME_PLACE_M) {
     refuseField('toAddress', 'same_start_and_end');
@@ -99,7 +98,7 @@ export function checkOffer(
   }
   const allowed = [...driver.circleIds, ...(current?.circleIds ?? [])];
   if (offer.circleIds.some((id) => !allowed.includes(id))) {
-    refuseField('circleIds', 'unknown_circle');
+    refuseAt('circleIds', 'unknown_circle');
   }
   return toTripVehicle(vehicle);
 }

@@ -1,5 +1,10 @@
 // Trips and requests as the API shows them.
-import { type Instant, toIso, type WallClock } from '../core/calendar.ts';
+import {
+  type Instant,
+  optionalIso,
+  toIso,
+  type WallClock,
+} from '../core/calendar.ts';
 import { type Point, startOf } from '../core/point.ts';
 import {
   type Person,
@@ -7,6 +12,7 @@ import {
   presentPerson,
 } from '../users/user.ts';
 import type { TripVehicle } from '../vehicles/vehicle.ts';
+import { barToAsking } from './ask-again.ts';
 import { costShare } from './cost-share.ts';
 import { requestAsOf, tripAsOf } from './deadlines.ts';
 import { toOffer } from './offer.ts';
@@ -59,15 +65,13 @@ export interface Trip extends TripSummary {
   driver: Person;
   /** The reader's latest request on this trip. */
   myRequest?: RequestSummary;
+  /** Once that has closed: false after a removal, or a second try that followed a decline. */
+  mayAskAgain?: boolean;
 }
 
 export interface SeatRequest extends RequestSummary {
   passenger: Person;
   trip: TripSummary;
-}
-
-function optionalIso(instant: Instant | null): string | undefined {
-  return instant === null ? undefined : toIso(instant);
 }
 
 function summariseTrip(trip: TripRecord): TripSummary {
@@ -119,32 +123,47 @@ export interface TripSource {
   trip: TripRecord;
   driver: PersonRecord;
   myRequest?: RequestRecord;
+  /** The reader's requests before that one, oldest first. */
+  earlierRequests?: RequestRecord[];
 }
 
-export function presentTrip(source: TripSource, now: Instant): Trip {
-  const trip = tripAsOf(source.trip, now);
-  const request =
-    source.myRequest && requestAsOf(source.myRequest, source.trip, now);
+function myRequestAsOf(
+  source: TripSource,
+  now: Instant,
+): RequestRecord | undefined {
+  return source.myRequest && requestAsOf(source.myRequest, source.trip, now);
+}
+
+function presentAs(
+  trip: TripRecord,
+  { driver, earlierRequests = [] }: TripSource,
+  request?: RequestRecord,
+): Trip {
   return {
     ...summariseTrip(trip),
-    driver: presentPerson(source.driver, {
+    driver: presentPerson(driver, {
       ridingTogether: ridingTogether(trip, request),
     }),
     myRequest: request && summariseRequest(request, trip),
+    mayAskAgain: request?.reason
+      ? !barToAsking([...earlierRequests, request])
+      : undefined,
   };
+}
+
+export function presentTrip(source: TripSource, now: Instant): Trip {
+  return presentAs(
+    tripAsOf(source.trip, now),
+    source,
+    myRequestAsOf(source, now),
+  );
 }
 
 /** For My Trips, where a closed request shows the trip as it stood then. */
 export function presentMyTrip(source: TripSource, now: Instant): Trip {
-  const request =
-    source.myRequest && requestAsOf(source.myRequest, source.trip, now);
-  return request?.tripAtClose
-    ? {
-        ...summariseTrip(request.tripAtClose),
-        driver: presentPerson(source.driver),
-        myRequest: summariseRequest(request, request.tripAtClose),
-      }
-    : presentTrip(source, now);
+  const request = myRequestAsOf(source, now);
+  const trip = request?.tripAtClose ?? tripAsOf(source.trip, now);
+  return presentAs(trip, source, request);
 }
 
 /** The tab of My Trips for a result of `presentMyTrip`. */

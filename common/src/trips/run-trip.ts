@@ -1,7 +1,7 @@
 // A trip's life after publishing: start, end, cancel, and its deadlines.
 import type { Instant } from '../core/calendar.ts';
 import { refuse } from '../problems/refusal.ts';
-import { START_OPENS_BEFORE } from './deadlines.ts';
+import { startOpensAt } from './deadlines.ts';
 import type { Ledger } from './ledger.ts';
 import { describeTrip, tell } from './notify.ts';
 import {
@@ -20,9 +20,7 @@ export function readableTrip(
   tripId: string,
 ): TripRecord {
   const trip = ledger.trip(tripId);
-  const own = ledger
-    .requestsOn(tripId)
-    .filter((request) => request.passengerId === userId);
+  const own = ledger.requestsOf(userId, tripId);
   return mayReadTrip(trip, ledger.person(userId), own)
     ? trip
     : refuse('not_found');
@@ -53,7 +51,7 @@ export function checkScheduled(trip: TripRecord): void {
 }
 
 export function isTimeToStart(departAt: Instant, now: Instant): boolean {
-  return now >= departAt - START_OPENS_BEFORE;
+  return now >= startOpensAt(departAt);
 }
 
 /** The ledger must hold the driver's active trips. */

@@ -20,8 +20,10 @@ export function statusAudiences(
     trips.map(({ after }) => [after.id, [] as string[]]),
   );
   for (const { after } of requests) {
-    const others = ridersByTrip.get(after.tripId) ?? [];
-    ridersByTrip.set(after.tripId, [...others, after.passengerId]);
+    const riderIds = ridersByTrip.get(after.tripId) ?? [];
+    // It closed at departure, and is only now written down: what came since is not its rider's to know.
+    if (after.reason !== 'trip_departed') riderIds.push(after.passengerId);
+    ridersByTrip.set(after.tripId, riderIds);
   }
   return [...ridersByTrip]
     .filter(([tripId]) => !added.has(tripId))

@@ -10,6 +10,8 @@ export interface Viewer {
   blockedIds: string[];
   /** Drivers who accept their requests at once. */
   trustedByIds: string[];
+  /** The account is deleted or suspended. */
+  isClosed?: boolean;
 }
 
 /** Whom a trip or a schedule is offered to. */

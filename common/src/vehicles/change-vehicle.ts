@@ -1,6 +1,6 @@
 // Changes to a vehicle, which reach its coming trips and its schedules. Started and past trips keep their copy.
 import { givenValues } from '../core/patch.ts';
-import { refuse, refuseField } from '../problems/refusal.ts';
+import { refuse, refuseAt, refuseField } from '../problems/refusal.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
 import { mergeTripNotices } from '../schedules/merge-notices.ts';
 import { scheduleStateOn } from '../schedules/timetable.ts';
@@ -118,7 +118,7 @@ export function replaceVehicle(
 ): VehicleReplaced {
   const replaced = usageOf(book, ownVehicle(book, ownerId, id));
   const next = findVehicle(book, ownerId, withId);
-  if (!next) refuseField('vehicleId', 'unknown_vehicle');
+  if (!next) refuseAt('vehicleId', 'unknown_vehicle');
   if (withId === id) refuseField('vehicleId', 'same_vehicle');
   if (next.seats < replaced.seats)
     refuse('vehicle_too_small', { min: replaced.seats });

@@ -7,6 +7,10 @@ export interface Plate {
   plateDigits: string;
 }
 
+export function toPlate({ plateLetters, plateDigits }: Plate): Plate {
+  return { plateLetters, plateDigits };
+}
+
 const LETTERS = /[\u0621-\u063a\u0641-\u064a]/g;
 
 /** Sorts what was typed into letters, digits and anything else. */

@@ -15,7 +15,8 @@ import { Clock } from '../../core/clock.ts';
 import { Database } from '../../core/database/database.ts';
 import { InboxService } from '../../inbox/inbox.service.ts';
 import { PlacesService } from '../../places/places.service.ts';
-import { ScheduleBooks } from '../../schedules/schedule-books.service.ts';
+import { ScheduleReadsService } from '../../schedules/schedule-reads.service.ts';
+import { StandingSeatsService } from '../../schedules/standing-seats/standing-seats.service.ts';
 import { SeatRequestEntity } from '../../trips/seat-request.entity.ts';
 import { TripReadsService } from '../../trips/trip-reads.service.ts';
 import { TripEntity } from '../../trips/trip.entity.ts';
@@ -42,7 +43,8 @@ export class Exporter {
     private readonly reports: ReportsService,
     private readonly vehicles: VehiclesService,
     private readonly trips: TripReadsService,
-    private readonly books: ScheduleBooks,
+    private readonly schedules: ScheduleReadsService,
+    private readonly standingSeats: StandingSeatsService,
     private readonly places: PlacesService,
   ) {}
 
@@ -56,7 +58,10 @@ export class Exporter {
       vehicles: (await this.vehicles.list(userId)).map(presentVehicle),
       places: await this.places.places(userId),
       routes: await this.places.routes(userId),
-      ...(await this.books.exportFor(userId)),
+      schedules: (await this.schedules.list(userId, ALL)).items,
+      standingSeats: (
+        await this.standingSeats.list(userId, { ...ALL, role: 'rider' })
+      ).items,
       trips: await this.tripsOf(userId),
       requests: await this.requestsBy(userId),
       circles: await this.circles.list(userId),

@@ -1,5 +1,4 @@
 import {
-  CANCEL_UNSTARTED_AFTER,
   changeVehicle,
   checkVehicleUnused,
   ownVehicle,
@@ -13,11 +12,12 @@ import {
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../../core/clock.ts';
-import { Database, sqlInstant } from '../../core/database/database.ts';
+import { Database } from '../../core/database/database.ts';
 import {
   type BookScope,
   ScheduleBooks,
 } from '../../schedules/schedule-books.service.ts';
+import { mayBeUnfinishedSql } from '../../trips/deadlines.sql.ts';
 import { VehiclesService } from '../../vehicles/vehicles.service.ts';
 
 @Injectable()
@@ -74,7 +74,7 @@ export class VehicleChangesService {
       ),
       tripIds: await this.db.ids(sql`
         select id from trip where ${usesIt} and status = 'scheduled'
-          and depart_at > ${sqlInstant(this.clock.now() - CANCEL_UNSTARTED_AFTER)}`),
+          and ${mayBeUnfinishedSql(sql`depart_at`, this.clock.now())}`),
     });
   }
 }

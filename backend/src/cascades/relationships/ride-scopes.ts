@@ -1,9 +1,9 @@
-import { AUTO_COMPLETE_AFTER, CANCEL_UNSTARTED_AFTER } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../../core/clock.ts';
-import { Database, sqlInstant } from '../../core/database/database.ts';
+import { Database } from '../../core/database/database.ts';
 import { ScheduleBooks } from '../../schedules/schedule-books.service.ts';
+import { mayBeUnfinishedSql } from '../../trips/deadlines.sql.ts';
 import type { LedgerScope } from '../../trips/ledger.service.ts';
 
 @Injectable()
@@ -16,15 +16,13 @@ export class RideScopes {
 
   /** Every schedule and unfinished trip that the user drives or has asked for. */
   async of(userId: string, ...otherIds: string[]): Promise<LedgerScope> {
-    const earliest = sqlInstant(
-      this.clock.now() - CANCEL_UNSTARTED_AFTER - AUTO_COMPLETE_AFTER,
-    );
+    const isRecent = mayBeUnfinishedSql(sql`depart_at`, this.clock.now());
     const tripIds = await this.db.ids(sql`
       select id from trip
-      where driver_id = ${userId} and depart_at > ${earliest}
+      where driver_id = ${userId} and ${isRecent}
         and status in ('scheduled', 'active')
       union select trip_id from seat_request
-      where passenger_id = ${userId} and depart_at > ${earliest} and reason is null`);
+      where passenger_id = ${userId} and ${isRecent} and reason is null`);
     return {
       userIds: [userId, ...otherIds],
       scheduleIds: await this.books.scheduleIdsOf([userId]),

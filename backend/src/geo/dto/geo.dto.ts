@@ -1,4 +1,4 @@
-import { geoQueryField, integer, pointFields } from '@carpool/common';
+import { geoQueryField, integer, LIMITS, pointFields } from '@carpool/common';
 import { Parse } from '../../core/http/input.ts';
 
 const MAX_ZOOM = 16;
@@ -9,6 +9,7 @@ export class GeoSearchDto {
   /** With `lng`, ranks nearer places higher. */
   @Parse(pointFields.lat, { optional: true }) lat?: number;
   @Parse(pointFields.lng, { optional: true }) lng?: number;
+  @Parse(integer(1, LIMITS.page), { optional: true }) limit?: number;
 }
 
 export class TileDto {
