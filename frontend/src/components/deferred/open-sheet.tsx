@@ -6,10 +6,17 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { countOpenSheet } from '../../stores/sheets.store';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
@@ -50,6 +57,9 @@ export function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  useEffect(() => countOpenSheet(), []);
+  // The library moves clear of the keyboard only for the sheet's own fields.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {

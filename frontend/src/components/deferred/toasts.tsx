@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { connectToasts, dismissToasts } from '../../services/toasts';
+import { useSheets } from '../../stores/sheets.store';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SOFT_SHADOW, SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
@@ -17,7 +18,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 
-/** Clear of the tab bar, a screen's footer and a sheet's last button. */
+/** Clear of the tab bar and a screen's footer. */
 const ABOVE_BARS = 80;
 
 function ToastCard({ toast }: { toast: ToastT }): ReactElement {
@@ -61,10 +62,14 @@ function ToastCard({ toast }: { toast: ToastT }): ReactElement {
 
 function LatestToast(): ReactElement | null {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A sheet's buttons are at the bottom, at any height.
+  const place = useSheets(({ open }) => open > 0)
+    ? { top: top + SPACE.xs }
+    : { bottom: bottom + ABOVE_BARS };
   const toast = useToasts().toasts.find((candidate) => !candidate.delete);
   return toast ? (
-    <View style={[styles.viewport, { bottom: bottom + ABOVE_BARS }]}>
+    <View style={[styles.viewport, place]}>
       <ToastCard key={toast.id} toast={toast} />
     </View>
   ) : null;
