@@ -1,6 +1,10 @@
 import 'intl-pluralrules';
 import type { Gender, Language, Problem } from '@carpool/common';
-import { createInstance, type FormatterModule } from 'i18next';
+import {
+  createInstance,
+  type FormatterModule,
+  type PostProcessorModule,
+} from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { ar } from '../locales/ar';
 import { en } from '../locales/en';
@@ -30,15 +34,27 @@ const formatter: FormatterModule = {
     formatValue(value, language as Language),
 };
 
+/** Text takes its direction from its first letter, which may be that of a name in the other script. */
+const direction: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'direction',
+  process: (text, _key, { lng }, translator: { language: string }) =>
+    text.startsWith('\u2068')
+      ? `${(lng ?? translator.language) === 'ar' ? '\u200f' : '\u200e'}${text}`
+      : text,
+};
+
 export const i18n = createInstance();
 
 void i18n
   .use(initReactI18next)
   .use(formatter)
+  .use(direction)
   .init({
     resources: { en: { translation: en }, ar: { translation: ar } },
     lng: 'en',
     initAsync: false,
+    postProcess: direction.name,
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
 
