@@ -43,7 +43,9 @@ export function useRequestInbox(tab: RequestTab): RequestInbox {
     }: StandingSeat): boolean =>
       reason !== undefined &&
       Date.parse(today) - Date.parse(decidedAt) < RECENTLY;
-    return isHistory ? seats?.filter(isRecentlyClosed) : seats;
+    if (isHistory) return seats?.filter(isRecentlyClosed);
+    // They come newest first, and whoever asked first should be seen first.
+    return seats && [...seats].reverse();
   }, [isHistory, seats, today]);
   const single = queries[tab];
   // Until both have loaded, "No requests waiting" could be untrue.

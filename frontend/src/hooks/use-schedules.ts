@@ -1,4 +1,5 @@
 import {
+  type CalendarDay,
   type ChangedSchedule,
   type EffectReply,
   type Holiday,
@@ -6,7 +7,6 @@ import {
   type KeptTrip,
   type LocalTime,
   type Schedule,
-  type ScheduleCalendar,
   type ScheduleEffect,
   type ScheduleInput,
   type SchedulePatch,
@@ -46,14 +46,18 @@ export function useSchedules(): UseQueryResult<Schedule[]> {
   });
 }
 
-/** The last month stays in view while the next one loads. */
+/** The days of these months. The last ones stay in view while the next load. */
 export function useCalendar(
   id: string,
-  month: string,
-): UseQueryResult<ScheduleCalendar> {
+  months: string[],
+): UseQueryResult<CalendarDay[]> {
   return useQuery({
-    queryKey: ['schedules', 'calendar', id, month],
-    queryFn: () => fetchCalendar(id, month),
+    queryKey: ['schedules', 'calendar', id, months],
+    queryFn: async () => {
+      const pages = months.map((month) => fetchCalendar(id, month));
+      return (await Promise.all(pages)).flatMap(({ days }) => days);
+    },
+    meta: KEPT_OFFLINE,
     placeholderData: keepPreviousData,
   });
 }
@@ -104,6 +108,11 @@ export function usePreview(
     staleTime: 0,
     gcTime: 0,
   });
+}
+
+/** A preview on a tap, for an action that asks first only if it must. */
+export function useTrySkip(): Write<For<SkipInput>, EffectReply> {
+  return useWrite((input) => previewSkip(input));
 }
 
 export function usePublishSchedule(): Write<ScheduleInput, ChangedSchedule> {

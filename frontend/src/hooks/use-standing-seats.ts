@@ -8,6 +8,7 @@ import type {
 import {
   skipToken,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { HAS_SERVER } from '../services/backend';
@@ -59,10 +60,19 @@ export function useStandingSeats(
   });
 }
 
+/** Shows a list's copy of the seat at once, and offline. */
 export function useStandingSeat(id: string): UseQueryResult<StandingSeat> {
+  const queries = useQueryClient();
   return useQuery({
     queryKey: ['standing-seats', 'one', id],
     queryFn: () => fetchStandingSeat(id),
+    placeholderData: () =>
+      queries
+        .getQueriesData<StandingSeat[]>({
+          queryKey: ['standing-seats', 'list'],
+        })
+        .flatMap(([, seats]) => seats ?? [])
+        .find((seat) => seat.id === id),
     staleTime: 0,
   });
 }

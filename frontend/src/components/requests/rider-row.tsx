@@ -59,7 +59,7 @@ export function RiderRow({
         )}
         {rider.status === 'pickedUp' && <RequestStatusFact request={rider} />}
       </Facts>
-      <Row wrap gap="l" style={{ rowGap: 0 }}>
+      <Row wrap gap="s" style={{ rowGap: 0 }}>
         <CallButton person={rider.passenger} />
         {onRemove && (
           <Button

@@ -1,4 +1,4 @@
-import type { ChangedTrip } from '@carpool/common';
+import type { ChangedTrip, RiderName } from '@carpool/common';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -11,12 +11,17 @@ import { Column } from '../ui/layout';
 export const LISTED_ONE_BY_ONE = 4;
 
 interface LineProps {
-  /** Trips with the same riders. */
   trips: [ChangedTrip, ...ChangedTrip[]];
+  /** Those on all of the trips. */
+  riders: RiderName[];
   children?: ReactNode;
 }
 
-export function AffectedLine({ trips, children }: LineProps): ReactElement {
+export function AffectedLine({
+  trips,
+  riders,
+  children,
+}: LineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useScheduleWords();
@@ -32,8 +37,8 @@ export function AffectedLine({ trips, children }: LineProps): ReactElement {
               dates: words.range(span),
             })}
       </AppText>
-      {first.riders.length ? (
-        <Fact icon="people" text={words.riders(first.riders)} />
+      {riders.length ? (
+        <Fact icon="people" text={words.riders(riders)} />
       ) : (
         <Fact icon="create-outline" text={t('schedules.changedAlone')} />
       )}
@@ -42,24 +47,41 @@ export function AffectedLine({ trips, children }: LineProps): ReactElement {
   );
 }
 
-/** The trips that a change touches, and who is on them. A long list is grouped by riders. */
+/** A line for each rider's trips. Riders with the very same trips share one, as do trips with no rider. */
+function byRider(trips: ChangedTrip[]): LineProps[] {
+  const lines = new Map<string, LineProps>();
+  const riders = new Map(
+    trips.flatMap((trip) => trip.riders).map((rider) => [rider.id, rider]),
+  );
+  for (const rider of [...riders.values(), undefined]) {
+    const [first, ...rest] = trips.filter((trip) =>
+      rider
+        ? trip.riders.some(({ id }) => id === rider.id)
+        : trip.riders.length === 0,
+    );
+    if (!first) continue;
+    const key = [first, ...rest].map(({ tripId }) => tripId).join();
+    const line = lines.get(key) ?? { trips: [first, ...rest], riders: [] };
+    if (rider) line.riders.push(rider);
+    lines.set(key, line);
+  }
+  return [...lines.values()];
+}
+
+/** The trips that a change touches, and who is on them. A long list is told rider by rider. */
 export function AffectedTrips({
   trips,
 }: {
   trips: ChangedTrip[];
 }): ReactElement {
-  const groups = new Map<string, LineProps['trips']>();
-  for (const trip of trips) {
-    const riders = trip.riders.map(({ id }) => id).sort();
-    const key = trips.length > LISTED_ONE_BY_ONE ? riders.join() : trip.tripId;
-    const group = groups.get(key);
-    if (group) group.push(trip);
-    else groups.set(key, [trip]);
-  }
+  const lines: LineProps[] =
+    trips.length > LISTED_ONE_BY_ONE
+      ? byRider(trips)
+      : trips.map((trip) => ({ trips: [trip], riders: trip.riders }));
   return (
     <Column>
-      {[...groups].map(([key, group]) => (
-        <AffectedLine key={key} trips={group} />
+      {lines.map((line, index) => (
+        <AffectedLine key={index} {...line} />
       ))}
     </Column>
   );

@@ -11,7 +11,7 @@ import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
 import { Icon } from '../ui/icon';
-import { Column, Row } from '../ui/layout';
+import { Column, MainColumn, Row } from '../ui/layout';
 import { StateBanner } from './state-banner';
 
 function LegFacts({ leg }: { leg: Schedule }): ReactElement {
@@ -20,7 +20,7 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
   const { nextTrip, state } = leg;
   const idle = state === 'running' ? 'noTripSoon' : state;
   return (
-    <Column grow gap="xs" testID="leg">
+    <MainColumn gap="xs" testID="leg">
       <Row gap="xs">
         <Icon
           name={leg.isReturn ? 'return-down-back' : 'arrow-forward'}
@@ -62,7 +62,7 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
           />
         </>
       )}
-    </Column>
+    </MainColumn>
   );
 }
 
@@ -89,7 +89,7 @@ export function CommuteCard({ commute }: { commute: Commute }): ReactElement {
           </AppText>
         </Row>
         <RouteLine route={first} />
-        <Row style={styles.legs}>
+        <Row wrap style={styles.legs}>
           {commute.legs.map((leg) => (
             <LegFacts key={leg.id} leg={leg} />
           ))}

@@ -27,7 +27,7 @@ export function EffectSummary({
   const outcomes = OUTCOMES.filter(({ name }) => effect[name].length > 0);
   return (
     <>
-      {outcomes.length === 0 && (
+      {outcomes.length === 0 && effect.kept.length === 0 && (
         <AppText centred>{t('schedules.effect.none')}</AppText>
       )}
       {outcomes.map(({ name, icon, colour }) => {

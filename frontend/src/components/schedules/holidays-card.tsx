@@ -1,5 +1,6 @@
 import {
   type DateRange,
+  type EffectReply,
   type HolidayOffer,
   holidayOffers,
   type Schedule,
@@ -11,6 +12,7 @@ import {
   useHolidays,
   useRestoreDates,
   useSkipDates,
+  useTrySkip,
 } from '../../hooks/use-schedules';
 import { bookedTripsIn } from '../../utils/commutes';
 import { AppText } from '../ui/app-text';
@@ -19,7 +21,7 @@ import { HolidayList } from './holiday-list';
 
 interface Props {
   schedule: Schedule;
-  /** The holiday is skipped, but has booked trips to decide about. */
+  /** The holiday has booked trips to decide about. */
   onBooked: (range: DateRange) => void;
 }
 
@@ -29,6 +31,7 @@ export function HolidaysCard({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const offers = holidayOffers(schedule, useHolidays(), useNow().localDate);
+  const trySkip = useTrySkip();
   const skip = useSkipDates();
   const restore = useRestoreDates();
   if (offers.length === 0) return null;
@@ -37,11 +40,17 @@ export function HolidaysCard({
   function toggle({ range, skipped }: HolidayOffer): void {
     const input = { ...range, id: schedule.id, bothLegs };
     if (skipped) return restore.run(input);
-    skip.run(input, {
-      onDone: ({ effect }) => {
-        if (bookedTripsIn(effect.kept, schedule, { range, bothLegs }).length)
-          onBooked(range);
-      },
+    const isBooked = ({ effect }: EffectReply): boolean =>
+      bookedTripsIn(effect.kept, schedule, { range, bothLegs }).length > 0;
+    const askIfBooked = (reply: EffectReply): void => {
+      if (isBooked(reply)) onBooked(range);
+    };
+    // A skip tells the regulars at once, so with riders on board the driver is asked first.
+    trySkip.run(input, {
+      onDone: (reply) =>
+        isBooked(reply)
+          ? onBooked(range)
+          : skip.run(input, { onDone: askIfBooked }),
     });
   }
 
@@ -50,7 +59,7 @@ export function HolidaysCard({
       <HolidayList
         offers={offers}
         onToggle={toggle}
-        disabled={skip.isPending || restore.isPending}
+        disabled={trySkip.isPending || skip.isPending || restore.isPending}
       />
       {bothLegs && (
         <AppText variant="meta">{t('schedules.holidaysCoverBoth')}</AppText>

@@ -24,8 +24,7 @@ import {
 
 function Outcome({ trip }: { trip: KeptTrip }): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { align, refusal, toLocalTime, differences } = trip;
+  const { align, refusal } = trip;
   if (align === 'none') {
     return refusal ? (
       <Fact icon="lock-closed-outline" text={describeProblem(refusal)} />
@@ -40,16 +39,28 @@ function Outcome({ trip }: { trip: KeptTrip }): ReactElement | null {
       />
     );
   }
-  const others = differences.filter(
-    (name) => name !== 'time' && name !== 'date',
+  return <Changes trips={[trip]} />;
+}
+
+/** What following the schedule would do to these trips. */
+function Changes({ trips }: { trips: KeptTrip[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const times = new Set(
+    trips.flatMap(({ toLocalTime, differences }) =>
+      toLocalTime && differences.includes('time') ? [toLocalTime] : [],
+    ),
   );
+  const others = [
+    ...new Set(trips.flatMap(({ differences }) => differences)),
+  ].filter((name) => name !== 'time' && name !== 'date');
   return (
     <>
-      {toLocalTime && differences.includes('time') && (
+      {times.size > 0 && (
         <Fact
           icon="time-outline"
           colour="primary"
-          text={t('schedules.kept.move', { time: format.time(toLocalTime) })}
+          text={t('schedules.kept.move', { time: [...times].map(format.time) })}
         />
       )}
       {others.length > 0 && (
@@ -91,6 +102,7 @@ function Totals({ trips }: { trips: KeptTrip[] }): ReactElement[] {
         {...look}
         text={t(`schedules.effect.${words}`, { count: those.length })}
       >
+        {align === 'move' && <Changes trips={those} />}
         <AffectedTrips trips={those} />
       </Banner>
     );
@@ -167,7 +179,7 @@ export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
                 colour={isFixed ? 'divider' : 'primary'}
               />
               <Column grow>
-                <AffectedLine trips={[trip]}>
+                <AffectedLine trips={[trip]} riders={trip.riders}>
                   <Outcome trip={trip} />
                 </AffectedLine>
               </Column>

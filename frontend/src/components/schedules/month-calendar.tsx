@@ -6,8 +6,8 @@ import type {
 } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { monthOf, useCalendarPage } from '../../hooks/use-calendar-page';
 import { useNow } from '../../hooks/use-now';
-import { useCalendar } from '../../hooks/use-schedules';
 import { useLanguage } from '../../stores/settings.store';
 import { addMonths } from '../../utils/commutes';
 import { formatDate } from '../../utils/format';
@@ -28,8 +28,6 @@ interface Props {
   onSkip: (range: DateRange) => void;
 }
 
-const monthOf = (date: LocalDate): string => date.slice(0, 7);
-
 /** A schedule's month. Tap a day to act on it, or two to take the days between them off. */
 export function MonthCalendar({
   schedule,
@@ -44,11 +42,17 @@ export function MonthCalendar({
   );
   const [openDate, setOpenDate] = useState<LocalDate>();
   const [leave, setLeave] = useState<{ first?: LocalDate }>();
-  const calendar = useCalendar(schedule.id, month);
-  const days =
-    calendar.isPlaceholderData && calendar.isPaused
-      ? undefined
-      : calendar.data?.days;
+  const { query, days } = useCalendarPage(schedule, month, today);
+  const firstDate = days?.[0]?.localDate ?? `${month}-01`;
+  const lastDate = days?.at(-1)?.localDate ?? firstDate;
+  const shortMonth = language === 'ar' ? 'LLLL' : 'LLL';
+  const title =
+    monthOf(firstDate) === monthOf(lastDate)
+      ? formatDate(firstDate, 'LLLL yyyy', language)
+      : t('schedules.range', {
+          from: formatDate(firstDate, shortMonth, language),
+          to: formatDate(lastDate, `${shortMonth} yyyy`, language),
+        });
   const openDay = days?.find(({ localDate }) => localDate === openDate);
 
   function pickForLeave(date: LocalDate): void {
@@ -70,11 +74,7 @@ export function MonthCalendar({
     <Card testID="calendar">
       <Row gap="none">
         <AppText grow role="heading" variant="title" aria-live="polite">
-          {formatDate(
-            days?.[0]?.localDate ?? `${month}-01`,
-            'LLLL yyyy',
-            language,
-          )}
+          {title}
         </AppText>
         <IconButton
           icon="chevron-back"
@@ -99,7 +99,7 @@ export function MonthCalendar({
           actionFor={actionFor}
         />
       ) : (
-        <PendingState query={calendar} />
+        <PendingState query={query} />
       )}
       {leave ? (
         <Row>

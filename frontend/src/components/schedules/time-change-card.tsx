@@ -40,7 +40,7 @@ export function TimeChangeCard({
           value={change.departTime}
           onChange={(departTime) => onChange({ ...change, departTime })}
         />
-        <FieldPair>
+        <FieldPair even>
           <DateTimeField
             mode="date"
             label={t('schedules.firstDay')}

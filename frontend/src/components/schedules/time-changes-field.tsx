@@ -7,7 +7,7 @@ import {
 } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHolidays } from '../../hooks/use-schedules';
+import { useRamadan } from '../../hooks/use-ramadan';
 import { FieldFrame } from '../form/field-frame';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
@@ -21,9 +21,14 @@ interface Props {
   usualTime: LocalTime;
 }
 
-const RAMADAN_TIME = '09:00';
 /** How far the sighting of the moon can move Ramadan. */
 const SIGHTING_DAYS = 2;
+
+/** The usual office day in Ramadan: in later, and home before iftar. */
+function ramadanTimeFor(usualTime: LocalTime): LocalTime {
+  if (usualTime >= '05:00' && usualTime < '09:00') return '09:00';
+  return usualTime > '15:00' && usualTime <= '19:00' ? '15:00' : usualTime;
+}
 
 /** Another time between two dates, after which the usual one is back. */
 export function TimeChangesField({
@@ -39,7 +44,7 @@ export function TimeChangesField({
     folded: value.length,
     removals: 0,
   });
-  const ramadan = useHolidays().find(({ kind }) => kind === 'ramadan');
+  const ramadan = useRamadan();
   const isRamadan = ({ from, to }: TimeOverride): boolean =>
     ramadan !== undefined &&
     [daysBetween(ramadan.from, from), daysBetween(ramadan.to, to)].every(
@@ -84,7 +89,7 @@ export function TimeChangesField({
                 {
                   from: ramadan.from,
                   to: ramadan.to,
-                  departTime: RAMADAN_TIME,
+                  departTime: ramadanTimeFor(usualTime),
                 },
               ])
             }

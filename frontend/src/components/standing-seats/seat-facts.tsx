@@ -6,6 +6,7 @@ import type {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
+import { useScheduleWords } from '../../hooks/use-schedule-words';
 import { Facts, PickupFact, Words } from '../requests/request-facts';
 import { AppText } from '../ui/app-text';
 import { Fact, type FactProps } from '../ui/fact';
@@ -27,7 +28,10 @@ export function SeatStatusFact({
   const word = t(`standingSeats.status.${status}`);
   const text =
     reason && reason !== 'declined'
-      ? `${word} · ${t(`standingSeats.reason.${reason}`)}`
+      ? t('common.dotted', {
+          first: word,
+          second: t(`standingSeats.reason.${reason}`),
+        })
       : word;
   return <Fact {...LOOKS[status]} text={text} />;
 }
@@ -41,34 +45,19 @@ function LegTimes({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { departTime, weekdayTimes } = leg.schedule;
-  const usual = {
-    days: format.weekdays(leg.weekdays),
-    time: format.time(departTime),
-  };
-  const others = leg.weekdays.flatMap((day) => {
-    const time = weekdayTimes[day];
-    return time && time !== departTime
-      ? t('standingSeats.otherTime', {
-          days: format.weekday(day),
-          time: format.time(time),
-        })
-      : [];
-  });
+  const { schedule, weekdays } = leg;
+  const others = useScheduleWords().otherTimes({ ...schedule, weekdays });
   return (
     <Column gap="none">
       <AppText bold colour="heading">
-        {t(
-          isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes',
-          usual,
-        )}
+        {t(isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes', {
+          days: format.weekdays(weekdays),
+          time: format.time(schedule.departTime),
+        })}
       </AppText>
-      {others.length > 0 && (
-        <AppText variant="meta">{t('common.list', { items: others })}</AppText>
-      )}
-      {!isReturn && (
-        <AppText variant="meta">{format.route(leg.schedule)}</AppText>
-      )}
+      {others.map((line) => (
+        <Fact key={line} icon="time-outline" text={line} />
+      ))}
     </Column>
   );
 }
@@ -83,6 +72,7 @@ export function SeatTerms({ seat }: { seat: StandingSeat }): ReactElement {
   );
   return (
     <Column gap="xs">
+      <AppText variant="meta">{format.route(schedule)}</AppText>
       {seat.legs.map((leg, index) => (
         <LegTimes key={leg.schedule.id} leg={leg} isReturn={index > 0} />
       ))}

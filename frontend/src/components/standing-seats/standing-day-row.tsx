@@ -7,12 +7,14 @@ import { useFormat } from '../../hooks/use-format';
 import { useCancelRequests } from '../../hooks/use-requests';
 import { describeProblem } from '../../services/i18n';
 import { askToConfirm } from '../../stores/confirmation.store';
+import { useIsLargeText } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { SPACE } from '../../styles/tokens';
 import { unbookedDays } from '../../utils/standing-days';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact, type FactProps } from '../ui/fact';
+import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 
@@ -28,12 +30,21 @@ interface Props {
   date: LocalDate;
   /** One, or two with the ride back. */
   legs: StandingDay[];
+  /** The schedule of the ride back, if the seat has one. */
+  returnId?: string;
 }
 
 /** It opens its trip, where that leg alone can be skipped. */
-function Leg({ leg }: { leg: StandingDay }): ReactElement {
+function Leg({
+  leg,
+  isReturn,
+}: {
+  leg: StandingDay;
+  isReturn: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const { tripId } = leg;
   const state = leg.state !== 'booked' && leg.requestId ? 'asked' : leg.state;
   return (
@@ -41,11 +52,18 @@ function Leg({ leg }: { leg: StandingDay }): ReactElement {
       testID="standing-leg"
       disabled={!tripId}
       onPress={() => tripId && navigation.navigate('TripDetail', { tripId })}
-      style={useStyles().leg}
+      style={[styles.leg, useIsLargeText() ? styles.wholeLine : styles.shared]}
     >
-      <AppText variant="meta" colour="text">
-        {useFormat().time(leg.localTime)}
-      </AppText>
+      <Row gap="xs">
+        <Icon
+          name={isReturn ? 'return-down-back' : 'arrow-forward'}
+          size={16}
+          colour="textSecondary"
+        />
+        <AppText variant="meta" colour="text">
+          {useFormat().time(leg.localTime)}
+        </AppText>
+      </Row>
       <Fact {...LOOKS[state]} text={t(`standingSeats.day.${state}`)} />
     </Tappable>
   );
@@ -75,7 +93,7 @@ function Unbooked({ leg }: { leg: StandingDay }): ReactElement {
 }
 
 /** One date of a rider's standing seat. Skipping it frees both legs. */
-export function StandingDayRow({ date, legs }: Props): ReactElement {
+export function StandingDayRow({ date, legs, returnId }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -99,9 +117,13 @@ export function StandingDayRow({ date, legs }: Props): ReactElement {
       <AppText bold colour="heading">
         {when}
       </AppText>
-      <Row>
+      <Row wrap>
         {legs.map((leg) => (
-          <Leg key={leg.scheduleId} leg={leg} />
+          <Leg
+            key={leg.scheduleId}
+            leg={leg}
+            isReturn={leg.scheduleId === returnId}
+          />
         ))}
         <View style={styles.action}>
           {booked.length > 0 && (
@@ -129,6 +151,8 @@ const useStyles = themedStyles((colours) => ({
     borderTopWidth: 1,
     borderTopColor: colours.divider,
   },
-  leg: { flex: 1, justifyContent: 'center' },
+  leg: { justifyContent: 'center' },
+  shared: { flex: 1 },
+  wholeLine: { width: '100%' },
   action: { minWidth: 55, alignItems: 'flex-end' },
 }));

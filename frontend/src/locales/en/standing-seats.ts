@@ -21,7 +21,6 @@ export const standingSeats = {
     schedule_ended: 'the schedule is over',
   },
   legTimes: '{{days}} at {{time}}',
-  otherTime: '{{days}}: {{time}}',
   returnLeg: 'Back {{days}} at {{time}}',
   until: 'Until {{date}}',
   paused: 'Paused by the driver',

@@ -58,7 +58,19 @@ function TripForm({ trip }: { trip: Trip }): ReactElement {
   }
 
   return (
-    <>
+    <Screen
+      title={t('offer.editTitle')}
+      footer={
+        <Button
+          kind="submit"
+          label={t('offer.save')}
+          onPress={form.submit(save)}
+          busy={edit.isPending}
+          writes
+        />
+      }
+    >
+      {' '}
       {trip.scheduleId && (
         <Banner
           icon="repeat"
@@ -75,14 +87,7 @@ function TripForm({ trip }: { trip: Trip }): ReactElement {
       <RouteFields form={form} />
       <SeatFields form={form} />
       <ExtraFields form={form} />
-      <Button
-        kind="submit"
-        label={t('offer.save')}
-        onPress={form.submit(save)}
-        busy={edit.isPending}
-        writes
-      />
-    </>
+    </Screen>
   );
 }
 
@@ -91,13 +96,11 @@ export function EditTripScreen({
 }: ScreenProps<'EditTrip'>): ReactElement {
   const { t } = useTranslation();
   const trip = useTrip(route.params.tripId);
-  return (
+  return trip.data ? (
+    <TripForm trip={trip.data} />
+  ) : (
     <Screen title={t('offer.editTitle')}>
-      {trip.data ? (
-        <TripForm trip={trip.data} />
-      ) : (
-        <PendingState query={trip} />
-      )}
+      <PendingState query={trip} />
     </Screen>
   );
 }

@@ -64,7 +64,18 @@ export function OfferRideScreen({
     });
 
   return (
-    <Screen title={t('trips.offerRide')}>
+    <Screen
+      title={t('trips.offerRide')}
+      footer={
+        <Button
+          kind="submit"
+          label={t(repeats ? 'schedules.publish' : 'offer.publish')}
+          onPress={form.submit(repeats ? publishSchedule : publishTrip)}
+          busy={trip.isPending || schedule.isPending}
+          writes
+        />
+      }
+    >
       <RouteFields form={form} />
       <WhenFields
         form={form}
@@ -80,13 +91,6 @@ export function OfferRideScreen({
       <SeatFields form={form} />
       <ExtraFields form={form} />
       {repeats && <PublishPreview form={form} />}
-      <Button
-        kind="submit"
-        label={t(repeats ? 'schedules.publish' : 'offer.publish')}
-        onPress={form.submit(repeats ? publishSchedule : publishTrip)}
-        busy={trip.isPending || schedule.isPending}
-        writes
-      />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { HolidaysCard } from '../../components/schedules/holidays-card';
 import { KeptBanner } from '../../components/schedules/kept-banner';
 import { MissingSchedule } from '../../components/schedules/missing-schedule';
 import { MonthCalendar } from '../../components/schedules/month-calendar';
+import { RamadanBanner } from '../../components/schedules/ramadan-banner';
 import { ScheduleActions } from '../../components/schedules/schedule-actions';
 import { ScheduleSummary } from '../../components/schedules/schedule-summary';
 import { StateBanner } from '../../components/schedules/state-banner';
@@ -34,6 +35,7 @@ function Leg({
     <>
       <StateBanner schedule={schedule} />
       <KeptBanner scheduleId={schedule.id} />
+      <RamadanBanner legs={other ? [schedule, other] : [schedule]} />
       <ScheduleSummary schedule={schedule} />
       {HAS_SERVER && schedule.state !== 'ended' && (
         <>

@@ -86,6 +86,7 @@ function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
             <StandingDayRow
               key={date}
               date={date}
+              returnId={seat.returnScheduleId}
               legs={seat.days.filter(({ localDate }) => localDate === date)}
             />
           ))}

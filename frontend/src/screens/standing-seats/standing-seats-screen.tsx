@@ -29,7 +29,7 @@ function SeatCard({ seat }: { seat: StandingSeat }): ReactElement {
     >
       <PersonLine person={seat.driver} />
       <SeatTerms seat={seat} />
-      <SeatStatusFact seat={seat} />
+      {!needsAttention(seat) && <SeatStatusFact seat={seat} />}
       <Words text={seat.message} />
       {needsAttention(seat) && (
         <Fact

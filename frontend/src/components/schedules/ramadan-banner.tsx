@@ -1,0 +1,63 @@
+import { daysBetween, type Schedule } from '@carpool/common';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
+import { useNow } from '../../hooks/use-now';
+import { useRamadan } from '../../hooks/use-ramadan';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { Row } from '../ui/layout';
+
+const DAYS_OF_NOTICE = 7;
+
+/** In the week before Ramadan, offers its hours for each leg that has none yet. */
+export function RamadanBanner({
+  legs,
+}: {
+  legs: Schedule[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useNow().localDate;
+  const ramadan = useRamadan();
+  if (!ramadan) return null;
+  const { from, to } = ramadan;
+  const daysLeft = daysBetween(today, from);
+  const unset = legs.filter(
+    ({ state, startDate, endDate, overrides }) =>
+      state === 'running' &&
+      startDate <= to &&
+      endDate >= from &&
+      !overrides.some((change) => change.from <= to && change.to >= from),
+  );
+  if (daysLeft < 0 || daysLeft > DAYS_OF_NOTICE || unset.length === 0)
+    return null;
+
+  return (
+    <Banner
+      icon="moon-outline"
+      text={t('schedules.ramadanSoon', { date: format.date(from) })}
+    >
+      <Row wrap gap="l" style={{ rowGap: 0 }}>
+        {unset.map(({ id, isReturn }) => (
+          <Button
+            key={id}
+            kind="link"
+            label={t(
+              isReturn ? 'schedules.setReturn' : 'schedules.setOutbound',
+            )}
+            onPress={() =>
+              navigation.navigate('EditSchedule', {
+                scheduleId: id,
+                timesOnly: true,
+              })
+            }
+            writes
+          />
+        ))}
+      </Row>
+    </Banner>
+  );
+}
