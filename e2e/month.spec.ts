@@ -74,6 +74,7 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
     await driving.getByRole('checkbox', { name: circle.name }).click();
     await button(driving, 'Publish schedule').click();
     // On the last day of a month, the calendar runs on into the next.
+    await expect(byTestId(driving, 'calendar')).toContainText('Jan – Feb 2027');
     await expect(day(driving, 'Thu 11 Feb')).toHaveAccessibleName(/No riders/);
     await picture(driving, 'published');
   });

@@ -46,6 +46,7 @@ export function WeekdayTimesField({
             .map((day) => (
               <Chip
                 key={day}
+                columns={3}
                 icon="add"
                 label={format.weekday(day)}
                 onPress={() => set(day, usualTime)}
