@@ -81,7 +81,7 @@ export function DayGrid({
               centred
               variant="caption"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              allowFontScaling={false}
             >
               {format.weekday(weekday)}
             </AppText>
