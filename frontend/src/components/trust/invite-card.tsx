@@ -36,7 +36,12 @@ export function InviteCard({ name, inviteCode }: Props): ReactElement {
       <Row>
         <Column grow gap="none">
           <AppText variant="meta">{t('trust.invite.code')}</AppText>
-          <AppText variant="display" selectable testID="invite-code">
+          <AppText
+            variant="display"
+            selectable
+            maxFontSizeMultiplier={1.5}
+            testID="invite-code"
+          >
             {code}
           </AppText>
         </Column>

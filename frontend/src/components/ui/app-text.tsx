@@ -25,6 +25,9 @@ const COLOURS: Record<Variant, ColourName> = {
   caption: 'textSecondary',
 };
 
+/** Left to the font, an Arabic line is anything from cramped to double-spaced. */
+const LEADING = { en: 1.25, ar: 1.45 };
+
 export function AppText({
   variant = 'body',
   colour,
@@ -35,7 +38,10 @@ export function AppText({
   ...text
 }: Props): ReactElement {
   const colours = usePalette();
-  const alignment = startAlignment(useLanguage());
+  const language = useLanguage();
+  const alignment = startAlignment(language);
+  const fontSize =
+    StyleSheet.flatten(style)?.fontSize ?? styles[variant].fontSize;
   return (
     <Text
       {...text}
@@ -44,6 +50,7 @@ export function AppText({
         {
           color: colours[colour ?? COLOURS[variant]],
           textAlign: centred ? 'center' : alignment,
+          lineHeight: Math.round(fontSize * LEADING[language]),
         },
         bold && modifiers.bold,
         grow ? modifiers.grow : modifiers.shrink,
