@@ -89,6 +89,15 @@ describe('searching', () => {
     expect(names('Madinet Nasr', CAIRO)).not.toContain('Madinaty');
   });
 
+  it.each(['مدينة', 'Madinet'])(
+    'offers Nasr City early for %s alone',
+    (text) => {
+      expect(names(text, { lat: 29.96, lng: 31.257 }).slice(0, 3)).toContain(
+        'Nasr City',
+      );
+    },
+  );
+
   it('puts the nearer of two namesakes first', () => {
     const areaOf = (near) => gazetteer.search('محطة مصر', 'en', near)[0].area;
     expect([areaOf(CAIRO), areaOf(ALEXANDRIA)]).toEqual([

@@ -4,7 +4,7 @@ import { type LatLng, wordsOf } from '@carpool/common';
 import type { Entry } from '../entry.ts';
 import { Postings } from './postings.ts';
 import { prior, textFit } from './ranking.ts';
-import { inSearchOrder, Shortlister } from './shortlist.ts';
+import { inSearchOrder, isMajor, Shortlister } from './shortlist.ts';
 import { type Term, toTerm } from './term.ts';
 import { type Lead, TypedWord } from './typed-word.ts';
 
@@ -68,12 +68,12 @@ function phraseOf(words: { spelling: string }[]): string {
 
 async function postingsBy(
   names: Name[],
-  keysOf: (terms: Term[]) => string[],
+  keysOf: (name: Name) => string[],
 ): Promise<Postings> {
   const byKey = new Map<string, number[]>();
-  for (const [number, { terms }] of names.entries()) {
+  for (const [number, name] of names.entries()) {
     if (number % ENTRIES_BETWEEN_PAUSES === 0) await setImmediate();
-    for (const key of keysOf(telling(terms))) {
+    for (const key of keysOf(name)) {
       if (!byKey.get(key)?.push(number)) byKey.set(key, [number]);
     }
   }
@@ -94,11 +94,17 @@ export class NameIndex {
     const names = await namesOf(inSearchOrder(entries));
     return new NameIndex(
       names,
-      await postingsBy(names, (terms) => terms.map((term) => term.spelling)),
-      await postingsBy(names, (terms) => terms.map((term) => term.skeleton)),
-      await postingsBy(names, (terms) =>
-        terms.length > 1 ? [phraseOf(terms)] : [],
+      // Major places are few enough to be found by "city" alone, as it is being typed.
+      await postingsBy(names, ({ entry, terms }) =>
+        (isMajor(entry) ? terms : telling(terms)).map((term) => term.spelling),
       ),
+      await postingsBy(names, ({ terms }) =>
+        telling(terms).map((term) => term.skeleton),
+      ),
+      await postingsBy(names, ({ terms }) => {
+        const words = telling(terms);
+        return words.length > 1 ? [phraseOf(words)] : [];
+      }),
       new Shortlister(names),
     );
   }

@@ -16,7 +16,7 @@ const BUDGET = { exact: 600, loose: 60 };
 const MIN_BAND_M = 3000;
 const CAIRO = { lat: 30.05, lng: 31.24 };
 
-function isMajor({ kind }: Entry): boolean {
+export function isMajor({ kind }: Entry): boolean {
   return PROMINENCE[kind] >= PROMINENCE.landmark;
 }
 
