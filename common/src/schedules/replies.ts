@@ -1,31 +1,7 @@
-/**
- * Schedules as the API shows them. Every route is for the schedule's driver.
- *
- * | Route                                 | Takes            | Gives                |
- * | ------------------------------------- | ---------------- | -------------------- |
- * | `GET /schedules`                      |                  | `Page<Schedule>`     |
- * | `POST /schedules`                     | `ScheduleInput`  | `ChangedSchedule`    |
- * | `POST /schedules/preview`             | `ScheduleInput`  | `EffectReply`        |
- * | `GET /schedules/:id`                  |                  | `Schedule`           |
- * | `PATCH /schedules/:id`                | `SchedulePatch`  | `ChangedSchedule`    |
- * | `POST /schedules/:id/preview`         | `SchedulePatch`  | `EffectReply`        |
- * | `DELETE /schedules/:id`               | `?bothLegs`      | `EffectReply`        |
- * | `POST /schedules/:id/return`          | `{returnTime}`   | `ChangedSchedule`    |
- * | `POST /schedules/:id/skips`           | `SkipInput`      | `ChangedSchedule`    |
- * | `POST /schedules/:id/skips/preview`   | `SkipInput`      | `EffectReply`        |
- * | `DELETE /schedules/:id/skips`         | `?from&to&bothLegs` | `ChangedSchedule` |
- * | `POST /schedules/:id/align`           | `{tripIds}`      | `ChangedSchedule`    |
- * | `GET /schedules/:id/kept`             |                  | `Page<KeptTrip>`     |
- * | `GET /schedules/:id/trips`            |                  | `Page<Trip>`         |
- * | `GET /schedules/:id/calendar`         | `?month=2027-01` | `ScheduleCalendar`   |
- * | `GET /holidays`                       |                  | `Page<Holiday>`      |
- *
- * Pausing, resuming and extending are a PATCH of `active` or `endDate`. Deleting
- * cancels every future trip, booked or not. `align` and `kept` cover both legs.
- */
+// Schedules as the API shows them.
 import type { LocalDate, LocalTime, WallClock } from '../core/calendar.ts';
 import type { Problem } from '../problems/refusal.ts';
-import { type TripDifference } from '../trips/differences.ts';
+import type { TripDifference } from '../trips/differences.ts';
 import type { Offer, TripStatus } from '../trips/records.ts';
 import type { Person } from '../users/user.ts';
 import type { TripVehicle } from '../vehicles/vehicle.ts';

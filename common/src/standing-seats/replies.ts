@@ -1,21 +1,4 @@
-/**
- * Standing seats as the API shows them.
- *
- * | Route                                 | Who    | Takes               | Gives                |
- * | ------------------------------------- | ------ | ------------------- | -------------------- |
- * | `GET /schedules/:id/offer`            | rider  |                     | `ScheduleOffer`      |
- * | `POST /schedules/:id/standing-seats`  | rider  | `StandingSeatInput` | `StandingSeat`       |
- * | `GET /standing-seats`                 | either | `StandingSeatQuery` | `Page<StandingSeat>` |
- * | `GET /standing-seats/:id`             | either |                     | `StandingSeat`       |
- * | `POST /standing-seats/:id/accept`     | driver | `{message?}`        | `StandingSeat`       |
- * | `POST /standing-seats/:id/decline`    | driver | `{message?}`        | `StandingSeat`       |
- * | `POST /standing-seats/:id/cancel`     | either | `{message?}`        | `StandingSeat`       |
- * | `POST /standing-seats/:id/confirm`    | rider  | `{termsKey?}`       | `StandingSeat`       |
- * | `GET /schedules/:id/regulars`         | driver |                     | `ScheduleRegulars`   |
- *
- * A rider skips one day by cancelling its request, and asks for an unbooked day
- * as for any trip. `confirm` also books the days that have become free.
- */
+// Standing seats as the API shows them.
 import type { LocalDate, LocalTime } from '../core/calendar.ts';
 import type { PageQuery } from '../core/page.ts';
 import type { Point, RoutePoints } from '../core/point.ts';

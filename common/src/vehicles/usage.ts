@@ -1,16 +1,3 @@
-/**
- * Changes that reach a vehicle's trips and schedules. Riders are told.
- *
- * | Route                         | Takes                   | Gives             |
- * | ----------------------------- | ----------------------- | ----------------- |
- * | `GET /vehicles/:id/usage`     |                         | `VehicleUsage`    |
- * | `PATCH /vehicles/:id`         | `Partial<VehicleInput>` | `Vehicle`         |
- * | `DELETE /vehicles/:id`        |                         | `Vehicle`         |
- * | `POST /vehicles/:id/replace`  | `{vehicleId}`           | `VehicleReplaced` |
- *
- * Deleting one in use, or shrinking it below `seats`, is a 409 `vehicle_in_use`
- * whose `params` are its usage.
- */
 import type { Vehicle } from './vehicle.ts';
 
 export interface VehicleUsage {
