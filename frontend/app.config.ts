@@ -38,6 +38,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would copy cached trips and saved places off the phone.
     allowBackup: false,
+    // Without it, Android 12 and later may hold a reminder back until after departure.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-glyph.png',
       monochromeImage: './assets/icon-glyph.png',

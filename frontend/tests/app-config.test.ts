@@ -65,6 +65,7 @@ function checkAndroid() {
       'ACCESS_FINE_LOCATION',
       'FOREGROUND_SERVICE_LOCATION',
       'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
     ]),
   );
   expect(asked.join()).not.toMatch(/BACKGROUND_LOCATION|CAMERA|RECORD_AUDIO/);

@@ -154,8 +154,12 @@ describe('the lock screen', () => {
     serve([tripOf()], [{ ...SEAT, status: 'pickedUp' }]);
     await send('trip:status', { tripId: 'trip', status: 'active' });
     expect(phone.liveStatus.props.next).toBe('Heading to Smart Village');
-    expect(phone.liveStatus.ongoing).toBe(
-      Platform.OS === 'android' ? true : undefined,
+    const { ongoing, channelId } = phone.liveStatus;
+    // A lock screen may hide what is below the default importance, 5.
+    expect([ongoing, phone.channels.get(channelId)]).toMatchObject(
+      Platform.OS === 'android'
+        ? [true, { importance: 5, sound: null }]
+        : [undefined, undefined],
     );
   });
 
@@ -241,6 +245,9 @@ describe('notifications', () => {
     expect(await times()).toEqual(['2027-01-11T05:00:00.000Z']);
     upcoming({ departAt: '2027-01-11T06:00Z' });
     expect(await times()).toEqual(['2027-01-11T05:30:00.000Z']);
+    const dueNow = new Date(Date.now() + 30 * MINUTE + 500);
+    upcoming({ departAt: dueNow.toISOString() });
+    expect(await times()).toHaveLength(1);
     upcoming({ status: 'cancelled' });
     expect(await times()).toEqual([]);
   });

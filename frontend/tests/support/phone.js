@@ -7,6 +7,7 @@ const phone = {
       isLocationOn: true,
       locationOptions: undefined,
       notificationPermission: 'granted',
+      channels: new Map(),
       shown: new Map(),
       scheduled: new Map(),
       tapListeners: new Set(),
@@ -42,13 +43,15 @@ const notificationAnswer = async () => ({
 });
 
 const notifications = {
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => null,
+  setNotificationChannelAsync: async (id, channel) =>
+    void phone.channels.set(id, channel),
   getPermissionsAsync: notificationAnswer,
   requestPermissionsAsync: notificationAnswer,
   scheduleNotificationAsync: async ({ identifier, content, trigger }) => {
+    if (trigger?.date < Date.now() + 1000) throw new Error('A date gone by');
     const list = trigger?.date ? phone.scheduled : phone.shown;
     list.set(identifier, { ...content, date: trigger?.date });
     return identifier;

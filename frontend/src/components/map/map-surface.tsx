@@ -2,7 +2,7 @@
 import type { LatLng } from '@carpool/common';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng as Coordinate,
   Marker,
@@ -95,10 +95,12 @@ export function MapSurface({
   const map = useRef<MapView>(null);
   // Android reads `userInterfaceStyle` only when a map is made, so each scheme gets its own.
   const [readyFor, setReadyFor] = useState<string>();
+  // Android throws if asked to frame a map that has no size.
+  const [hasSize, setHasSize] = useState(false);
   const path = useMemo(() => line?.points.map(toCoordinate), [line?.points]);
 
   useEffect(() => {
-    if (readyFor !== scheme) return;
+    if (readyFor !== scheme || !hasSize) return;
     const side = FRAME_MARGIN;
     map.current?.fitToCoordinates(
       [
@@ -110,16 +112,25 @@ export function MapSurface({
         animated: interactive,
       },
     );
-  }, [frame, readyFor, scheme, interactive]);
+  }, [frame, readyFor, scheme, hasSize, interactive]);
 
   return (
-    <>
+    <View
+      testID="map-surface"
+      // Android's map ignores `pointerEvents` of its own, and would keep the page from scrolling.
+      style={[
+        StyleSheet.absoluteFill,
+        { pointerEvents: interactive ? 'auto' : 'none' },
+      ]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setHasSize(layout.width > 0 && layout.height > 0)
+      }
+    >
       <MapView
         key={scheme}
         ref={map}
         accessibilityLabel={t('map.name')}
         style={StyleSheet.absoluteFill}
-        pointerEvents={interactive ? 'auto' : 'none'}
         initialRegion={toRegion(frame)}
         mapPadding={{ top, bottom, left: 0, right: 0 }}
         userInterfaceStyle={scheme}
@@ -134,6 +145,8 @@ export function MapSurface({
       >
         {path ? (
           <Polyline
+            // Android never takes a line's dashes away again.
+            key={String(line?.approximate)}
             coordinates={path}
             strokeColor={colours.route}
             strokeWidth={LINE_WIDTH}
@@ -147,6 +160,6 @@ export function MapSurface({
       {line && !line.approximate ? (
         <CreditLine credits={['osm']} bottom={bottom} />
       ) : null}
-    </>
+    </View>
   );
 }

@@ -10,6 +10,8 @@ import type {
 } from './notification-content';
 
 const CHANNEL = 'trips';
+/** iOS rounds a date down to the second, and throws if that has passed. */
+const SOONEST_MS = 2000;
 
 // Without a handler, nothing shows while the app is in front.
 Notifications.setNotificationHandler({
@@ -81,7 +83,7 @@ export async function replaceTimedNotifications(
   for (const content of timed) {
     await schedule(content, {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: content.at,
+      date: Math.max(content.at, Date.now() + SOONEST_MS),
       channelId: CHANNEL,
     });
   }
