@@ -80,33 +80,28 @@ async function signUp(number, name, gender) {
   see(`Hello, ${name}`);
 }
 
-const signOut = () => press('Settings', 'Sign out', 'Sign out');
+async function chooseEnds(from, to) {
+  for (const [field, place] of [
+    [from, 'Maadi'],
+    [to, 'Smart Village'],
+  ]) {
+    await press(field);
+    await fill({ 'Search for a place': place.toLowerCase() });
+    await settle();
+    await press(place);
+  }
+}
 
-it('books a seat and runs the trip with no server', async () => {
-  await render(<App />);
-  await settle();
-  await signUp('1', 'Karim', 'Male');
+async function publishTripAndSchedule() {
   await press('Driver', 'Offer a ride', 'Add a car');
   await fill({ Make: 'Kia', Model: 'Rio', Colour: 'Red', Plate: 'بطص١٢٣٤' });
   await press('Save car');
-
-  const chooseEnds = async (from, to) => {
-    for (const [field, place] of [
-      [from, 'Maadi'],
-      [to, 'Smart Village'],
-    ]) {
-      await press(field);
-      await fill({ 'Search for a place': place.toLowerCase() });
-      await settle();
-      await press(place);
-    }
-  };
   await chooseEnds(/^From:/, /^To:/);
   await pick('Date', '2027-01-10T12:00');
   await pick('Departure time', '2000-01-15T07:35');
   await fill({ 'Total fuel cost (EGP)': '120' });
   await press('Publish trip');
-  see(/7:35\sAM/, '120 EGP');
+  see(/^Today, 7:35\sAM/, '120 EGP');
 
   await press('Offer a ride');
   await chooseEnds(/^From:/, /^To:/);
@@ -115,24 +110,55 @@ it('books a seat and runs the trip with no server', async () => {
   await pick('End date', '2027-01-31T12:00');
   await fill({ 'Total fuel cost (EGP)': '90' });
   await press('Publish schedule');
-  see(/Sun–Thu at 5:00\sPM/);
-  await press('Back', 'Home');
-  await signOut();
+  see(/Sun–Thu at 5:00\sPM/, 'Until Sun 31 Jan');
 
-  await signUp('2', 'Mona', 'Female');
+  await press('Edit schedule');
+  await pick('Departure time', '2000-01-15T16:00');
+  await press('Review changes', 'Save changes');
+  see(/Sun–Thu at 4:00\sPM/);
+  await press('Pause', 'Pause', 'Resume', 'Back');
+  see(/^Tomorrow, 4:00\sPM/);
+}
+
+async function findAndRequest() {
   await press('Find a ride');
   await chooseEnds('Where from?', 'Where to?');
+  see('Karim', 'Male');
   await press(/7:35\sAM/, 'Request seat', 'Send request');
   see('Waiting');
-  await press('Back', 'Back', 'My Trips', 'Active', 'Past', 'Saved', 'Routes');
-  await signOut();
+  await press('Save this route', 'Save route', 'Back', 'Back');
+  await press('My Trips', 'Active', 'Past', 'Saved', 'Routes');
+  await press(/Maadi → Smart Village/, 'Back');
+}
 
-  await signIn('1');
-  await press('Driver', 'Requests', 'Accept Mona', /^Accepted/);
+async function acceptAndDrive() {
+  await press('Driver', /^Notifications/);
+  see('Mona asked for a seat');
+  await press('Back', 'Requests', 'Accept Mona', /^Accepted/);
   see('Mona');
   await press('History', 'Schedules');
   see(/Sun–Thu/);
   await press('My Trips');
   see('60 EGP', /1 of \d seats taken/);
-  await press(/7:35\sAM/, 'Start trip', /^Picked up/, 'End trip', 'End trip');
-});
+  await press(/7:35\sAM/, 'Start trip', 'Picked up Mona');
+  see('In the car');
+  await press('End trip', 'End trip');
+  see('This trip has ended');
+}
+
+it('books a seat and runs the trip with no server', async () => {
+  await render(<App />);
+  await settle();
+  await signUp('1', 'Karim', 'Male');
+  await publishTripAndSchedule();
+  await press('Home', 'Settings', 'Vehicles');
+  see('Kia Rio');
+  await press('Back', 'Sign out', 'Sign out');
+
+  await signUp('2', 'Mona', 'Female');
+  await findAndRequest();
+  await press('Settings', 'Sign out', 'Sign out');
+
+  await signIn('1');
+  await acceptAndDrive();
+}, 120_000);
