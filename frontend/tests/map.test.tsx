@@ -4,13 +4,17 @@ import '../src/services/i18n';
 
 const mockFit = jest.fn();
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
+  const { useImperativeHandle, useState } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ fitToCoordinates: mockFit }));
     return <View {...props} testID="phone-map" />;
   }
-  const Polyline = (props) => <View {...props} testID="line" />;
+  // As on Android, where a pattern that is taken away stays.
+  function Polyline({ lineDashPattern }) {
+    const [first] = useState(lineDashPattern);
+    return <View testID="line" lineDashPattern={lineDashPattern ?? first} />;
+  }
   return { __esModule: true, default: MapView, Marker: View, Polyline };
 });
 
@@ -25,6 +29,11 @@ const car = (point) => ({
 });
 const end = { ...GIZA, id: 'to', label: 'Giza' };
 
+const layOut = (height) =>
+  fireEvent(screen.getByTestId('map-surface'), 'layout', {
+    nativeEvent: { layout: { width: 360, height } },
+  });
+
 beforeEach(() => mockFit.mockClear());
 
 it('reports a long press and a dragged pin as points', async () => {
@@ -38,9 +47,12 @@ it('reports a long press and a dragged pin as points', async () => {
   expect(onMarkerDrag).toHaveBeenCalledWith('car', GIZA);
 });
 
-it('frames its markers, holds still while one moves, and follows a focus', async () => {
+it('frames its markers once it has a size, holds still while one moves, and follows a focus', async () => {
   await render(<RouteMap markers={[car(MAADI), end]} />);
   await fireEvent(screen.getByTestId('phone-map'), 'mapReady');
+  await layOut(0);
+  expect(mockFit).not.toHaveBeenCalled();
+  await layOut(200);
   expect(mockFit.mock.calls[0][0]).toEqual([
     { latitude: MAADI.lat, longitude: GIZA.lng },
     { latitude: GIZA.lat, longitude: MAADI.lng },
@@ -67,4 +79,11 @@ it('dashes an approximate line, and credits one that follows roads', async () =>
   await screen.rerender(map(false));
   expect(screen.getByTestId('line').props.lineDashPattern).toBeUndefined();
   expect(screen.getByText(/OpenStreetMap/)).toBeOnTheScreen();
+});
+
+it('lets the page scroll over a hero', async () => {
+  await render(<RouteMap hero markers={[end]} />);
+  expect(screen.getByTestId('map-surface')).toHaveStyle({
+    pointerEvents: 'none',
+  });
 });
