@@ -56,6 +56,15 @@ it('sums up a notice about many days', async () => {
   ]);
 });
 
+it('tells a regular of a new last day, and of the days that were not booked', async () => {
+  const edit = { endDate: '2027-03-04', unbookedDates: ['2027-01-16'] };
+  const notice = noticeOf({ kind: 'schedule_changed', ...edit });
+  expect((await inLanguage('en', notice)).slice(-2)).toEqual([
+    'It now runs until Thu 4 Mar.',
+    'Not booked on Sat 16 Jan. You can still ask for single trips.',
+  ]);
+});
+
 it('names neither a person nor a cause for what may be a block', async () => {
   const [title] = await inLanguage(
     'en',

@@ -84,6 +84,8 @@ export const notices = {
   changes: 'اللي اتغيّر: {{items}}',
   changed: { time: 'الميعاد', route: 'الطريق', vehicle: 'العربية' },
   changedCar: 'العربية، بقت {{plate}}',
+  runsUntil: 'آخر يوم في الجدول بقى {{day}}.',
+  unbooked: 'مقدرناش نحجز {{days}}. لسه ممكن طلب كل رحلة لوحدها.',
   moreDays_zero: 'وبس',
   moreDays_one: 'ويوم كمان',
   moreDays_two: 'ويومين كمان',

@@ -63,6 +63,8 @@ export const notices = {
   changes: 'Changed: {{items}}',
   changed: { time: 'the time', route: 'the route', vehicle: 'the car' },
   changedCar: 'the car, now {{plate}}',
+  runsUntil: 'It now runs until {{day}}.',
+  unbooked: 'Not booked on {{days}}. You can still ask for single trips.',
   moreDays_one: 'and {{count}} more day',
   moreDays_other: 'and {{count}} more days',
   quote: '“{{message}}”',

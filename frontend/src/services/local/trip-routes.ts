@@ -24,12 +24,15 @@ import { viewerOf } from './memory';
 import type { Call, Routes } from './route';
 
 function sourceOf({ memory, me }: Call, trip: TripRecord): TripSource {
-  const myRequest = [...memory.requests.values()]
-    .filter(
-      ({ tripId, passengerId }) => tripId === trip.id && passengerId === me.id,
-    )
-    .at(-1);
-  return { trip, driver: memory.user(trip.driverId), myRequest };
+  const mine = [...memory.requests.values()].filter(
+    ({ tripId, passengerId }) => tripId === trip.id && passengerId === me.id,
+  );
+  return {
+    trip,
+    driver: memory.user(trip.driverId),
+    myRequest: mine.at(-1),
+    earlierRequests: mine.slice(0, -1),
+  };
 }
 
 function change(call: Call, rule: (book: ScheduleBook) => TripRecord): Trip {

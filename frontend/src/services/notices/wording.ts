@@ -30,12 +30,15 @@ function unbroken(plate: Plate): string {
   return formatPlate(plate, language).replace(/ /g, '\u00a0');
 }
 
-function daysOf({ dates, localDate }: NoticeDetails): string | undefined {
-  if (!dates?.length) return localDate && day(localDate);
+function dayList(dates: LocalDate[]): string {
   const items = dates.slice(0, DATES_NAMED).map(day);
   const count = dates.length - items.length;
   if (count) items.push(i18n.t('notices.moreDays', { count }));
   return i18n.t('common.list', { items });
+}
+
+function daysOf({ dates, localDate }: NoticeDetails): string | undefined {
+  return dates?.length ? dayList(dates) : localDate && day(localDate);
 }
 
 function whenLine(notice: Notice): string | undefined {
@@ -69,6 +72,16 @@ function changesLine({
       : i18n.t(`notices.changed.${change}`),
   );
   return i18n.t('notices.changes', { items });
+}
+
+function endLine({ endDate }: NoticeDetails): string | undefined {
+  return endDate && i18n.t('notices.runsUntil', { day: day(endDate) });
+}
+
+function unbookedLine({ unbookedDates }: NoticeDetails): string | undefined {
+  return unbookedDates?.length
+    ? i18n.t('notices.unbooked', { days: dayList(unbookedDates) })
+    : undefined;
 }
 
 /** Other reasons go unsaid: `unavailable` may be a block. */
@@ -129,7 +142,9 @@ export function wordNotice(notice: Notice): Wording {
       whenLine(notice),
       routeLine(notice),
       changesLine(notice),
+      endLine(notice),
       reasonLine(notice),
+      unbookedLine(notice),
       hintLine(notice),
       message &&
         i18n.t('notices.quote', { message: inReadersLanguage(message) }),
