@@ -109,6 +109,13 @@ export class Memory {
         kind !== 'request_declined' ||
         !reopened.some(({ id }) => id === details.requestId),
     );
+    // That a trip has started is no news once it is over.
+    for (const notice of this.notices) {
+      const isOver =
+        this.trips.get(notice.tripId ?? '')?.status === 'completed';
+      if (notice.kind === 'trip_started' && isOver)
+        notice.readAt ??= ledger.now;
+    }
 
     const listenerId = this.signedInUser()?.id ?? '';
     for (const draft of notices) {
