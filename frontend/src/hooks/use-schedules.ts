@@ -15,6 +15,7 @@ import {
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { HAS_SERVER } from '../services/backend';
@@ -152,5 +153,14 @@ export function useAlignTrips(): Write<
   For<{ tripIds: string[] }>,
   EffectReply
 > {
-  return useWrite(alignTrips, RIDE_GROUPS);
+  const queries = useQueryClient();
+  return useWrite(async (input, key) => {
+    const reply = await alignTrips(input, key);
+    // Else the schedule would ask about them again until its list is refreshed.
+    queries.setQueriesData<KeptTrip[]>(
+      { queryKey: ['schedules', 'kept'] },
+      (kept) => kept?.filter(({ tripId }) => !input.tripIds.includes(tripId)),
+    );
+    return reply;
+  }, RIDE_GROUPS);
 }
