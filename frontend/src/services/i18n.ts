@@ -34,14 +34,18 @@ const formatter: FormatterModule = {
     formatValue(value, language as Language),
 };
 
-/** Text takes its direction from its first letter, which may be that of a name in the other script. */
+/** Keeps the order of a sentence that holds names in the other script. */
 const direction: PostProcessorModule = {
   type: 'postProcessor',
   name: 'direction',
-  process: (text, _key, { lng }, translator: { language: string }) =>
-    text.startsWith('\u2068')
-      ? `${(lng ?? translator.language) === 'ar' ? '\u200f' : '\u200e'}${text}`
-      : text,
+  process(text, _key, { lng }, translator: { language: string }) {
+    // Two side by side, such as a make and a model, read as one.
+    const joined = text.replace(/\u2069 \u2068/g, ' ');
+    if (!joined.startsWith('\u2068')) return joined;
+    // Text takes its direction from its first letter, which here is the name's.
+    const mark = (lng ?? translator.language) === 'ar' ? '\u200f' : '\u200e';
+    return mark + joined;
+  },
 };
 
 export const i18n = createInstance();

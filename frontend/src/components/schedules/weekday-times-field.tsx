@@ -37,21 +37,20 @@ export function WeekdayTimesField({
       ),
     );
 
+  const unset = days.filter((day) => !value[day]);
   return (
     <Column>
       <FieldFrame label={t('schedules.weekdayTimes')} error={error}>
         <Row wrap gap="xs">
-          {days
-            .filter((day) => !value[day])
-            .map((day) => (
-              <Chip
-                key={day}
-                columns={3}
-                icon="add"
-                label={format.weekday(day)}
-                onPress={() => set(day, usualTime)}
-              />
-            ))}
+          {unset.map((day) => (
+            <Chip
+              key={day}
+              columns={unset.length === 4 ? 2 : 3}
+              icon="add"
+              label={format.weekday(day)}
+              onPress={() => set(day, usualTime)}
+            />
+          ))}
         </Row>
       </FieldFrame>
       {days.map((day) => {
