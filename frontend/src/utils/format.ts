@@ -49,6 +49,14 @@ export function formatTime(time: LocalTime, language: Language): string {
   return `${localDigits(format(timeOnDevice(time), 'h:mm'), language)}\u00a0${period}`;
 }
 
+/** One piece of text: as two values of an Arabic sentence, "Nissan Sunny" would swap its words. */
+export function carName({
+  make,
+  model,
+}: Record<'make' | 'model', string>): string {
+  return `${make} ${model}`;
+}
+
 const RTL_LETTER = /[\u0590-\u065f\u066e-\u06d3]/;
 const LTR_LETTER = /[a-z]/i;
 

@@ -6,6 +6,7 @@ import { useRemoveVehicle } from '../../hooks/use-vehicles';
 import { HAS_SERVER } from '../../services/backend';
 import { showToast } from '../../services/toasts';
 import { askToConfirm } from '../../stores/confirmation.store';
+import { carName } from '../../utils/format';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Row } from '../ui/layout';
@@ -15,7 +16,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const remove = useRemoveVehicle();
-  const car = t('vehicles.name', { make: vehicle.make, model: vehicle.model });
+  const car = carName(vehicle);
   const replace = (thenDelete: boolean): void =>
     navigation.navigate('ReplaceVehicle', {
       vehicleId: vehicle.id,

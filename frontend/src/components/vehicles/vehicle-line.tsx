@@ -1,6 +1,7 @@
 import type { TripVehicle } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { carName } from '../../utils/format';
 import { AppText } from '../ui/app-text';
 import { MainColumn, Row } from '../ui/layout';
 import { PlateBadge } from './plate-badge';
@@ -16,7 +17,7 @@ export function VehicleLine({
     <Row wrap>
       <MainColumn gap="none">
         <AppText bold colour="heading">
-          {t('vehicles.name', { make: vehicle.make, model: vehicle.model })}
+          {carName(vehicle)}
         </AppText>
         <AppText variant="meta">
           {t('vehicles.details', {

@@ -6,7 +6,6 @@ export const vehicles = {
   edit: 'تعديل العربية',
   save: 'حفظ العربية',
   saved: 'العربية اتحفظت',
-  name: '{{make}} {{model}}',
   details: '\u200f{{colour}}، {{seats}}',
   make: 'الماركة',
   makeExample: 'هيونداي',

@@ -6,7 +6,6 @@ export const vehicles = {
   edit: 'Edit car',
   save: 'Save car',
   saved: 'Car saved',
-  name: '{{make}} {{model}}',
   details: '{{colour}} · {{seats}}',
   make: 'Make',
   makeExample: 'Hyundai',

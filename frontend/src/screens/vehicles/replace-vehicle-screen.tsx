@@ -17,6 +17,7 @@ import {
   useVehicleUsage,
 } from '../../hooks/use-vehicles';
 import { showToast } from '../../services/toasts';
+import { carName } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
 
 export function ReplaceVehicleScreen({
@@ -33,7 +34,7 @@ export function ReplaceVehicleScreen({
 
   function submit({ id, make, model }: Vehicle): void {
     const finish = (): void => {
-      const car = t('vehicles.name', { make, model });
+      const car = carName({ make, model });
       showToast(t('vehicles.replaced', { car }));
       navigation.goBack();
     };
