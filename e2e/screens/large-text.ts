@@ -1,6 +1,8 @@
 // A browser has no font scale, so this stands in for a phone's: text grows, and icons and boxes don't.
 import type { Page } from '@playwright/test';
 
+const SETTLING = { tries: 60, pauseMs: 50 };
+
 /** Runs in the page. react-native-web fixes `fontScale` at 1, so this sets the state of each `useWindowDimensions`. */
 async function setFontScale(fontScale: number) {
   const root = document.getElementById('root');
@@ -112,15 +114,20 @@ function unreadableTexts(texts) {
     .map(([fault, words]) => `${fault}: ${words}`);
 }
 
-/** Doubles the text, runs `meanwhile`, and puts it back. Returns what could not be read. */
+/** Doubles the text, measures it and puts it back. Returns what could not be read. */
 export async function atDoubleTextSize(
   page: Page,
-  meanwhile?: () => Promise<unknown>,
+  beforeRestoring?: () => Promise<unknown>,
 ) {
   await page.evaluate(setFontScale, 2);
   const texts = await page.evaluateHandle(enlargeText, 2);
-  await meanwhile?.();
-  const faults = await texts.evaluate(unreadableTexts);
+  // A list measures its rows again some frames later, so only a fault that stays counts.
+  let faults = await texts.evaluate(unreadableTexts);
+  for (let tries = 0; faults.length > 0 && tries < SETTLING.tries; tries++) {
+    await page.waitForTimeout(SETTLING.pauseMs);
+    faults = await texts.evaluate(unreadableTexts);
+  }
+  await beforeRestoring?.();
   await texts.evaluate((enlarged) => {
     for (const { element, before } of enlarged) {
       Object.assign(element.style, before);

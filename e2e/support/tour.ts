@@ -83,7 +83,7 @@ export function tour(title: string, visit) {
           const picture = `${picturesDir}/${name}.${nameOf(look)}`;
           await page.screenshot({ path: `${picture}.png` });
           if (AUDITED.includes(nameOf(look))) await audit(page, name);
-          if (process.env.ALL_LOOKS && nameOf(look).endsWith('dark-360')) {
+          if (look.theme === 'dark' && look.width === 360) {
             await checkLargeText(page, name, `${picture}.200.png`);
           }
         },
