@@ -13,8 +13,7 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
 import { Database, sqlInstant } from '../core/database/database.ts';
-import { goesTheSameWaySql } from '../trips/same-way.sql.ts';
-import { isOfferedToSql } from '../trust/visibility.sql.ts';
+import { isFindableSql } from '../trips/findable.sql.ts';
 import { PlacesService } from './places.service.ts';
 
 interface CountRow {
@@ -46,11 +45,8 @@ export class RouteRidesService {
     if (probes.length === 0) return [];
 
     const reach = sql`make_interval(mins => ${SEARCH_WINDOW.default})`;
-    const isFindable = sql`t.cell_pair = any(p.cell_pairs)
-      and t.status = 'scheduled' and t.depart_at > ${sqlInstant(now)}
-      and t.seats_taken < t.seats and t.driver_id <> ${userId}
-      and ${goesTheSameWaySql('t', 'r')}
-      and ${isOfferedToSql('t', sql`${userId}::uuid`)}`;
+    const isFindable = sql`t.depart_at > ${sqlInstant(now)}
+      and ${isFindableSql(sql`${userId}::uuid`, 'r', sql`p.cell_pairs`)}`;
     const rows = await this.db.rows<CountRow>(sql`
       with wanted as materialized (
         select p.id, p.cell_pairs, coalesce(p.usual_at, (

@@ -1,9 +1,8 @@
 // Answers `findRides` in common from one index: cell pair, then time.
 import { sql } from 'kysely';
 import type { Database, Sql } from '../core/database/database.ts';
-import { goesTheSameWaySql } from '../trips/same-way.sql.ts';
+import { isFindableSql } from '../trips/findable.sql.ts';
 import { tripRowColumns } from '../trips/trip-source.sql.ts';
-import { isOfferedToSql } from '../trust/visibility.sql.ts';
 
 export const SEARCH_PARAMETERS = {
   viewerId: 'uuid',
@@ -32,11 +31,8 @@ export function searchSql(
     select ${tripRowColumns(db, viewerId)}
     from trip t, (select ${given.fromLat} from_lat, ${given.fromLng} from_lng,
       ${given.toLat} to_lat, ${given.toLng} to_lng) wanted
-    where t.cell_pair = any(${given.cellPairs})
+    where ${isFindableSql(viewerId, 'wanted', given.cellPairs)}
       and t.depart_at between to_timestamp(${given.earliest} / 1000) and to_timestamp(${given.latest} / 1000)
-      and t.status = 'scheduled' and t.seats_taken < t.seats and t.driver_id <> ${viewerId}
-      and ${goesTheSameWaySql('t', 'wanted')}
-      and ${isOfferedToSql('t', viewerId)}
       and (${gap}, t.id) > (${given.afterGap}, ${given.afterId})
     order by ${gap}, t.id limit ${given.rowLimit}`;
 }
