@@ -22,7 +22,7 @@ const notification = createCustomNotification(
     const color = system.colorScheme === 'dark' ? '#f2f2f2' : '#000000';
     const headline = [trip.status, trip.eta, trip.seats]
       .filter(Boolean)
-      .join(' · ');
+      .join(' | ');
     return {
       collapsed: (
         <Column>
