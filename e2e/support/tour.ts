@@ -1,4 +1,4 @@
-// A tour visits a feature’s screens, and audits and photographs each stop. `npm run screenshots` takes every look.
+// A tour visits a feature’s screens, and audits each stop. `npm run screenshots` also photographs it, in every look.
 import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
@@ -81,7 +81,8 @@ export function tour(title: string, visit) {
           await expect(page.getByRole('progressbar')).toHaveCount(0);
           await page.evaluate(() => document.fonts.ready);
           const picture = `${picturesDir}/${name}.${nameOf(look)}`;
-          await page.screenshot({ path: `${picture}.png` });
+          if (process.env.ALL_LOOKS)
+            await page.screenshot({ path: `${picture}.png` });
           if (AUDITED.includes(nameOf(look))) await audit(page, name);
           if (look.theme === 'dark' && look.width === 360) {
             await checkLargeText(page, name, `${picture}.200.png`);

@@ -39,12 +39,10 @@ const direction: PostProcessorModule = {
   type: 'postProcessor',
   name: 'direction',
   process(text, _key, { lng }, translator: { language: string }) {
-    // Two side by side, such as a make and a model, read as one.
-    const joined = text.replace(/\u2069 \u2068/g, ' ');
-    if (!joined.startsWith('\u2068')) return joined;
+    if (!text.startsWith('\u2068')) return text;
     // Text takes its direction from its first letter, which here is the name's.
     const mark = (lng ?? translator.language) === 'ar' ? '\u200f' : '\u200e';
-    return mark + joined;
+    return mark + text;
   },
 };
 
