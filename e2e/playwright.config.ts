@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from '../scripts/tools.ts';
 
@@ -8,7 +9,7 @@ export default defineConfig({
   reporter: 'line',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   build: { external: ['**/dist/**'] },

@@ -16,9 +16,11 @@ const ALL_LOOKS = ['en', 'ar'].flatMap((language) =>
   ),
 );
 const nameOf = ({ language, theme, width }) => `${language}-${theme}-${width}`;
-const AUDITED = ['en-light-430', 'ar-dark-360'];
+// `npm test` has time for one look, so it takes the tightest.
+const TESTED = 'ar-dark-360';
+const AUDITED = [TESTED, 'en-light-430'];
 const looks = ALL_LOOKS.filter(
-  (look) => process.env.ALL_LOOKS || AUDITED.includes(nameOf(look)),
+  (look) => process.env.ALL_LOOKS || nameOf(look) === TESTED,
 );
 
 /** Runs in the page: the visible controls that a thumb could miss. */

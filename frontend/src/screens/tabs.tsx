@@ -43,6 +43,8 @@ declare global {
   }
 }
 
+/** The badge has room for two characters. */
+const MAX_BADGE = 9;
 const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 60;
 
@@ -122,7 +124,12 @@ export function Tabs(): ReactElement {
             component={RequestsScreen}
             options={{
               ...tab('Requests'),
-              tabBarBadge: pending ? format.number(pending) : undefined,
+              tabBarBadge:
+                pending > MAX_BADGE
+                  ? `${format.number(MAX_BADGE)}+`
+                  : pending
+                    ? format.number(pending)
+                    : undefined,
             }}
           />
           <Tab.Screen
