@@ -141,6 +141,10 @@ describe('joining', () => {
 describe('pings', () => {
   it('relays the parsed fields with the true sender, and asks the database nothing', async () => {
     const { driver, rider, trip, car, waiting } = await joinedTrip();
+    // The new trip's alert job reads it too, so let that finish first.
+    const unfinished = `select from pgboss.job where state < 'completed'`;
+    while ((await server.sql(unfinished)).length)
+      await new Promise((resolve) => setTimeout(resolve, 100));
     const queries = jest.spyOn(pg.Client.prototype, 'query');
     car.ping({
       heading: 90,
