@@ -1,2 +1,3 @@
 export * from './geo.ts';
+export * from './translations.ts';
 export * from './words.ts';

@@ -10,6 +10,7 @@ import {
 } from '@carpool/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAddress, formatRoute } from '../services/addresses';
 import { useLanguage } from '../stores/settings.store';
 import { formatDate, formatTime, localDigits, WEEK } from '../utils/format';
 import { useNow } from './use-now';
@@ -28,6 +29,8 @@ export interface Format {
   weekday: (weekday: number, length?: 'short' | 'long') => string;
   /** "Sun–Thu" for a run, else a list. */
   weekdays: (weekdays: number[]) => string;
+  /** In the reader's language, unless a user wrote it. */
+  address: (address: string) => string;
   route: (route: { fromAddress: string; toAddress: string }) => string;
   plate: (plate: Plate) => string;
   name: (person: Pick<Person, 'displayName'>) => string;
@@ -87,8 +90,8 @@ export function useFormat(): Format {
           ? t('common.dayRange', { from: names[0], to: names.at(-1) })
           : t('common.list', { items: names });
       },
-      route: ({ fromAddress, toAddress }) =>
-        t('common.route', { from: fromAddress, to: toAddress }),
+      address: formatAddress,
+      route: formatRoute,
       // Letters stand on the right of the digits, as on the car, in either language.
       plate: (plate) =>
         language === 'ar'

@@ -1,5 +1,12 @@
-import { type ErrorBody, problem, PROBLEMS, Refusal } from '@carpool/common';
+import {
+  type ErrorBody,
+  problem,
+  PROBLEMS,
+  Refusal,
+  TRANSLATIONS,
+} from '@carpool/common';
 import { type AxiosResponse, create } from 'axios';
+import { learnAddresses } from './addresses';
 import { type ApiCall, type ApiClient, Unreachable } from './api-client';
 
 const TIMEOUT_MS = 15_000;
@@ -38,10 +45,15 @@ export function createHttpClient(
           Authorization: token ? `Bearer ${token}` : undefined,
           'Accept-Language': language,
           'Idempotency-Key': key,
+          Prefer: TRANSLATIONS,
         },
       })
       .catch(() => Promise.reject(new Unreachable()));
     if (response.status >= 400) throw toRefusal(response);
-    return response.data as Reply;
+    if (!response.data?.[TRANSLATIONS]) return response.data as Reply;
+    const { [TRANSLATIONS]: translations, ...reply } = response.data;
+    // A late reply to an earlier session must leave nothing on the phone.
+    if (token === credentials().token) learnAddresses(translations);
+    return reply as Reply;
   };
 }

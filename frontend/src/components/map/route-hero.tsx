@@ -2,6 +2,7 @@ import { endOf, type RoutePoints, startOf } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useFormat } from '../../hooks/use-format';
 import { useGeoRoute } from '../../hooks/use-geo';
 import { RADIUS } from '../../styles/tokens';
 import { type MapMarker, RouteMap } from './route-map';
@@ -17,6 +18,7 @@ const MIN_HEIGHT = 160;
 /** A still picture of a route, a fifth of the screen high. */
 export function RouteHero({ route, markers = [] }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const height = Math.max(MIN_HEIGHT, useWindowDimensions().height / 5);
   const [start, end] = [startOf(route), endOf(route)];
   return (
@@ -29,14 +31,14 @@ export function RouteHero({ route, markers = [] }: Props): ReactElement {
           ...start,
           id: 'from',
           icon: 'ellipse',
-          label: t('map.from', { address: start.address }),
+          label: t('map.from', { address: format.address(start.address) }),
         },
         {
           ...end,
           id: 'to',
           icon: 'flag',
           colour: 'pin',
-          label: t('map.to', { address: end.address }),
+          label: t('map.to', { address: format.address(end.address) }),
         },
         ...markers,
       ]}
