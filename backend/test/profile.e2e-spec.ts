@@ -31,6 +31,7 @@ describe('/me', () => {
       phone: person.phone,
       theme: 'system',
       sharePhone: false,
+      circlesOnly: false,
       tripsCompleted: 0,
       createdAt: '2027-01-10T04:00:00.000Z',
     });

@@ -1,6 +1,14 @@
 import { expect, it } from '@jest/globals';
-import { findRides, MINUTE, toInstant, toIso } from '@carpool/common';
+import {
+  distanceM,
+  findRides,
+  isSuggestedTo,
+  MINUTE,
+  toInstant,
+  toIso,
+} from '@carpool/common';
 import * as fc from 'fast-check';
+import { circleOf } from './support/circles.ts';
 import { COMMUTE, signUp, signUpDriver } from './support/people.ts';
 import { useServer } from './support/use-server.ts';
 
@@ -54,6 +62,82 @@ it('leaves out your own, full, cancelled, started and departed trips', async () 
   ]);
 });
 
+it('draws the line at 2 km in every direction, and fills a page past near misses', async () => {
+  const [driver, rider] = [await signUpDriver(server), await signUp(server)];
+  const start = { lat: COMMUTE.fromLat, lng: COMMUTE.fromLng };
+  const startingAt = (metres, bearing) => {
+    const step = (size) => ({
+      lat: start.lat + size * Math.cos(bearing),
+      lng: start.lng + size * Math.sin(bearing),
+    });
+    let size = 0.02;
+    for (let turn = 0; turn < 3; turn++)
+      size *= metres / distanceM(start, step(size));
+    return { fromLat: step(size).lat, fromLng: step(size).lng };
+  };
+  const inside = [];
+  for (let eighth = 0; eighth < 8; eighth++) {
+    const publish = (metres, time) =>
+      driver.publish({
+        ...startingAt(metres, (eighth * Math.PI) / 4),
+        departAt: `2027-01-25T${time}`,
+      });
+    await publish(2000.5, '07:30');
+    inside.push((await publish(1999.5, `07:4${eighth}`)).id);
+  }
+  const search = (more) =>
+    rider.ok.get('/trips/search', {
+      ...COMMUTE,
+      date: '2027-01-25T07:30',
+      ...more,
+    });
+  const first = await search({ limit: 3 });
+  const rest = await search({ cursor: first.nextCursor });
+  expect(first.items.map(({ id }) => id)).toEqual(inside.slice(0, 3));
+  expect(rest.items.map(({ id }) => id)).toEqual(inside.slice(3));
+});
+
+it('offers someone who rides only with her circles their drivers alone', async () => {
+  const rider = await signUp(server);
+  const [colleague, stranger] = [
+    await signUpDriver(server),
+    await signUpDriver(server),
+  ];
+  const [hers, other] = [
+    await circleOf(colleague, rider),
+    await circleOf(stranger, colleague),
+  ];
+  const at = (driver, time, input = {}) =>
+    driver.publish({ departAt: `2027-01-26T${time}`, ...input });
+  const offers = [
+    [await at(colleague, '07:30'), [hers.id, other.id]],
+    [
+      await at(colleague, '07:31', { circleIds: [hers.id] }),
+      [hers.id, other.id],
+    ],
+    [
+      await at(colleague, '07:32', { circleIds: [other.id] }),
+      [hers.id, other.id],
+    ],
+    [await at(stranger, '07:33'), [other.id]],
+  ];
+  for (const [circlesOnly, expected] of [
+    [true, ['07:30', '07:31']],
+    [false, ['07:30', '07:31', '07:33']],
+  ]) {
+    const me = await rider.ok.patch('/me', { circlesOnly });
+    const viewer = { ...me, circleIds: [hers.id], blockedIds: [] };
+    const byRule = offers.filter(([trip, circleIds]) =>
+      isSuggestedTo(trip, viewer, circleIds),
+    );
+    expect(times(byRule.map(([trip]) => trip))).toEqual(expected);
+    expect(times(await rider.search({ date: '2027-01-26T07:30' }))).toEqual(
+      expected,
+    );
+    await rider.ok.get(`/trips/${offers[3][0].id}`);
+  }
+});
+
 it('gives what the pure rule gives, page by page', async () => {
   const [driver, rider] = [await signUpDriver(server), await signUp(server)];
   const noon = toInstant('2027-02-01T12:00');
@@ -76,7 +160,6 @@ it('gives what the pure rule gives, page by page', async () => {
       }),
     ),
   );
-  const viewer = { ...rider.user, blockedIds: [], circleIds: [] };
 
   let found = 0;
   for (const { at, ...ends } of await fc.sample(journey, {
@@ -97,7 +180,9 @@ it('gives what the pure rule gives, page by page', async () => {
     } while (cursor);
     const search = { ...ends, wantedAt: at, windowMinutes: 30 };
     expect(ids).toEqual(
-      findRides(trips, search, viewer, server.clock.now()).map(({ id }) => id),
+      findRides(trips, search, rider.id, server.clock.now()).map(
+        ({ id }) => id,
+      ),
     );
     found += ids.length;
   }

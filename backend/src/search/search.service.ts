@@ -1,5 +1,7 @@
 import {
   cellPairsNear,
+  findRides,
+  gapTo,
   MINUTE,
   type Page,
   presentTrip,
@@ -10,7 +12,7 @@ import {
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
-import { type PageDto, toPage } from '../core/http/page.dto.ts';
+import { type Cursor, type PageDto, toPage } from '../core/http/page.dto.ts';
 import { toTripSource, type TripRow } from '../trips/trip-source.sql.ts';
 import type { SearchDto } from './dto/search.dto.ts';
 import {
@@ -22,6 +24,10 @@ import {
 const BEFORE_ANY_ROW = { key: -1, id: '00000000-0000-0000-0000-000000000000' };
 
 const LANES = 4;
+
+function cursorAt(search: RideSearch, row: TripRow): Cursor {
+  return { key: gapTo(search, row), id: row.id };
+}
 
 @Injectable()
 export class SearchService implements OnModuleInit {
@@ -47,32 +53,40 @@ export class SearchService implements OnModuleInit {
     return toPage(
       await this.findRows(userId, search, input),
       input,
-      ({ departAt, id }) => ({ key: Math.abs(departAt - wantedAt), id }),
+      (row) => cursorAt(search, row),
       (row) => presentTrip(toTripSource(row), now),
     );
   }
 
-  /** Up to one row more than the page's limit. */
-  findRows(
+  /** More rows than the page's limit if there is a next page. */
+  async findRows(
     viewerId: string,
     search: RideSearch,
     { limit, cursor = BEFORE_ANY_ROW }: PageDto,
   ): Promise<TripRow[]> {
     const { fromLat, fromLng, toLat, toLng, wantedAt } = search;
     const reach = search.windowMinutes * MINUTE;
-    return this.query({
-      viewerId,
-      fromLat,
-      fromLng,
-      toLat,
-      toLng,
-      wantedAt,
-      cellPairs: cellPairsNear(search),
-      earliest: Math.max(wantedAt - reach, this.clock.now() + 1),
-      latest: wantedAt + reach,
-      afterGap: cursor.key,
-      afterId: cursor.id,
-      rowLimit: limit + 1,
-    });
+    const now = this.clock.now();
+    const rides: TripRow[] = [];
+    for (let after = cursor; ;) {
+      const candidates = await this.query({
+        viewerId,
+        fromLat,
+        fromLng,
+        toLat,
+        toLng,
+        wantedAt,
+        cellPairs: cellPairsNear(search),
+        earliest: Math.max(wantedAt - reach, now),
+        latest: wantedAt + reach,
+        afterGap: after.key,
+        afterId: after.id,
+        rowLimit: limit + 1,
+      });
+      rides.push(...findRides(candidates, search, viewerId, now));
+      const last = candidates[limit];
+      if (!last || rides.length > limit) return rides;
+      after = cursorAt(search, last);
+    }
   }
 }

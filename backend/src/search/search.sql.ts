@@ -1,7 +1,7 @@
-// Answers `findRides` in common from one index: cell pair, then time.
+// The candidates for `findRides` in common, in its order, from one index: cell pair, then time.
 import { sql } from 'kysely';
 import type { Database, Sql } from '../core/database/database.ts';
-import { isFindableSql } from '../trips/findable.sql.ts';
+import { isCandidateSql } from '../trips/candidates.sql.ts';
 import { tripRowColumns } from '../trips/trip-source.sql.ts';
 
 export const SEARCH_PARAMETERS = {
@@ -31,7 +31,7 @@ export function searchSql(
     select ${tripRowColumns(db, viewerId)}
     from trip t, (select ${given.fromLat} from_lat, ${given.fromLng} from_lng,
       ${given.toLat} to_lat, ${given.toLng} to_lng) wanted
-    where ${isFindableSql(viewerId, 'wanted', given.cellPairs)}
+    where ${isCandidateSql(viewerId, 'wanted', given.cellPairs)}
       and t.depart_at between to_timestamp(${given.earliest} / 1000) and to_timestamp(${given.latest} / 1000)
       and (${gap}, t.id) > (${given.afterGap}, ${given.afterId})
     order by ${gap}, t.id limit ${given.rowLimit}`;

@@ -12,7 +12,7 @@ export class ViewersService {
   load(userIds: Iterable<string>): Promise<Viewer[]> {
     const id = sql`u.id`;
     return this.db.rows<Viewer>(sql`
-      select u.id, u.display_name as "displayName", u.gender,
+      select u.id, u.display_name as "displayName", u.gender, u.circles_only as "circlesOnly",
         ${isClosedSql('u')} as "isClosed",
         ${circleIdsOf(id)} as "circleIds",
         ${blockedIdsOf(id)} as "blockedIds",

@@ -1,4 +1,4 @@
-// The SQL twin of `isOfferedTo` in common, and the ties that both rest on.
+// The SQL twin of `isOfferedTo` and `isSuggestedTo` in common, and the ties that they rest on.
 import { sql } from 'kysely';
 import type { Sql } from '../core/database/database.ts';
 
@@ -21,4 +21,10 @@ export function isOfferedToSql(alias: string, viewerId: Sql): Sql {
       or (select gender from app_user where id = ${viewerId}) = 'female')
     and (${offer}.circle_ids = '{}'
       or ${offer}.circle_ids && ${circleIdsOf(viewerId)})))`;
+}
+
+export function isSuggestedToSql(alias: string, viewerId: Sql): Sql {
+  return sql`(${isOfferedToSql(alias, viewerId)}
+    and (not (select circles_only from app_user where id = ${viewerId})
+      or ${circleIdsOf(sql.raw(`${alias}.driver_id`))} && ${circleIdsOf(viewerId)}))`;
 }

@@ -18,6 +18,7 @@ export class UserEntity implements UserRecord {
   @Property({ type: 'text' }) language!: Language;
   @Property({ type: 'text' }) theme!: Theme;
   @Property({ type: 'boolean' }) sharePhone!: boolean;
+  @Property({ type: 'boolean' }) circlesOnly!: boolean;
   @Property({ type: 'uuid', nullable: true }) photoId!: string | null;
   @Property({ type: 'integer' }) tripsCompleted!: number;
   @InstantColumn({ nullable: true }) suspendedAt!: Instant | null;

@@ -59,3 +59,10 @@ export function routeBetween(from: Point, to: Point): RoutePoints {
     toAddress: to.address,
   };
 }
+
+export function endsOf(route: RouteEnds): [LatLng, LatLng] {
+  return [
+    { lat: route.fromLat, lng: route.fromLng },
+    { lat: route.toLat, lng: route.toLng },
+  ];
+}

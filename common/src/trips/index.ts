@@ -2,6 +2,7 @@ export * from './cost-share.ts';
 export * from './deadlines.ts';
 export * from './differences.ts';
 export * from './edit-trip.ts';
+export * from './grid.ts';
 export * from './ledger.ts';
 export * from './notify.ts';
 export * from './offer.ts';

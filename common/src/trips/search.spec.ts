@@ -2,7 +2,8 @@ import { expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 import { distanceM, EGYPT } from '../core/point.ts';
 import { costShare } from './cost-share.ts';
-import { cellPairOf, cellPairsNear, goesTheSameWay } from './search.ts';
+import { cellPairOf, cellPairsNear } from './grid.ts';
+import { goesTheSameWay } from './search.ts';
 
 it.each([
   [120, 0, 120],

@@ -10,6 +10,7 @@ export interface Viewer {
   blockedIds: string[];
   /** Drivers who accept their requests at once. */
   trustedByIds: string[];
+  circlesOnly?: boolean;
   /** The account is deleted or suspended. */
   isClosed?: boolean;
 }
@@ -28,5 +29,18 @@ export function isOfferedTo(offer: Audience, viewer: Viewer): boolean {
       (!offer.womenOnly || viewer.gender === 'female') &&
       (offer.circleIds.length === 0 ||
         offer.circleIds.some((id) => viewer.circleIds.includes(id))))
+  );
+}
+
+/** What search and alerts may offer. A ride that they leave out for `circlesOnly` can still be opened. */
+export function isSuggestedTo(
+  offer: Audience,
+  viewer: Viewer,
+  driverCircleIds: string[],
+): boolean {
+  return (
+    isOfferedTo(offer, viewer) &&
+    (!viewer.circlesOnly ||
+      driverCircleIds.some((id) => viewer.circleIds.includes(id)))
   );
 }

@@ -15,6 +15,7 @@ export const profileFields = {
   language: oneOf(LANGUAGES),
   theme: oneOf(THEMES),
   sharePhone: flagField,
+  circlesOnly: flagField,
 };
 
 export interface ProfileInput {
@@ -23,6 +24,8 @@ export interface ProfileInput {
   language: Language;
   theme?: Theme;
   sharePhone?: boolean;
+  /** Search and alerts offer only rides whose driver shares a circle with them. */
+  circlesOnly?: boolean;
 }
 
 export interface UserRecord extends Required<ProfileInput> {
@@ -60,7 +63,7 @@ export interface SignInResult {
 
 export type PersonRecord = Omit<
   UserRecord,
-  'language' | 'theme' | 'suspendedAt' | 'createdAt'
+  'language' | 'theme' | 'circlesOnly' | 'suspendedAt' | 'createdAt'
 >;
 
 export function presentPerson(
@@ -84,6 +87,7 @@ export function presentUser(user: UserRecord): User {
     language: user.language,
     theme: user.theme,
     sharePhone: user.sharePhone,
+    circlesOnly: user.circlesOnly,
     createdAt: toIso(user.createdAt),
   };
 }
@@ -102,6 +106,7 @@ export function newUser(
     language: profile.language,
     theme: profile.theme ?? 'system',
     sharePhone: profile.sharePhone ?? false,
+    circlesOnly: profile.circlesOnly ?? false,
     photoId: null,
     tripsCompleted: 0,
     suspendedAt: null,

@@ -14,6 +14,7 @@ export class ProfileDto implements ProfileInput {
   @Parse(profileFields.language) language!: Language;
   @Parse(profileFields.theme, { optional: true }) theme?: Theme;
   @Parse(profileFields.sharePhone, { optional: true }) sharePhone?: boolean;
+  @Parse(profileFields.circlesOnly, { optional: true }) circlesOnly?: boolean;
 }
 
 export class ProfilePatchDto extends PartialType(ProfileDto) {}

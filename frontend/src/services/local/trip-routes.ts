@@ -3,6 +3,7 @@ import {
   editTrip,
   endTrip,
   findRides,
+  isSuggestedTo,
   offerFields,
   presentMyTrip,
   presentTrip,
@@ -67,9 +68,11 @@ export const tripRoutes: Routes = {
       windowMinutes: window,
     };
     const found = findRides(
-      [...memory.trips.values()],
+      [...memory.trips.values()].filter((trip) =>
+        isSuggestedTo(trip, viewerOf(me), []),
+      ),
       search,
-      viewerOf(me),
+      me.id,
       memory.now(),
     );
     return {

@@ -52,6 +52,7 @@ export class Migration0001Initial extends Migration {
         "language" text not null,
         "theme" text not null,
         "share_phone" boolean not null,
+        "circles_only" boolean not null,
         "photo_id" uuid null,
         "trips_completed" int not null,
         "suspended_at" timestamptz null,
