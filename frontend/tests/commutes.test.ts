@@ -1,11 +1,8 @@
-import { departTimeOn } from '@carpool/common';
 import {
   addMonths,
-  bookedTripsIn,
   firstWeeks,
   nextCommuteDay,
   toCommutes,
-  withTimeOn,
 } from '../src/utils/commutes';
 import { plateTypo, tidyPlate } from '../src/utils/plate-typing';
 import { newRide } from '../src/utils/ride-values';
@@ -90,44 +87,6 @@ describe('commutes', () => {
       { date: '2027-01-17', schedule: { id: 'out' } },
     ]);
   });
-
-  it('cancels only the booked trips of the skipped shift', () => {
-    const kept = ['out', 'back'].flatMap((scheduleId) =>
-      ['2027-01-11', '2027-01-12'].map((localDate) => ({
-        scheduleId,
-        localDate,
-        align: 'cancel',
-      })),
-    );
-    const range = { from: '2027-01-11', to: '2027-01-11' };
-    expect(
-      bookedTripsIn(kept, nightShift[1], { range, bothLegs: true }),
-    ).toEqual([kept[0], kept[3]]);
-    expect(bookedTripsIn(kept, nightShift[1], { range })).toEqual([kept[0]]);
-    expect(bookedTripsIn(kept, nightShift[1], {})).toEqual([kept[0], kept[1]]);
-  });
-
-  it.each(['07:00', '11:00'])(
-    'gives one day of Ramadan the time %s, and leaves the rest',
-    (time) => {
-      const times = schedule({
-        overrides: [
-          { from: '2027-02-08', to: '2027-03-08', departTime: '09:00' },
-        ],
-      });
-      const changed = {
-        ...times,
-        overrides: withTimeOn(times, '2027-02-15', time),
-      };
-      const dates = ['2027-02-14', '2027-02-15', '2027-02-16', '2027-03-09'];
-      expect(dates.map((date) => departTimeOn(changed, date))).toEqual([
-        '09:00',
-        time,
-        '09:00',
-        '07:00',
-      ]);
-    },
-  );
 
   it.each([
     ['06:00', 10],

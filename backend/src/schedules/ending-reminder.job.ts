@@ -1,38 +1,26 @@
 import {
-  addDays,
   type LocalDate,
-  type NoticeDraft,
-  REMIND_DAYS_BEFORE_END,
-  type ScheduleRecord,
+  nearEnds,
+  remindOfEnds,
   toCairo,
 } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database } from '../core/database/database.ts';
+import { Database, sqlIds } from '../core/database/database.ts';
 import { Jobs } from '../core/jobs.ts';
 import { InboxService } from '../inbox/inbox.service.ts';
-import { ScheduleEntity } from './schedule.entity.ts';
+import { BookStore } from './book-store.ts';
 
 const BATCH = 500;
 
-function reminderOf(schedule: ScheduleRecord): NoticeDraft {
-  const { id, driverId, endDate, fromAddress, toAddress } = schedule;
-  return {
-    userId: driverId,
-    actorId: null,
-    kind: 'schedule_ending',
-    tripId: null,
-    details: { scheduleId: id, localDate: endDate, fromAddress, toAddress },
-  };
-}
-
-/** Reminds a driver once for each end date, and once for two legs that end together. */
+/** Sends the reminders that schedules are about to end. */
 @Injectable()
 export class EndingReminderJob {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly store: BookStore,
     private readonly inbox: InboxService,
     jobs: Jobs,
   ) {
@@ -41,28 +29,28 @@ export class EndingReminderJob {
 
   private async run(): Promise<void> {
     const today = toCairo(this.clock.now()).localDate;
-    let marked: number;
-    do marked = await this.db.transact(() => this.remindSome(today));
-    while (marked > 0);
+    let settled: number;
+    do settled = await this.db.transact(() => this.remindSome(today));
+    while (settled > 0);
   }
 
   /** It never waits for a lock, so it stands outside the lock order. */
   private async remindSome(today: LocalDate): Promise<number> {
-    const ending = await this.db.rows<
-      ScheduleRecord & { isCovered: boolean }
-    >(sql`
-      update schedule s set reminded_of = s.end_date
-      where s.id = any(array(
-        select id from schedule
-        where active and reminded_of is distinct from end_date
-          and end_date between ${today} and ${addDays(today, REMIND_DAYS_BEFORE_END)}
-        limit ${BATCH} for no key update skip locked))
-      returning ${this.db.columns(ScheduleEntity, 's')},
-        s.is_return and exists (select from schedule outbound
-          where outbound.id = s.paired_schedule_id and outbound.active
-            and outbound.end_date::date = s.end_date::date + s.paired_day_shift
-        ) as "isCovered"`);
-    await this.inbox.send(ending.filter((s) => !s.isCovered).map(reminderOf));
-    return ending.length;
+    const { from, to } = nearEnds(today);
+    // The rows of `schedule_reminder_index`.
+    const schedules = await this.store.schedulesWhere(sql`
+      s.active and s.reminded_of is distinct from s.end_date
+      and s.end_date between ${from} and ${to}
+      limit ${BATCH} for no key update skip locked`);
+    if (schedules.length === 0) return 0;
+    const pairedIds = schedules.flatMap((each) => each.pairedScheduleId ?? []);
+    const otherLegs = await this.store.schedulesWhere(
+      sql`s.id = any(${sqlIds(pairedIds)})`,
+    );
+    const { settledIds, notices } = remindOfEnds(schedules, otherLegs, today);
+    await this.db.rows(sql`
+      update schedule set reminded_of = end_date where id = any(${sqlIds(settledIds)})`);
+    await this.inbox.send(notices);
+    return settledIds.length;
   }
 }

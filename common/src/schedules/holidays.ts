@@ -3,6 +3,7 @@ import type { Language } from '../users/user.ts';
 import {
   type DateRange,
   datesIn,
+  isInRange,
   isScheduleDay,
   isSkipped,
   type Timetable,
@@ -26,6 +27,13 @@ export interface HolidayOffer {
   /** The schedule's days in that range. */
   dates: LocalDate[];
   skipped: boolean;
+}
+
+export function holidayOn(
+  holidays: Holiday[],
+  date: LocalDate,
+): Holiday | undefined {
+  return holidays.find((day) => day.kind === 'holiday' && isInRange(date, day));
 }
 
 /** The coming holidays that fall on a schedule's days, published or not. */

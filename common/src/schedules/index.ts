@@ -1,13 +1,16 @@
 export * from './book.ts';
+export * from './calendar.ts';
 export * from './edit.ts';
 export { asPreview } from './effect.ts';
 export * from './emptied.ts';
+export * from './ending.ts';
 export * from './fields.ts';
 export * from './holidays.ts';
-export { keptTrips } from './kept.ts';
+export { awaitsDecision, bookedTripsIn, keptTrips } from './kept.ts';
 export * from './merge-notices.ts';
-export * from './present.ts';
+export { presentSchedule } from './present.ts';
 export * from './publish.ts';
+export * from './ramadan.ts';
 export * from './records.ts';
 export * from './remove.ts';
 export * from './replies.ts';

@@ -11,6 +11,7 @@ import { byDeparture, changedTrip, dropTrip, moveTrip } from './effect.ts';
 import { planSchedule, type StrayTrip } from './plan.ts';
 import type { ScheduleRecord } from './records.ts';
 import type { KeptTrip, ScheduleEffect } from './replies.ts';
+import { type DateRange, isInRange, shiftRange } from './timetable.ts';
 
 type Alignment =
   | { align: 'cancel' }
@@ -102,4 +103,29 @@ export function alignTrips(
     if (alignment.align === 'cancel') dropTrip(ledger, stray.trip, effect);
     else moveTrip(ledger, stray.trip, alignment.plan, effect);
   }
+}
+
+/** It could follow its schedule, and the driver didn't make it differ on purpose. */
+export function awaitsDecision({ align, editedSingly }: KeptTrip): boolean {
+  return align === 'cancel' || (align === 'move' && !editedSingly);
+}
+
+interface Stoppage {
+  /** Absent when the whole schedule stops. */
+  range?: DateRange;
+  bothLegs?: boolean;
+}
+
+/** The booked trips that this stoppage is about. `kept` also lists those left by earlier changes. */
+export function bookedTripsIn(
+  kept: KeptTrip[],
+  schedule: Pick<ScheduleRecord, 'id' | 'pairedDayShift'>,
+  { range, bothLegs }: Stoppage,
+): KeptTrip[] {
+  return kept.filter(({ align, scheduleId, localDate }) => {
+    const isThisLeg = scheduleId === schedule.id;
+    if (align !== 'cancel' || !(isThisLeg || bothLegs)) return false;
+    const shift = isThisLeg ? 0 : schedule.pairedDayShift;
+    return !range || isInRange(localDate, shiftRange(range, shift));
+  });
 }

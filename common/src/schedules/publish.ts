@@ -7,9 +7,8 @@ import { checkSpan, checkWithinAYear, comingSkips } from './check.ts';
 import type { ScheduleInput } from './fields.ts';
 import type { ScheduleRecord } from './records.ts';
 import { type ScheduleResult, settle } from './settle.ts';
-import { shiftRange, shiftWeekdays } from './timetable.ts';
+import { returnsNextDay, shiftRange, shiftWeekdays } from './timetable.ts';
 
-/** Both legs. A return earlier in the day than the departure is the next morning's. */
 function pairUp(
   book: ScheduleBook,
   outbound: ScheduleRecord,
@@ -18,7 +17,7 @@ function pairUp(
   if (returnTime === outbound.departTime) {
     refuseField('returnTime', 'return_at_departure');
   }
-  const isOvernight = returnTime < outbound.departTime;
+  const isOvernight = returnsNextDay(outbound.departTime, returnTime);
   const days = isOvernight ? 1 : 0;
   const id = book.ledger.newId();
   return [

@@ -8,11 +8,11 @@ import { tellRegulars } from '../standing-seats/schedule-news.ts';
 import type { ScheduleBook } from './book.ts';
 import { checkRegularsFit, checkRoomToRun } from './check.ts';
 import { followSchedule, inDepartureOrder, noEffect } from './effect.ts';
+import { remindedOfOnSaving } from './ending.ts';
 import { alignTrips, keptTrips } from './kept.ts';
 import { mergeTripNotices } from './merge-notices.ts';
 import type { ScheduleRecord } from './records.ts';
 import type { ScheduleEffect } from './replies.ts';
-import { REMIND_DAYS_BEFORE_END } from './timetable.ts';
 
 export interface ScheduleResult {
   schedule: ScheduleRecord;
@@ -23,14 +23,10 @@ function save(book: ScheduleBook, schedule: ScheduleRecord): ScheduleChange {
   const before = book.findSchedule(schedule.id);
   checkRoomToRun(book, schedule);
   checkRegularsFit(book, schedule);
-  // A driver who has just chosen a near end needs no reminder of it.
-  const choseNearEnd =
-    schedule.endDate !== before?.endDate &&
-    schedule.endDate < addDays(book.today, REMIND_DAYS_BEFORE_END);
   const after = book.putSchedule({
     ...schedule,
     topUpOn: addDays(book.today, 1),
-    remindedOf: choseNearEnd ? schedule.endDate : schedule.remindedOf,
+    remindedOf: remindedOfOnSaving(schedule, before, book.today),
   });
   return { before: before ?? after, after };
 }

@@ -1,12 +1,14 @@
 import { expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 import { addDays } from '../core/calendar.ts';
+import { extendedEndDate } from './ending.ts';
 import { holidayOffers } from './holidays.ts';
 import {
   datesIn,
-  extendedEndDate,
+  departTimeOn,
   joinRanges,
   withoutRange,
+  withTimeOn,
 } from './timetable.ts';
 
 const range = fc.tuple(fc.nat(40), fc.nat(8)).map(([start, length]) => ({
@@ -60,3 +62,27 @@ it('offers only holidays that are still to come on the schedule’s days', () =>
     { dates: ['2027-04-25'], skipped: true },
   ]);
 });
+
+it.each(['07:00', '11:00'])(
+  'gives one day of Ramadan the time %s, and leaves the rest',
+  (time) => {
+    const times = {
+      departTime: '07:00',
+      weekdayTimes: {},
+      overrides: [
+        { from: '2027-02-08', to: '2027-03-08', departTime: '09:00' },
+      ],
+    };
+    const changed = {
+      ...times,
+      overrides: withTimeOn(times, '2027-02-15', time),
+    };
+    const dates = ['2027-02-14', '2027-02-15', '2027-02-16', '2027-03-09'];
+    expect(dates.map((date) => departTimeOn(changed, date))).toEqual([
+      '09:00',
+      time,
+      '09:00',
+      '07:00',
+    ]);
+  },
+);

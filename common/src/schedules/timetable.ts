@@ -1,7 +1,6 @@
 // On which dates a schedule runs, and at what time. It needs no zone data, so phones use it too.
 import {
   addDays,
-  aYearAfter,
   daysBetween,
   type LocalDate,
   type LocalTime,
@@ -10,8 +9,6 @@ import {
 
 /** Trips exist for today and the 13 days after it. */
 export const HORIZON_DAYS = 14;
-export const REMIND_DAYS_BEFORE_END = 7;
-const EXTEND_BY_DAYS = 13 * 7;
 
 /** Both ends are included. */
 export interface DateRange {
@@ -49,6 +46,10 @@ export function horizonEnd(today: LocalDate): LocalDate {
 
 export function isInRange(date: LocalDate, { from, to }: DateRange): boolean {
   return from <= date && date <= to;
+}
+
+export function overlap(a: DateRange, b: DateRange): boolean {
+  return a.from <= b.to && b.from <= a.to;
 }
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {
@@ -103,22 +104,35 @@ export function departTimeOn(
   );
 }
 
+/** The overrides that give one date a time of its own, cutting it out of any longer change. */
+export function withTimeOn(
+  times: DepartureTimes,
+  date: LocalDate,
+  departTime: LocalTime,
+): TimeOverride[] {
+  const day = { from: date, to: date };
+  const overrides = times.overrides.flatMap((override) =>
+    withoutRange([override], day).map((rest) => ({ ...override, ...rest })),
+  );
+  return departTimeOn({ ...times, overrides }, date) === departTime
+    ? overrides
+    : [...overrides, { ...day, departTime }].sort(byStart);
+}
+
+/** A return earlier in the day than the departure is the next morning's. */
+export function returnsNextDay(
+  departTime: LocalTime,
+  returnTime: LocalTime,
+): boolean {
+  return returnTime < departTime;
+}
+
 export function scheduleStateOn(
   { active, endDate }: Pick<Timetable, 'active' | 'endDate'>,
   today: LocalDate,
 ): ScheduleState {
   if (endDate < today) return 'ended';
   return active ? 'running' : 'paused';
-}
-
-/** The end date that one tap on "Extend" gives. */
-export function extendedEndDate(
-  endDate: LocalDate,
-  today: LocalDate,
-): LocalDate {
-  const extended = addDays(endDate < today ? today : endDate, EXTEND_BY_DAYS);
-  const latest = aYearAfter(today);
-  return extended < latest ? extended : latest;
 }
 
 export function byStart(a: DateRange, b: DateRange): number {
@@ -139,11 +153,11 @@ export function joinRanges(ranges: DateRange[]): DateRange[] {
 /** Taking days out of the middle of a range splits it. */
 export function withoutRange(ranges: DateRange[], gap: DateRange): DateRange[] {
   return ranges.flatMap((range) =>
-    range.to < gap.from || gap.to < range.from
-      ? [range]
-      : [
+    overlap(range, gap)
+      ? [
           { from: range.from, to: addDays(gap.from, -1) },
           { from: addDays(gap.to, 1), to: range.to },
-        ].filter(({ from, to }) => from <= to),
+        ].filter(({ from, to }) => from <= to)
+      : [range],
   );
 }

@@ -1,4 +1,5 @@
 export { askForStandingSeat } from './ask.ts';
+export * from './attention.ts';
 export * from './decide.ts';
 export { endStandingSeatsWhere } from './end.ts';
 export * from './present.ts';

@@ -1,3 +1,4 @@
+import { MAX_TRIP_SEATS } from '../trips/offer.ts';
 import type { Vehicle } from './vehicle.ts';
 
 export interface VehicleUsage {
@@ -14,4 +15,9 @@ export interface VehicleUsage {
 /** The new vehicle, and what it took over. */
 export interface VehicleReplaced extends Vehicle {
   replaced: VehicleUsage;
+}
+
+/** One seat is the driver's. */
+export function suggestedSeats(vehicle: { seats: number }): number {
+  return Math.min(vehicle.seats - 1, MAX_TRIP_SEATS);
 }

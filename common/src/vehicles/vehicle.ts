@@ -2,11 +2,14 @@ import { type Instant, toIso } from '../core/calendar.ts';
 import { integer, text } from '../core/fields.ts';
 import { type Plate, plateDigitsField, plateLettersField } from './plate.ts';
 
+/** The driver's included. */
+export const VEHICLE_SEATS = { min: 2, max: 7 };
+
 export const vehicleFields = {
   make: text(30),
   model: text(30),
   colour: text(30),
-  seats: integer(2, 7),
+  seats: integer(VEHICLE_SEATS.min, VEHICLE_SEATS.max),
   plateLetters: plateLettersField,
   plateDigits: plateDigitsField,
 };

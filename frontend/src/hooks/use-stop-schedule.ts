@@ -1,12 +1,12 @@
-import type {
-  DateRange,
-  KeptTrip,
-  Schedule,
-  ScheduleEffect,
+import {
+  bookedTripsIn,
+  type DateRange,
+  type KeptTrip,
+  type Schedule,
+  type ScheduleEffect,
 } from '@carpool/common';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { HAS_SERVER } from '../services/backend';
-import { bookedTripsIn } from '../utils/commutes';
 import {
   useChangeSchedule,
   usePreview,

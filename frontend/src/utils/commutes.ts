@@ -1,28 +1,17 @@
-// What the schedule screens work out for themselves from the server's answers.
+// How the schedule screens group and lay out the server's answers.
 import {
   addDays,
-  byStart,
   type CalendarDay,
-  type DateRange,
   datesIn,
-  departTimeOn,
-  type DepartureTimes,
+  draftCalendar,
   type Holiday,
   horizonEnd,
-  isInRange,
-  isScheduleDay,
-  isSkipped,
-  type KeptTrip,
   type LocalDate,
-  type LocalTime,
   runsOn,
   type Schedule,
-  shiftRange,
-  type TimeOverride,
   type Timetable,
   type WallClock,
   weekdayOf,
-  withoutRange,
 } from '@carpool/common';
 import { WEEK } from './format';
 
@@ -88,41 +77,6 @@ export function nextCommuteDay(
   return [];
 }
 
-export interface Stoppage {
-  /** Absent when the whole schedule stops. */
-  range?: DateRange;
-  bothLegs?: boolean;
-}
-
-/** The booked trips that this stoppage is about. `kept` also lists those left by earlier changes. */
-export function bookedTripsIn(
-  kept: KeptTrip[],
-  schedule: Schedule,
-  { range, bothLegs }: Stoppage,
-): KeptTrip[] {
-  return kept.filter(({ align, scheduleId, localDate }) => {
-    const isThisLeg = scheduleId === schedule.id;
-    if (align !== 'cancel' || !(isThisLeg || bothLegs)) return false;
-    const shift = isThisLeg ? 0 : schedule.pairedDayShift;
-    return !range || isInRange(localDate, shiftRange(range, shift));
-  });
-}
-
-/** The overrides that give one date a time of its own, cutting it out of any longer change. */
-export function withTimeOn(
-  times: DepartureTimes,
-  date: LocalDate,
-  departTime: LocalTime,
-): TimeOverride[] {
-  const day = { from: date, to: date };
-  const overrides = times.overrides.flatMap((override) =>
-    withoutRange([override], day).map((rest) => ({ ...override, ...rest })),
-  );
-  return departTimeOn({ ...times, overrides }, date) === departTime
-    ? overrides
-    : [...overrides, { ...day, departTime }].sort(byStart);
-}
-
 /** The column of a date in a week that starts on Saturday. */
 export function columnOf(date: LocalDate): number {
   return WEEK.indexOf(weekdayOf(date));
@@ -143,35 +97,6 @@ export function firstWeeks(
   const today = now.localDate;
   const start = timetable.startDate < today ? today : timetable.startDate;
   const from = addDays(start, -columnOf(start));
-  return datesIn({ from, to: addDays(from, PREVIEW_DAYS - 1) }).map(
-    (localDate) => {
-      const localTime = departTimeOn(timetable, localDate);
-      const isAhead = localDate + localTime > today + now.localTime;
-      const isOn = isAhead && isScheduleDay(timetable, localDate);
-      const skipped = isOn && isSkipped(timetable, localDate);
-      const running = localDate <= horizonEnd(today) ? 'empty' : 'later';
-      return {
-        localDate,
-        localTime,
-        skipped,
-        state: skipped ? 'skipped' : isOn ? running : 'off',
-        changed:
-          isOn &&
-          !skipped &&
-          timetable.overrides.some((range) => isInRange(localDate, range)),
-        holiday: holidays.find(
-          (day) => day.kind === 'holiday' && isInRange(localDate, day),
-        ),
-      };
-    },
-  );
-}
-
-/** It could follow its schedule, and the driver didn't make it differ on purpose. */
-export function awaitsDecision({ align, editedSingly }: KeptTrip): boolean {
-  return align === 'cancel' || (align === 'move' && !editedSingly);
-}
-
-export function needsExtending({ endsSoon, state }: Schedule): boolean {
-  return endsSoon || state === 'ended';
+  const to = addDays(from, PREVIEW_DAYS - 1);
+  return draftCalendar(timetable, { from, to }, holidays, now);
 }

@@ -7,7 +7,6 @@ import {
   type Language,
   type LocalDate,
   type LocalTime,
-  MAX_TRIP_SEATS,
   type OfferInput,
   type Point,
   routeBetween,
@@ -63,11 +62,6 @@ export interface RideSeed {
 
 const USUAL_TIME = '07:30';
 export const USUAL_RETURN_TIME = '17:00';
-
-/** One seat is the driver's. */
-export function suggestedSeats(vehicle: { seats: number }): number {
-  return Math.min(vehicle.seats - 1, MAX_TRIP_SEATS);
-}
 
 export function newRide(now: WallClock, seed: RideSeed = {}): RideValues {
   const { route, time = USUAL_TIME, weekdays } = seed;

@@ -3,6 +3,7 @@ import {
   byStart,
   type DateRange,
   type Holiday,
+  overlap,
   toCairo,
 } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
@@ -36,8 +37,8 @@ export class HolidaysService {
     return [...byId.values()].filter((each) => each !== null).sort(byStart);
   }
 
-  async within({ from, to }: DateRange): Promise<Holiday[]> {
-    return (await this.all()).filter((day) => day.to >= from && day.from <= to);
+  async within(range: DateRange): Promise<Holiday[]> {
+    return (await this.all()).filter((day) => overlap(day, range));
   }
 
   ofComingYear(): Promise<Holiday[]> {

@@ -1,4 +1,9 @@
-import { costShare, offerFields, type Vehicle } from '@carpool/common';
+import {
+  costShare,
+  offerFields,
+  suggestedSeats,
+  type Vehicle,
+} from '@carpool/common';
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +11,6 @@ import { useFormat } from '../../hooks/use-format';
 import { useRideField } from '../../hooks/use-ride-field';
 import type { RideForm } from '../../hooks/use-ride-form';
 import { useVehicles } from '../../hooks/use-vehicles';
-import { suggestedSeats } from '../../utils/ride-values';
 import { FormTextField } from '../form/text-field';
 import { Banner } from '../ui/banner';
 import { CarField } from '../vehicles/car-field';

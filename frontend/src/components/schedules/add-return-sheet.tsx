@@ -1,4 +1,4 @@
-import type { Schedule } from '@carpool/common';
+import { returnsNextDay, type Schedule } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddReturn } from '../../hooks/use-schedules';
@@ -41,7 +41,9 @@ export function AddReturnSheet({
         mode="time"
         label={t('schedules.returnTime')}
         hint={
-          returnTime < schedule.departTime ? t('schedules.nextDay') : undefined
+          returnsNextDay(schedule.departTime, returnTime)
+            ? t('schedules.nextDay')
+            : undefined
         }
         value={returnTime}
         onChange={setReturnTime}

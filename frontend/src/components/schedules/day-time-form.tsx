@@ -1,9 +1,13 @@
-import { departTimeOn, type LocalDate, type Schedule } from '@carpool/common';
+import {
+  departTimeOn,
+  type LocalDate,
+  type Schedule,
+  withTimeOn,
+} from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeSchedule } from '../../hooks/use-schedules';
 import { showToast } from '../../services/toasts';
-import { withTimeOn } from '../../utils/commutes';
 import { DateTimeField } from '../form/date-time-field';
 import { Button } from '../ui/button';
 

@@ -1,11 +1,11 @@
-import { daysBetween, extendedEndDate } from '@carpool/common';
+import { endTogether, extendedEndDate, needsExtending } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
 import { useChangeSchedule, useSchedules } from '../../hooks/use-schedules';
 import { showToast } from '../../services/toasts';
-import { needsExtending, otherLeg } from '../../utils/commutes';
+import { otherLeg } from '../../utils/commutes';
 import { Button } from '../ui/button';
 
 /** One tap for another three months. It shows only while the schedule's end is near or past. */
@@ -22,11 +22,8 @@ export function ExtendButton({
   const schedule = schedules.find(({ id }) => id === scheduleId);
   if (!schedule || !needsExtending(schedule)) return null;
 
-  // A leg that was given an end date of its own keeps it. Overnight legs end a day apart.
   const other = otherLeg(schedule, schedules);
-  const bothLegs =
-    other !== undefined &&
-    Math.abs(daysBetween(schedule.endDate, other.endDate)) <= 1;
+  const bothLegs = other !== undefined && endTogether(schedule, other);
   const endDate = extendedEndDate(schedule.endDate, today);
   const date = format.date(endDate);
   return (

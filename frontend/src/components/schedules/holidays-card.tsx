@@ -1,4 +1,5 @@
 import {
+  bookedTripsIn,
   type DateRange,
   type EffectReply,
   type HolidayOffer,
@@ -14,7 +15,6 @@ import {
   useSkipDates,
   useTrySkip,
 } from '../../hooks/use-schedules';
-import { bookedTripsIn } from '../../utils/commutes';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { HolidayList } from './holiday-list';

@@ -1,7 +1,7 @@
+import { awaitsDecision } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeptTrips } from '../../hooks/use-schedules';
-import { awaitsDecision } from '../../utils/commutes';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { KeptSheet } from './kept-sheet';

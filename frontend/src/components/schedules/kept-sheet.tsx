@@ -1,4 +1,4 @@
-import type { KeptTrip } from '@carpool/common';
+import { awaitsDecision, type KeptTrip } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,6 @@ import { useAlignTrips } from '../../hooks/use-schedules';
 import { describeProblem } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
 import { SPACE } from '../../styles/tokens';
-import { awaitsDecision } from '../../utils/commutes';
 import { AppText } from '../ui/app-text';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';

@@ -2,6 +2,7 @@ import {
   type HolidayOffer,
   holidayOffers,
   joinRanges,
+  returnsNextDay,
   withoutRange,
 } from '@carpool/common';
 import type { ReactElement } from 'react';
@@ -85,7 +86,7 @@ export function PublishPreview({
           <Fact
             icon="return-down-back"
             text={t(
-              values.returnTime < values.time
+              returnsNextDay(values.time, values.returnTime)
                 ? 'schedules.backNextDayAt'
                 : 'schedules.backAt',
               {

@@ -1,4 +1,4 @@
-import { daysBetween, type Schedule } from '@carpool/common';
+import { isTimeToSetRamadanHours, type Schedule } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,6 @@ import { useRamadan } from '../../hooks/use-ramadan';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
-
-const DAYS_OF_NOTICE = 7;
 
 /** In the week before Ramadan, offers its hours for each leg that has none yet. */
 export function RamadanBanner({
@@ -23,22 +21,15 @@ export function RamadanBanner({
   const today = useNow().localDate;
   const ramadan = useRamadan();
   if (!ramadan) return null;
-  const { from, to } = ramadan;
-  const daysLeft = daysBetween(today, from);
-  const unset = legs.filter(
-    ({ state, startDate, endDate, overrides }) =>
-      state === 'running' &&
-      startDate <= to &&
-      endDate >= from &&
-      !overrides.some((change) => change.from <= to && change.to >= from),
+  const unset = legs.filter((leg) =>
+    isTimeToSetRamadanHours(leg, ramadan, today),
   );
-  if (daysLeft < 0 || daysLeft > DAYS_OF_NOTICE || unset.length === 0)
-    return null;
+  if (unset.length === 0) return null;
 
   return (
     <Banner
       icon="moon-outline"
-      text={t('schedules.ramadanSoon', { date: format.date(from) })}
+      text={t('schedules.ramadanSoon', { date: format.date(ramadan.from) })}
     >
       <Row wrap gap="l" style={{ rowGap: 0 }}>
         {unset.map(({ id, isReturn }) => (

@@ -1,4 +1,4 @@
-import { aYearAfter } from '@carpool/common';
+import { aYearAfter, returnsNextDay } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,11 @@ export function RepeatFields({ form, offersReturn }: Props): ReactElement {
         <DateTimeField
           mode="time"
           label={t('schedules.returnTime')}
-          hint={back.value < time ? t('schedules.nextDay') : undefined}
+          hint={
+            returnsNextDay(time, back.value)
+              ? t('schedules.nextDay')
+              : undefined
+          }
           {...back}
           value={back.value}
         />

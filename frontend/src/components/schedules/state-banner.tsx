@@ -1,10 +1,10 @@
-import type { Schedule } from '@carpool/common';
+import { needsExtending, type Schedule } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useChangeSchedule, useSchedules } from '../../hooks/use-schedules';
 import { showToast } from '../../services/toasts';
-import { needsExtending, otherLeg } from '../../utils/commutes';
+import { otherLeg } from '../../utils/commutes';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { ExtendButton } from './extend-button';

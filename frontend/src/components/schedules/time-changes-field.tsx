@@ -1,8 +1,9 @@
 import {
   addDays,
-  daysBetween,
+  isRamadanHours,
   type LocalDate,
   type LocalTime,
+  ramadanHours,
   type TimeOverride,
 } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
@@ -21,15 +22,6 @@ interface Props {
   usualTime: LocalTime;
 }
 
-/** How far the sighting of the moon can move Ramadan. */
-const SIGHTING_DAYS = 2;
-
-/** The usual office day in Ramadan: in later, and home before iftar. */
-function ramadanTimeFor(usualTime: LocalTime): LocalTime {
-  if (usualTime >= '05:00' && usualTime < '09:00') return '09:00';
-  return usualTime > '15:00' && usualTime <= '19:00' ? '15:00' : usualTime;
-}
-
 /** Another time between two dates, after which the usual one is back. */
 export function TimeChangesField({
   value,
@@ -45,11 +37,8 @@ export function TimeChangesField({
     removals: 0,
   });
   const ramadan = useRamadan();
-  const isRamadan = ({ from, to }: TimeOverride): boolean =>
-    ramadan !== undefined &&
-    [daysBetween(ramadan.from, from), daysBetween(ramadan.to, to)].every(
-      (days) => Math.abs(days) <= SIGHTING_DAYS,
-    );
+  const isRamadan = (change: TimeOverride): boolean =>
+    ramadan !== undefined && isRamadanHours(change, ramadan);
 
   function addWeek(): void {
     const taken = value.map(({ to }) => addDays(to, 1));
@@ -84,14 +73,7 @@ export function TimeChangesField({
             icon="moon-outline"
             label={t('schedules.ramadan')}
             onPress={() =>
-              onChange([
-                ...value,
-                {
-                  from: ramadan.from,
-                  to: ramadan.to,
-                  departTime: ramadanTimeFor(usualTime),
-                },
-              ])
+              onChange([...value, ramadanHours(ramadan, usualTime)])
             }
           />
         )}

@@ -1,9 +1,13 @@
-import type { StandingLeg, StandingSeat, TermsChange } from '@carpool/common';
+import {
+  type StandingLeg,
+  type StandingSeat,
+  type TermsChange,
+  unbookedDays,
+} from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useStandingSeatAction } from '../../hooks/use-standing-seats';
-import { unbookedDays } from '../../utils/standing-days';
 import { AppText } from '../ui/app-text';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';

@@ -1,4 +1,8 @@
-import type { LocalDate, StandingDay } from '@carpool/common';
+import {
+  type LocalDate,
+  type StandingDay,
+  unbookedDays,
+} from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +14,6 @@ import { askToConfirm } from '../../stores/confirmation.store';
 import { useIsLargeText } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { SPACE } from '../../styles/tokens';
-import { unbookedDays } from '../../utils/standing-days';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact, type FactProps } from '../ui/fact';

@@ -1,8 +1,8 @@
+import { needsAttention } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStandingSeats } from '../../hooks/use-standing-seats';
-import { needsAttention } from '../../utils/standing-days';
 import { Card } from '../ui/card';
 import { LinkRow } from '../ui/link-row';
 

@@ -70,7 +70,6 @@ function TripForm({ trip }: { trip: Trip }): ReactElement {
         />
       }
     >
-      {' '}
       {trip.scheduleId && (
         <Banner
           icon="repeat"

@@ -1,4 +1,9 @@
-import type { KeptTrip, Schedule, SchedulePatch } from '@carpool/common';
+import {
+  awaitsDecision,
+  type KeptTrip,
+  type Schedule,
+  type SchedulePatch,
+} from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +25,6 @@ import { HAS_SERVER } from '../../services/backend';
 import { showToast } from '../../services/toasts';
 import { cairoNow } from '../../stores/clock.store';
 import { useLanguage } from '../../stores/settings.store';
-import { awaitsDecision } from '../../utils/commutes';
 import {
   changedFields,
   type Ride,

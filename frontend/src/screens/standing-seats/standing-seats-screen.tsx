@@ -1,4 +1,8 @@
-import type { StandingSeat } from '@carpool/common';
+import {
+  needsAttention,
+  type StandingSeat,
+  unbookedDays,
+} from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +19,6 @@ import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
 import { EmptyState } from '../../components/ui/states';
 import { useStandingSeats } from '../../hooks/use-standing-seats';
-import { needsAttention, unbookedDays } from '../../utils/standing-days';
 
 function SeatCard({ seat }: { seat: StandingSeat }): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,9 @@
-import { formatPlate, plateField, vehicleFields } from '@carpool/common';
+import {
+  formatPlate,
+  plateField,
+  VEHICLE_SEATS,
+  vehicleFields,
+} from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -16,7 +21,10 @@ import { showToast } from '../../services/toasts';
 import { useLanguage } from '../../stores/settings.store';
 import type { ScreenProps } from '../../utils/routes';
 
-const SEAT_COUNTS = [2, 3, 4, 5, 6, 7];
+const SEAT_COUNTS = Array.from(
+  { length: VEHICLE_SEATS.max - VEHICLE_SEATS.min + 1 },
+  (_, index) => VEHICLE_SEATS.min + index,
+);
 const USUAL_SEATS = 5;
 const WORDS = ['make', 'model', 'colour'] as const;
 

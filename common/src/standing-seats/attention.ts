@@ -1,4 +1,4 @@
-import type { StandingDay, StandingSeat } from '@carpool/common';
+import type { StandingDay, StandingSeat } from './replies.ts';
 
 /** The days on which a regular has no seat, and hasn't asked for one. */
 export function unbookedDays({
