@@ -135,6 +135,8 @@ it('offers someone who rides only with her circles their drivers alone', async (
       expected,
     );
     await rider.ok.get(`/trips/${offers[3][0].id}`);
+    const once = { date: '2027-01-26T07:30', circlesOnly: !circlesOnly };
+    expect(await rider.search(once)).toHaveLength(circlesOnly ? 3 : 2);
   }
 });
 

@@ -77,6 +77,7 @@ export class SearchService implements OnModuleInit {
         toLng,
         wantedAt,
         cellPairs: cellPairsNear(search),
+        circlesOnly: search.circlesOnly,
         earliest: Math.max(wantedAt - reach, now),
         latest: wantedAt + reach,
         afterGap: after.key,

@@ -12,6 +12,7 @@ export const SEARCH_PARAMETERS = {
   toLng: 'float8',
   wantedAt: 'float8',
   cellPairs: 'float8[]',
+  circlesOnly: 'boolean',
   earliest: 'float8',
   latest: 'float8',
   afterGap: 'float8',
@@ -31,7 +32,7 @@ export function searchSql(
     select ${tripRowColumns(db, viewerId)}
     from trip t, (select ${given.fromLat} from_lat, ${given.fromLng} from_lng,
       ${given.toLat} to_lat, ${given.toLng} to_lng) wanted
-    where ${isCandidateSql(viewerId, 'wanted', given.cellPairs)}
+    where ${isCandidateSql(viewerId, 'wanted', given.cellPairs, given.circlesOnly)}
       and t.depart_at between to_timestamp(${given.earliest} / 1000) and to_timestamp(${given.latest} / 1000)
       and (${gap}, t.id) > (${given.afterGap}, ${given.afterId})
     order by ${gap}, t.id limit ${given.rowLimit}`;

@@ -26,7 +26,8 @@ export function isCandidateSql(
   viewerId: Sql,
   wanted: string,
   cellPairs: Sql,
+  circlesOnly?: Sql,
 ): Sql {
   return sql`t.cell_pair = any(${cellPairs}) and t.status = 'scheduled' and t.seats_taken < t.seats
-    and ${hasEndsNearSql('t', wanted)} and ${isSuggestedToSql('t', viewerId)}`;
+    and ${hasEndsNearSql('t', wanted)} and ${isSuggestedToSql('t', viewerId, circlesOnly)}`;
 }

@@ -23,8 +23,13 @@ export function isOfferedToSql(alias: string, viewerId: Sql): Sql {
       or ${offer}.circle_ids && ${circleIdsOf(viewerId)})))`;
 }
 
-export function isSuggestedToSql(alias: string, viewerId: Sql): Sql {
+/** Where `circlesOnly` is null, the viewer's setting holds. */
+export function isSuggestedToSql(
+  alias: string,
+  viewerId: Sql,
+  circlesOnly: Sql = sql`null`,
+): Sql {
   return sql`(${isOfferedToSql(alias, viewerId)}
-    and (not (select circles_only from app_user where id = ${viewerId})
+    and (not coalesce(${circlesOnly}, (select circles_only from app_user where id = ${viewerId}))
       or ${circleIdsOf(sql.raw(`${alias}.driver_id`))} && ${circleIdsOf(viewerId)}))`;
 }

@@ -13,11 +13,14 @@ export interface SearchInput extends RouteEnds {
   date: string;
   /** Minutes either side. */
   window?: number;
+  /** For this search, in place of the user's setting. */
+  circlesOnly?: boolean;
 }
 
 export interface RideSearch extends RouteEnds {
   wantedAt: Instant;
   windowMinutes: number;
+  circlesOnly?: boolean;
 }
 
 export function goesTheSameWay(a: RouteEnds, b: RouteEnds): boolean {

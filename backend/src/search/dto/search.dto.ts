@@ -1,6 +1,7 @@
 // Search parses its query directly: class-validator took a tenth of its time.
 import {
   dateTimeField,
+  flagField,
   LIMITS,
   parseFields,
   pointFields,
@@ -13,7 +14,7 @@ import { ApiQuery } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { type PageDto, pageFields } from '../../core/http/page.dto.ts';
 
-export type SearchDto = Required<SearchInput> & PageDto;
+export type SearchDto = SearchInput & { window: number } & PageDto;
 
 const REQUIRED = {
   fromLat: pointFields.lat,
@@ -22,7 +23,12 @@ const REQUIRED = {
   toLng: pointFields.lng,
   date: dateTimeField,
 };
-const FIELDS = { ...REQUIRED, window: searchWindowField, ...pageFields };
+const FIELDS = {
+  ...REQUIRED,
+  window: searchWindowField,
+  circlesOnly: flagField,
+  ...pageFields,
+};
 const DEFAULTS = { window: SEARCH_WINDOW.default, limit: LIMITS.defaultPage };
 
 const isRequired = (name: string): boolean => name in REQUIRED;
