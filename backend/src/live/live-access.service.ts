@@ -5,7 +5,7 @@ import {
   type LiveTrip,
   type ProblemCode,
   sharingEndsAt,
-  unseenOnTrip,
+  type Viewer,
 } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
@@ -16,11 +16,11 @@ import { blockedIdsOf } from '../trust/visibility.sql.ts';
 /** What lets a socket stay in a trip's room. */
 export interface Pass {
   until: Instant;
-  /** Members whose positions it does not get. */
-  unseenIds: string[];
+  driverId: string;
+  holder: Pick<Viewer, 'id' | 'blockedIds'>;
 }
 
-export type Access =
+type Access =
   | { refusal: ProblemCode; pass?: undefined }
   | { refusal?: undefined; pass: Pass };
 
@@ -28,6 +28,8 @@ type Row = LiveTrip & {
   id: string;
   seats: (LiveSeat & { blockedIds: string[] })[];
 };
+
+export type Judge = (tripId: string, userId: string) => Access;
 
 @Injectable()
 export class LiveAccessService {
@@ -37,9 +39,7 @@ export class LiveAccessService {
   ) {}
 
   /** Reads the trips once, and gives a function that judges any user on any of them. */
-  async judge(
-    tripIds: Iterable<string>,
-  ): Promise<(tripId: string, userId: string) => Access> {
+  async judge(tripIds: Iterable<string>): Promise<Judge> {
     const rows = await this.db.rows<Row>(sql`
       select t.id, t.driver_id as "driverId", t.status,
         round(date_part('epoch', t.started_at) * 1000) as "startedAt",
@@ -55,9 +55,9 @@ export class LiveAccessService {
       const refusal = liveRefusal(trip, trip.seats, userId, this.clock.now());
       if (refusal) return { refusal };
       const until = sharingEndsAt(trip.startedAt as Instant);
-      return {
-        pass: { until, unseenIds: unseenOnTrip(trip, trip.seats, userId) },
-      };
+      const seat = trip.seats.find(({ passengerId }) => passengerId === userId);
+      const holder = { id: userId, blockedIds: seat?.blockedIds ?? [] };
+      return { pass: { until, driverId: trip.driverId, holder } };
     };
   }
 }

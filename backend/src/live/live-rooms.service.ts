@@ -1,12 +1,21 @@
-import { type CutOff, cutOffsIn, type JoinAnswer } from '@carpool/common';
+import {
+  type CutOff,
+  cutOffsIn,
+  type JoinAnswer,
+  seeEachOtherOnTrip,
+} from '@carpool/common';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import type { Socket } from 'socket.io';
 import { Broadcaster, userRoom } from '../core/broadcaster.ts';
 import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { LedgerService } from '../trips/ledger.service.ts';
-import { LiveAccessService, type Pass } from './live-access.service.ts';
-import { PeerRelay, type Signed } from './peer-relay.ts';
+import {
+  type Judge,
+  LiveAccessService,
+  type Pass,
+} from './live-access.service.ts';
+import { PeerRelay, type RoomEvent, type Signed } from './peer-relay.ts';
 
 const tripRoom = (tripId: string): string => `trip:${tripId}`;
 /** Holds a socket while its join is checked. Nothing is sent to it. */
@@ -22,12 +31,13 @@ export class LiveRoomsService implements OnApplicationBootstrap {
   /** For each socket here, a pass for each trip that it joined. */
   private readonly passes = new WeakMap<Socket, Map<string, Pass>>();
   private peers!: PeerRelay;
+  private blocksHeard = 0;
 
   constructor(
     private readonly access: LiveAccessService,
     private readonly broadcaster: Broadcaster,
     private readonly clock: Clock,
-    db: Database,
+    private readonly db: Database,
     ledgers: LedgerService,
   ) {
     ledgers.onChanges((changes) => {
@@ -38,8 +48,10 @@ export class LiveRoomsService implements OnApplicationBootstrap {
   }
 
   onApplicationBootstrap(): void {
-    this.peers = new PeerRelay(this.broadcaster.server, (event, payload) =>
-      this.deliver(event, payload),
+    this.peers = new PeerRelay(this.broadcaster.server, ([event, payload]) =>
+      event === 'block'
+        ? this.noteBlock(payload)
+        : this.deliver(event, payload),
     );
   }
 
@@ -50,7 +62,7 @@ export class LiveRoomsService implements OnApplicationBootstrap {
   async join(socket: Socket, tripId: string): Promise<JoinAnswer> {
     void socket.join(doorway(tripId));
     try {
-      const judge = await this.access.judge([tripId]);
+      const judge = await this.judge([tripId]);
       const { refusal, pass } = judge(tripId, userOf(socket));
       if (refusal || !socket.rooms.has(doorway(tripId))) {
         this.leave(socket, tripId);
@@ -71,16 +83,24 @@ export class LiveRoomsService implements OnApplicationBootstrap {
   }
 
   /** Sends to the trip's other members, if the socket is one itself. */
-  relay(socket: Socket, event: string, payload: { tripId: string }): void {
+  relay(socket: Socket, event: RoomEvent, payload: { tripId: string }): void {
     const room = tripRoom(payload.tripId);
     const until = this.passes.get(socket)?.get(payload.tripId)?.until ?? 0;
     if (!socket.rooms.has(room) || this.clock.now() >= until) return;
     const signed = { ...payload, userId: userOf(socket) };
-    this.deliver(event, signed, socket.id);
+    this.deliver(event, signed, socket);
     this.peers.send(event, signed);
   }
 
-  /** Checks all members here again, for a new block, or another server's eviction lost on its way. */
+  /** Call it in a block's transaction. From the commit on, no server passes positions between the two as fellow riders. */
+  keepApart(blockerId: string, blockedId: string): void {
+    this.db.afterCommit(() => {
+      this.noteBlock([blockerId, blockedId]);
+      this.peers.send('block', [blockerId, blockedId]);
+    });
+  }
+
+  /** Checks all members here again, for a lifted block, or another server's word lost on its way. */
   async recheck(): Promise<void> {
     const members = [
       ...this.broadcaster.server.sockets.sockets.values(),
@@ -91,7 +111,7 @@ export class LiveRoomsService implements OnApplicationBootstrap {
       })),
     );
     if (members.length === 0) return;
-    const judge = await this.access.judge(
+    const judge = await this.judge(
       new Set(members.map(({ tripId }) => tripId)),
     );
     for (const { socket, tripId } of members) {
@@ -102,24 +122,49 @@ export class LiveRoomsService implements OnApplicationBootstrap {
     }
   }
 
+  /** A read that overlapped a block may have missed it, and would undo it in a pass. */
+  private async judge(tripIds: Iterable<string>): Promise<Judge> {
+    const heard = this.blocksHeard;
+    const judge = await this.access.judge(tripIds);
+    return heard === this.blocksHeard ? judge : this.judge(tripIds);
+  }
+
+  private noteBlock([first, second]: [string, string]): void {
+    this.blocksHeard++;
+    for (const { holder } of this.passesOf(first))
+      holder.blockedIds.push(second);
+    for (const { holder } of this.passesOf(second))
+      holder.blockedIds.push(first);
+  }
+
+  private passesOf(userId: string): Pass[] {
+    return this.socketsIn(userRoom(userId)).flatMap((socket) => [
+      ...(this.passes.get(socket)?.values() ?? []),
+    ]);
+  }
+
+  /** On this server. */
+  private socketsIn(room: string): Socket[] {
+    const { adapter, sockets } = this.broadcaster.server.sockets;
+    return [...(adapter.rooms.get(room) ?? [])].flatMap(
+      (id) => sockets.get(id) ?? [],
+    );
+  }
+
   /** To the room's members on this server. */
-  private deliver(
-    event: string,
-    payload: Signed,
-    senderSocketId?: string,
-  ): void {
-    const { server } = this.broadcaster;
+  private deliver(event: RoomEvent, payload: Signed, sender?: Socket): void {
     const room = tripRoom(payload.tripId);
-    const leftOut = [...(server.sockets.adapter.rooms.get(room) ?? [])].filter(
-      (id) => {
-        const socket = server.sockets.sockets.get(id) as Socket;
+    const leftOut = this.socketsIn(room)
+      .filter((socket) => {
         const pass = this.passes.get(socket)?.get(payload.tripId);
         return (
-          id === senderSocketId || pass?.unseenIds.includes(payload.userId)
+          socket === sender ||
+          !pass ||
+          !seeEachOtherOnTrip(pass.driverId, pass.holder, payload.userId)
         );
-      },
-    );
-    server.local.to(room).except(leftOut).emit(event, payload);
+      })
+      .map(({ id }) => id);
+    this.broadcaster.server.local.to(room).except(leftOut).emit(event, payload);
   }
 
   private evict({ tripId, userId }: CutOff): void {

@@ -7,5 +7,6 @@ import { LiveRoomsService } from './live-rooms.service.ts';
 @Module({
   imports: [TripsModule],
   providers: [LiveAccessService, LiveRoomsService, LiveGateway],
+  exports: [LiveRoomsService],
 })
 export class LiveModule {}

@@ -6,14 +6,18 @@ export interface Signed {
   userId: string;
 }
 
-type Delivery = [event: string, payload: Signed];
+export type RoomEvent = 'ping' | 'sharing:stopped';
+
+export type Delivery =
+  | [event: RoomEvent, payload: Signed]
+  | [event: 'block', pair: [string, string]];
 
 const BATCH_EVENT = 'live:batch';
 /** Keeps a batch under the 8 kB past which the adapter would store it in a table. */
 const BATCH_SIZE = 22;
 
 /**
- * Carries room events to the other servers. The adapter's own broadcast sends
+ * Carries room events and new blocks to the other servers, in order. The adapter's own broadcast sends
  * one NOTIFY for each, and waits for it even when this server is the only one.
  */
 export class PeerRelay {
@@ -21,10 +25,10 @@ export class PeerRelay {
 
   constructor(
     private readonly server: Server,
-    deliver: (...delivery: Delivery) => void,
+    deliver: (delivery: Delivery) => void,
   ) {
     server.on(BATCH_EVENT, (batch: Delivery[]) => {
-      for (const delivery of batch) deliver(...delivery);
+      for (const delivery of batch) deliver(delivery);
     });
   }
 

@@ -38,13 +38,16 @@ export function liveRefusal(
 }
 
 /** Fellow riders with a block between them don't see each other. A driver and a rider must, to meet. */
-export function unseenOnTrip(
-  { driverId }: LiveTrip,
-  requests: (LiveSeat & Pick<Viewer, 'blockedIds'>)[],
-  userId: string,
-): string[] {
-  const own = requests.find(({ passengerId }) => passengerId === userId);
-  return own?.blockedIds.filter((id) => id !== driverId) ?? [];
+export function seeEachOtherOnTrip(
+  driverId: string,
+  viewer: Pick<Viewer, 'id' | 'blockedIds'>,
+  otherId: string,
+): boolean {
+  return (
+    viewer.id === driverId ||
+    otherId === driverId ||
+    !viewer.blockedIds.includes(otherId)
+  );
 }
 
 /** One rider who loses a trip's stream or, without `userId`, everyone on it. */
