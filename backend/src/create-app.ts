@@ -42,8 +42,8 @@ export async function createApp(
   app.disable('x-powered-by').disable('etag');
   if (log?.isLevelEnabled('info')) app.use(requestLog(log));
   app.use(securityHeaders(config.crashReportOrigin), noStore, jsonBody());
-  // Bundles and map data. The API's own replies are left to the TLS proxy.
-  app.use(['/app', '/api', '/geo'], compression());
+  // A smaller reply fits a connection's first flight anyway.
+  app.use(compression({ threshold: '12kb' }));
   serveApiDocs(app);
   if (config.webDir) serveWebApp(app, config.webDir);
   app.useWebSocketAdapter(new SocketAdapter(app, databaseUrl));

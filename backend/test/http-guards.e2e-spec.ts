@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@carpool/common';
-import { describe, expect, it } from '@jest/globals';
+import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { pino } from 'pino';
 import { client, signIn, signUp, signUpDriver } from './support/people.ts';
 import { NO_LIMITS } from './support/test-server.ts';
@@ -15,6 +15,8 @@ const server = useServer({
   ),
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 it('sends security headers that work on plain http, and keeps replies out of caches', async () => {
   const { headers } = await client(server).get('/nowhere').expect(404);
   expect(headers).toMatchObject({
@@ -27,6 +29,8 @@ it('sends security headers that work on plain http, and keeps replies out of cac
 });
 
 it('limits a user’s calls over all their devices, and no one else’s', async () => {
+  // The limiter reads `Date.now()` itself.
+  jest.spyOn(Date, 'now').mockImplementation(() => server.clock.now());
   const [mona, other] = [await signUp(server), await signUp(server)];
   const tablet = await signIn(server, mona.phone);
   server.clock.advance(MINUTE);

@@ -189,4 +189,10 @@ it('gives what the pure rule gives, page by page', async () => {
     found += ids.length;
   }
   expect(found).toBeGreaterThan(300);
+
+  // A long list is sent compressed.
+  await rider
+    .get('/trips/search', { ...COMMUTE, date: toIso(noon), window: 120 })
+    .set('Accept-Encoding', 'gzip')
+    .expect('Content-Encoding', 'gzip');
 });

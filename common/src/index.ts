@@ -6,6 +6,7 @@ export * from './places/index.ts';
 export * from './problems/index.ts';
 export * from './requests/index.ts';
 export * from './schedules/index.ts';
+export * from './sign-in/index.ts';
 export * from './standing-seats/index.ts';
 export * from './trips/index.ts';
 export * from './trust/index.ts';

@@ -1,11 +1,14 @@
 import { createHmac, randomInt } from 'node:crypto';
 import {
+  type CodeAttempt,
+  type CodesSent,
   DAY,
+  fullCodeLimit,
   HOUR,
   type Language,
-  MINUTE,
   refuse,
   refuseCode,
+  tryCode,
 } from '@carpool/common';
 import { Injectable, Logger } from '@nestjs/common';
 import { sql } from 'kysely';
@@ -16,12 +19,6 @@ import { newId } from '../core/ids.ts';
 import { Jobs } from '../core/jobs.ts';
 import { CodeSender } from './code-sender.ts';
 import { SignInCodeEntity } from './sign-in-code.entity.ts';
-
-const GOOD_FOR = 5 * MINUTE;
-const MAX_TRIES = 5;
-const CODES_PER_NUMBER_PER_HOUR = 5;
-
-type CodeFault = 'wrong_code' | 'code_expired';
 
 /** One-time codes. Their limits are counted in the database, so they hold across servers. */
 @Injectable()
@@ -82,40 +79,34 @@ export class CodesService {
   private async attempt(
     phone: string,
     code: string,
-  ): Promise<CodeFault | undefined> {
+  ): Promise<CodeAttempt<SignInCodeEntity>['fault']> {
     const delivery = this.config.codeDelivery;
     if (delivery.kind === 'fixed') {
       return code === delivery.code ? undefined : 'wrong_code';
     }
-    // One statement, so parallel guesses queue on the row and each is counted.
-    const [tried] = await this.db.rows<{ isRight: boolean }>(sql`
-      update sign_in_code
-      set tries = tries + 1, code_hash = nullif(code_hash, ${this.hash(phone + code)})
-      where phone_hash = ${this.hash(phone)} and code_hash is not null
-        and tries < ${MAX_TRIES}
-        and created_at > ${sqlInstant(this.clock.now() - GOOD_FOR)}
-      returning code_hash is null as "isRight"`);
-    if (!tried) return 'code_expired';
-    return tried.isRight ? undefined : 'wrong_code';
+    // Parallel guesses queue on the row, so each is counted.
+    const [sent] = await this.db.rows<SignInCodeEntity>(sql`
+      select ${this.db.columns(SignInCodeEntity, 'c')} from sign_in_code c
+      where phone_hash = ${this.hash(phone)} and code_hash is not null for update`);
+    const guess = this.hash(phone + code);
+    const { fault, spent } = tryCode(sent, guess, this.clock.now());
+    if (spent) await this.db.save(SignInCodeEntity, [spent]);
+    return fault;
   }
 
   /** Counts a send against the limits before it is made. */
   private reserve(phoneHash: string, addressHash: string): Promise<string> {
-    const { codesPerAddressPerHour, codesPerDay } = this.config.limits;
     return this.inTurn(async () => {
       const now = this.clock.now();
       const isRecent = sql`created_at > ${sqlInstant(now - HOUR)}`;
-      const [full] = await this.db.rows<{
-        forCaller: boolean;
-        forAll: boolean;
-      }>(sql`
-        select count(*) filter (where ${isRecent} and phone_hash = ${phoneHash}) >= ${CODES_PER_NUMBER_PER_HOUR}
-            or count(*) filter (where ${isRecent} and address_hash = ${addressHash}) >= ${codesPerAddressPerHour}
-            as "forCaller",
-          count(*) >= ${codesPerDay} as "forAll"
+      const [sent] = await this.db.rows<CodesSent>(sql`
+        select count(*) filter (where ${isRecent} and phone_hash = ${phoneHash})::int as "toNumberThisHour",
+          count(*) filter (where ${isRecent} and address_hash = ${addressHash})::int as "forAddressThisHour",
+          count(*)::int as "toAllToday"
         from sign_in_code where created_at > ${sqlInstant(now - DAY)}`);
-      if (full?.forAll) this.logger.warn('CODES_PER_DAY is used up');
-      if (full?.forCaller || full?.forAll) refuse('too_many_codes');
+      const full = fullCodeLimit(sent as CodesSent, this.config.limits);
+      if (full === 'everyone') this.logger.warn('CODES_PER_DAY is used up');
+      if (full) refuse('too_many_codes');
       const id = newId();
       await this.db.save(SignInCodeEntity, [
         {
