@@ -1,8 +1,10 @@
-// Lists filter by deadlines in SQL, and show them through the pure rules. The two must agree.
+// SQL narrows lists by deadlines, and the pure rules show them. No row may be lost between the two.
 import { expect, it } from '@jest/globals';
 import {
   MINUTE,
   REQUEST_STATUSES,
+  REQUEST_TABS,
+  requestTabOf,
   scopeOf,
   TRIP_SCOPES,
 } from '@carpool/common';
@@ -49,9 +51,24 @@ async function expectListsAgree(driver, rider, tripCount) {
     ),
   );
   expect(statuses.flat()).toEqual(Array(tripCount).fill(true));
+
+  const { items: requests } = await driver.ok.get('/requests');
+  for (const tab of REQUEST_TABS) {
+    expect(new Set((await driver.ok.get('/requests', { tab })).items)).toEqual(
+      new Set(requests.filter((request) => requestTabOf(request) === tab)),
+    );
+  }
+  const completed = requests.filter(({ trip }) => trip.status === 'completed');
+  expect([
+    (await driver.ok.get('/me')).tripsCompleted,
+    requests[0].passenger.tripsCompleted,
+  ]).toEqual([
+    completed.length,
+    completed.filter(({ status }) => status === 'pickedUp').length,
+  ]);
 }
 
-it('puts each trip in one tab and each request under one status, at any time', async () => {
+it('puts each trip in one tab and each request under one status and tab, and counts completed trips, at any time', async () => {
   await fc.assert(
     fc.property(
       fc.array(step, { minLength: 6, maxLength: 8 }),

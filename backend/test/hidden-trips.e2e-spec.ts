@@ -2,6 +2,7 @@ import { DAY, GENDERS, isOfferedTo } from '@carpool/common';
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
+import sharp from 'sharp';
 import { Database, sqlIds } from '../src/core/database/database.ts';
 import { RideAlertsJob } from '../src/places/ride-alerts.job.ts';
 import { ViewersService } from '../src/trust/viewers.service.ts';
@@ -136,6 +137,59 @@ it('lets no one follow a driver through a closed request', async () => {
   expect(seen[0]).toMatchObject([{ id: trip.id, localTime: '07:30' }]);
   expect(JSON.stringify(seen)).not.toMatch(/09:45|07:45:00|New office/);
 });
+
+it.each([
+  ['a decline', (driver, { id }) => driver.ok.post(`/requests/${id}/decline`)],
+  [
+    'a cancelled trip',
+    (driver, { tripId }) => driver.ok.post(`/trips/${tripId}/cancel`),
+  ],
+  [
+    'a departure',
+    () => (server.clock.set('2027-01-10T07:30'), server.runTimedJobs()),
+  ],
+])(
+  'shows the driver as they stood at %s, until their account is deleted',
+  async (_, close) => {
+    const [driver, rider] = [await signUpDriver(server), await signUp(server)];
+    const jpeg = await sharp({
+      create: { width: 8, height: 8, channels: 3, background: 'red' },
+    })
+      .jpeg()
+      .toBuffer();
+    const setPhoto = () =>
+      driver.put('/me/photo').attach('photo', jpeg, 'me.jpg');
+    const { photoUrl } = (await setPhoto()).body;
+    await close(driver, await rider.ask(await driver.publish()));
+    server.clock.set('2027-01-10T09:00');
+    const shown = async () =>
+      (await itemsAt(rider, '/trips', { scope: 'past' }))[0].driver;
+    const then = {
+      id: driver.id,
+      displayName: 'Karim',
+      gender: 'male',
+      tripsCompleted: 0,
+    };
+    expect(await shown()).toEqual({ ...then, photoUrl });
+
+    const later = await driver.publish({ departAt: '2027-01-10T09:15' });
+    await driver.ok.post(`/trips/${later.id}/start`);
+    await driver.ok.post(`/trips/${later.id}/end`);
+    await driver.ok.patch('/me', { displayName: 'Kimo' });
+    await setPhoto().expect(200);
+    expect(await shown()).toEqual(then);
+    const listed = [
+      await rider.ok.put(`/trusted/${driver.id}`),
+      await itemsAt(rider, '/trusted'),
+      await rider.ok.put(`/blocks/${driver.id}`),
+      await itemsAt(rider, '/blocks'),
+    ];
+    expect(JSON.stringify(listed)).not.toMatch(/"tripsCompleted":1|photoUrl/);
+
+    await driver.ok.delete('/me');
+    expect((await shown()).displayName).toBe('');
+  },
+);
 
 it('decides who sees an offer alike in SQL and in the pure rule', async () => {
   const db = server.app.get(Database);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
-import { HOUR } from '@carpool/common';
+import { HOUR, TRIP_SCOPES } from '@carpool/common';
 import { CAR, MAADI, signUp, signUpDriver } from './support/people.ts';
+import { circleOf } from './support/circles.ts';
 import { useServer } from './support/use-server.ts';
 
 const server = useServer();
@@ -240,17 +241,29 @@ describe('running', () => {
 
     server.clock.advance(6 * HOUR);
     expect((await rider.ok.get(path)).status).toBe('completed');
+    const { id } = await circleOf(driver, rider);
+    const next = await driver.publish({ departAt: '2027-01-11T07:30' });
+    await rider.ask(next);
+    const counts = async () =>
+      [
+        await driver.ok.patch('/me', { theme: 'dark' }),
+        await rider.ok.get('/me'),
+        (await rider.ok.get(path)).driver,
+        (await leftBehind.search({ date: '2027-01-11T07:30' })).find(
+          (found) => found.id === next.id,
+        ).driver,
+        (await driver.ok.get('/requests', { tripId: next.id })).items[0]
+          .passenger,
+        (await driver.ok.get(`/circles/${id}/members`)).items[1],
+        await leftBehind.ok.get('/me'),
+      ].map(({ tripsCompleted }) => tripsCompleted);
+    expect(await counts()).toEqual([1, 1, 1, 1, 1, 1, 0]);
     await Promise.all([
       server.runTimedJobs(),
       server.runTimedJobs(),
       driver.ok.post(`${path}/end`),
     ]);
-    const counts = await Promise.all(
-      [driver, rider, leftBehind].map((person) => person.ok.get('/me')),
-    );
-    expect(counts.map(({ tripsCompleted }) => tripsCompleted)).toEqual([
-      1, 1, 0,
-    ]);
+    expect(await counts()).toEqual([1, 1, 1, 1, 1, 1, 0]);
   });
 
   it('is cancelled 3 h after a departure that never came, with one notice', async () => {
@@ -287,6 +300,40 @@ describe('My Trips', () => {
     expect((await rider.ok.get(`/requests/${request.id}`)).trip).toMatchObject(
       frozen,
     );
+  });
+
+  it('moves a request from Upcoming when its trip starts without it, and to Active if it is accepted', async () => {
+    const { driver, trip, path } = await bookedTrip();
+    const waiting = await signUp(server);
+    const request = await waiting.ask(trip);
+    const tabs = () =>
+      Promise.all(TRIP_SCOPES.map((scope) => idsIn(waiting, scope)));
+    server.clock.set('2027-01-10T07:00');
+    expect(await tabs()).toEqual([[trip.id], [], []]);
+    await driver.ok.post(`${path}/start`);
+    expect(await tabs()).toEqual([[], [], [trip.id]]);
+    await driver.accept(request);
+    expect(await tabs()).toEqual([[], [trip.id], []]);
+  });
+
+  it('fills each page, however many trips of another tab lie between', async () => {
+    const driver = await signUpDriver(server);
+    const publishAt = (time) =>
+      driver.publish({ departAt: `2027-01-10T${time}` });
+    const past = [await publishAt('06:10'), await publishAt('06:20')];
+    await Promise.all(Array.from({ length: 30 }, () => publishAt('09:40')));
+    server.clock.set('2027-01-10T09:30');
+    const first = await driver.ok.get('/trips', { scope: 'past', limit: 1 });
+    const second = await driver.ok.get('/trips', {
+      scope: 'past',
+      limit: 1,
+      cursor: first.nextCursor,
+    });
+    expect([first.items, second.items]).toMatchObject([
+      [{ id: past[1].id }],
+      [{ id: past[0].id }],
+    ]);
+    expect(second.nextCursor).toBeUndefined();
   });
 
   it('pages through trips driven and ridden as one list', async () => {

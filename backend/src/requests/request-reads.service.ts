@@ -1,12 +1,16 @@
 import {
-  holdsSeat,
+  checkMayListRiders,
+  HELD_STATUSES,
   type IncomingRequest,
+  type Instant,
   isPartyTo,
   type Page,
   presentRequest,
   presentRiders,
   refuse,
   type RequestSource,
+  type RequestTab,
+  requestTabOf,
   type RiderTies,
   type SeatRequest,
   type TripRider,
@@ -14,17 +18,32 @@ import {
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database, type Sql } from '../core/database/database.ts';
-import { byInstant, toPage } from '../core/http/page.dto.ts';
-import { requestStatusSql } from '../trips/deadlines.sql.ts';
+import { Database, type Sql, sqlInstant } from '../core/database/database.ts';
+import {
+  mayBeUnfinishedSql,
+  mayHaveStartedSql,
+  requestStatusSql,
+} from '../core/deadlines.sql.ts';
+import { byInstant } from '../core/http/page.dto.ts';
 import { loadRiderTies } from '../trips/rider-ties.ts';
 import { SeatRequestEntity } from '../trips/seat-request.entity.ts';
+import { siftedPage } from '../trips/sifted-page.ts';
 import { TripEntity } from '../trips/trip.entity.ts';
 import { TripReadsService } from '../trips/trip-reads.service.ts';
 import { ViewersService } from '../trust/viewers.service.ts';
-import { UserEntity } from '../users/user.entity.ts';
+import { personSql } from '../users/person.sql.ts';
 import type { IncomingRequestsDto } from './dto/request.dto.ts';
-import { isInTabSql } from './incoming.sql.ts';
+
+/** The rows that a tab can hold, so that an index skips years of others. `requestTabOf` decides. */
+function withinReach(tab: RequestTab, now: Instant): Sql {
+  const departAt = sql`r.depart_at`;
+  const notLongGone = mayBeUnfinishedSql(departAt, now);
+  return {
+    pending: sql`r.status = 'pending' and ${notLongGone}`,
+    accepted: sql`r.status = any(${HELD_STATUSES}) and ${notLongGone}`,
+    history: sql`(r.reason is not null or ${mayHaveStartedSql(departAt, now)})`,
+  }[tab];
+}
 
 @Injectable()
 export class RequestReadsService {
@@ -36,60 +55,65 @@ export class RequestReadsService {
   ) {}
 
   async get(readerId: string, id: string): Promise<SeatRequest> {
-    const [source] = await this.select(sql`r.id = ${id}`);
+    const now = this.clock.now();
+    const [source] = await this.select(sql`r.id = ${id}`, now);
     if (!source || !isPartyTo(source.request, readerId)) refuse('not_found');
-    return presentRequest(source, readerId, this.clock.now());
+    return presentRequest(source, readerId, now);
   }
 
-  /** Two queries, however long the page. */
   async listIncoming(
     driverId: string,
     query: IncomingRequestsDto,
   ): Promise<Page<IncomingRequest>> {
     const now = this.clock.now();
-    const { tripId, status, tab } = query;
+    const { tripId, status } = query;
+    const tab = query.tab ?? (status === 'pending' ? status : undefined);
     const direction = tab === 'history' ? 'desc' : 'asc';
-    const paging = byInstant(query, 'r.depart_at', 'r.id', direction);
-    const sources = await this.select(sql`
-      r.driver_id = ${driverId} and ${paging.afterCursor}
+    const narrowed = sql`r.driver_id = ${driverId}
       and ${tripId ? sql`r.trip_id = ${tripId}` : sql`true`}
       and ${status ? sql`${requestStatusSql(now)} = ${status}` : sql`true`}
-      and ${status === 'pending' ? isInTabSql(status, now) : sql`true`}
-      and ${tab ? isInTabSql(tab, now) : sql`true`}
-      ${paging.orderAndLimit}`);
+      and ${tab ? withinReach(tab, now) : sql`true`}`;
+    const { items, nextCursor } = await siftedPage(query, {
+      fetch: (page) => {
+        const paging = byInstant(page, 'r.depart_at', 'r.id', direction);
+        return this.select(
+          sql`${narrowed} and ${paging.afterCursor} ${paging.orderAndLimit}`,
+          now,
+        );
+      },
+      cursorOf: ({ request }) => ({ key: request.departAt, id: request.id }),
+      present: (source) => presentRequest(source, driverId, now),
+      belongs: (request) => !tab || requestTabOf(request) === tab,
+    });
     const tiesByRider = await loadRiderTies(
       this.db,
       driverId,
-      sources.map(({ passenger }) => passenger.id),
+      items.map(({ passengerId }) => passengerId),
     );
-    return toPage(
-      sources,
-      query,
-      ({ request }) => ({ key: request.departAt, id: request.id }),
-      (source) => ({
-        ...presentRequest(source, driverId, now),
-        ...(tiesByRider.get(source.passenger.id) as RiderTies),
-      }),
-    );
+    return {
+      items: items.map((request) => ({
+        ...request,
+        ...(tiesByRider.get(request.passengerId) as RiderTies),
+      })),
+      nextCursor,
+    };
   }
 
   async listRiders(readerId: string, tripId: string): Promise<TripRider[]> {
-    const { driverId, myRequest } = await this.trips.get(readerId, tripId);
-    const isAboard =
-      driverId === readerId || (myRequest && holdsSeat(myRequest));
-    if (!isAboard) refuse('forbidden');
+    checkMayListRiders(await this.trips.get(readerId, tripId), readerId);
+    const now = this.clock.now();
     return presentRiders(
-      await this.select(sql`r.trip_id = ${tripId} and r.reason is null`),
+      await this.select(sql`r.trip_id = ${tripId} and r.reason is null`, now),
       await this.viewers.get(readerId),
-      this.clock.now(),
+      now,
     );
   }
 
-  private select(condition: Sql): Promise<RequestSource[]> {
+  private select(condition: Sql, now: Instant): Promise<RequestSource[]> {
     return this.db.rows(sql`
       select ${this.db.object(SeatRequestEntity, 'r')} as request,
         ${this.db.object(TripEntity, 't')} as trip,
-        ${this.db.object(UserEntity, 'u')} as passenger
+        ${personSql('u', sqlInstant(now))} as passenger
       from seat_request r
       join trip t on t.id = r.trip_id
       join app_user u on u.id = r.passenger_id

@@ -95,7 +95,7 @@ export class ScheduleReadsService {
     const now = this.clock.now();
     const paging = byInstant(page, 't.depart_at', 't.id', 'asc');
     const rows = await this.db.rows<TripRow>(sql`
-      select ${tripRowColumns(this.db, driverId)} from trip t
+      select ${tripRowColumns(this.db, driverId, sqlInstant(now))} from trip t
       where t.schedule_id = ${id} and t.status <> 'cancelled'
         and t.local_date >= ${toCairo(now).localDate}
         and t.depart_at > ${sqlInstant(now)} and ${paging.afterCursor}

@@ -83,6 +83,7 @@ export class SearchService implements OnModuleInit {
         afterGap: after.key,
         afterId: after.id,
         rowLimit: limit + 1,
+        now,
       });
       rides.push(...findRides(candidates, search, viewerId, now));
       const last = candidates[limit];

@@ -18,6 +18,7 @@ export const SEARCH_PARAMETERS = {
   afterGap: 'float8',
   afterId: 'uuid',
   rowLimit: 'int',
+  now: 'float8',
 };
 
 export type SearchParameter = keyof typeof SEARCH_PARAMETERS;
@@ -29,7 +30,7 @@ export function searchSql(
   const { viewerId } = given;
   const gap = sql`abs(round(date_part('epoch', t.depart_at) * 1000) - ${given.wantedAt})`;
   return sql`
-    select ${tripRowColumns(db, viewerId)}
+    select ${tripRowColumns(db, viewerId, sql`to_timestamp(${given.now} / 1000)`)}
     from trip t, (select ${given.fromLat} from_lat, ${given.fromLng} from_lng,
       ${given.toLat} to_lat, ${given.toLng} to_lng) wanted
     where ${isCandidateSql(viewerId, 'wanted', given.cellPairs, given.circlesOnly)}

@@ -2,13 +2,13 @@ import { recordDeadlines } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database } from '../core/database/database.ts';
-import { Jobs } from '../core/jobs.ts';
+import { Database, sqlInstant } from '../core/database/database.ts';
 import {
   hasLapsedSql,
   hasOverrunSql,
   isAbandonedSql,
-} from './deadlines.sql.ts';
+} from '../core/deadlines.sql.ts';
+import { Jobs } from '../core/jobs.ts';
 import { LedgerService } from './ledger.service.ts';
 
 const BATCH = 100;
@@ -42,7 +42,7 @@ export class DeadlinesJob {
     const now = this.clock.now();
     return this.db.rows(sql`
       select t.id, t.driver_id as "driverId" from trip t where ${isAbandonedSql(now)}
-      union all select t.id, t.driver_id from trip t where ${hasOverrunSql(now)}
+      union all select t.id, t.driver_id from trip t where ${hasOverrunSql(sqlInstant(now))}
       union all select r.trip_id, r.driver_id from seat_request r where ${hasLapsedSql(now)}
       limit ${BATCH}`);
   }

@@ -35,7 +35,10 @@ export class LedgerLoader {
       select ${this.db.columns(TripEntity, 't')} from trip t
       where t.id = any(${sqlIds(allTripIds)})`);
     const people = await this.viewers.load(
-      new Set([...userIds, ...requests.map((r) => r.passengerId)]),
+      new Set([
+        ...userIds,
+        ...requests.flatMap((r) => [r.passengerId, r.driverId]),
+      ]),
     );
     return { people, trips, requests };
   }

@@ -1,25 +1,29 @@
 import type {
+  PersonRecord,
   RequestRecord,
   TripRecord,
   TripSource,
-  UserRecord,
 } from '@carpool/common';
 import { sql } from 'kysely';
 import type { Database, Sql } from '../core/database/database.ts';
-import { UserEntity } from '../users/user.entity.ts';
+import { personSql } from '../users/person.sql.ts';
 import { SeatRequestEntity } from './seat-request.entity.ts';
 import { TripEntity } from './trip.entity.ts';
 
 export type TripRow = TripRecord & {
-  driver: UserRecord;
+  driver: PersonRecord;
   /** Oldest first. */
   myRequests: RequestRecord[] | null;
 };
 
 /** Selects a `TripRow` for each trip `t`: all that showing it to the reader takes. */
-export function tripRowColumns(db: Database, readerId: Sql | string): Sql {
+export function tripRowColumns(
+  db: Database,
+  readerId: Sql | string,
+  now: Sql,
+): Sql {
   return sql`${db.columns(TripEntity, 't')},
-    (select ${db.object(UserEntity, 'u')} from app_user u where u.id = t.driver_id) as driver,
+    (select ${personSql('u', now)} from app_user u where u.id = t.driver_id) as driver,
     (select json_agg(${db.object(SeatRequestEntity, 'mine')} order by mine.created_at, mine.id)
       from seat_request mine
       where mine.trip_id = t.id and mine.passenger_id = ${readerId}) as "myRequests"`;

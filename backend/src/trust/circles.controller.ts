@@ -1,4 +1,4 @@
-import type { Circle, Invitation, ListedPerson, Page } from '@carpool/common';
+import type { Circle, CircleMember, Invitation, Page } from '@carpool/common';
 import {
   Body,
   Controller,
@@ -72,7 +72,7 @@ export class CirclesController {
     @CallerId() userId: string,
     @IdParam() id: string,
     @Query() page: PageDto,
-  ): Promise<Page<ListedPerson>> {
+  ): Promise<Page<CircleMember>> {
     return this.circles.members(userId, id, page);
   }
 

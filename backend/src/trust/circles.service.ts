@@ -2,28 +2,46 @@ import { randomInt } from 'node:crypto';
 import {
   checkRoomFor,
   type Circle,
+  checkRunsCircle,
+  type CircleMember,
   type CircleRecord,
+  codeAdmits,
+  heirAmong,
   type Invitation,
   INVITE_CODE_DIGITS,
-  type ListedPerson,
+  type Membership,
+  membersHiddenFrom,
   type Page,
   presentCircle,
+  presentPerson,
   refuse,
+  withNewCode,
+  withoutMember,
 } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database, type Sql, sqlInstant } from '../core/database/database.ts';
+import {
+  Database,
+  type Sql,
+  sqlIds,
+  sqlInstant,
+} from '../core/database/database.ts';
 import type { PageDto } from '../core/http/page.dto.ts';
 import { newId } from '../core/ids.ts';
 import { UsersService } from '../users/users.service.ts';
 import { CircleMemberEntity } from './circle-member.entity.ts';
 import { CircleEntity } from './circle.entity.ts';
 import { pageOfPeople } from './people-lists.ts';
-import { blockedIdsOf, circleIdsOf } from './visibility.sql.ts';
+import { ViewersService } from './viewers.service.ts';
+import { circleIdsOf } from './visibility.sql.ts';
 
-type CircleRow = CircleRecord & { memberCount: number; isMember: boolean };
+type CircleRow = CircleRecord & {
+  memberCount: number;
+  isMember: boolean;
+  isBlockedByOwner: boolean;
+};
 
 function newInviteCode(): string {
   return String(randomInt(10 ** INVITE_CODE_DIGITS)).padStart(
@@ -40,6 +58,7 @@ export class CirclesService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly users: UsersService,
+    private readonly viewers: ViewersService,
   ) {}
 
   async list(userId: string): Promise<Circle[]> {
@@ -51,23 +70,21 @@ export class CirclesService {
   }
 
   async get(userId: string, id: string): Promise<Circle> {
-    const [circle] = await this.select(userId, sql`c.id = ${id}`);
-    return circle?.isMember
-      ? presentCircle(circle, userId)
-      : refuse('not_found');
+    return presentCircle(await this.joined(userId, id), userId);
   }
 
-  /** A block hides two members from each other, but no one from the owner, who may need to remove them. */
   async members(
     userId: string,
     id: string,
     page: PageDto,
-  ): Promise<Page<ListedPerson>> {
-    const { ownerId } = await this.get(userId, id);
+  ): Promise<Page<CircleMember>> {
+    const hiddenIds = membersHiddenFrom(
+      await this.joined(userId, id),
+      await this.viewers.get(userId),
+    );
     const ties = sql`select user_id, created_at from circle_member
-      where circle_id = ${id}
-        and (${ownerId === userId} or user_id <> all(${blockedIdsOf(sql`${userId}`)}))`;
-    return pageOfPeople(this.db, ties, page);
+      where circle_id = ${id} and user_id <> all(${sqlIds(hiddenIds)})`;
+    return pageOfPeople(this.db, ties, page, presentPerson, this.clock.now());
   }
 
   create(ownerId: string, name: string): Promise<Circle> {
@@ -86,15 +103,24 @@ export class CirclesService {
     });
   }
 
-  /** To someone whom its owner removed or blocked, a code is like any unknown one. */
-  async lookUp(userId: string, inviteCode: string): Promise<Invitation> {
-    const [circle] = await this.select(
+  /** The circle that a code would let this user into. */
+  async findByCode(
+    userId: string,
+    inviteCode: string,
+  ): Promise<CircleRow | undefined> {
+    const circles = await this.select(
       userId,
-      sql`c.invite_code = ${inviteCode} and ${userId} <> all(c.removed_ids)
-        and not exists (select from block where blocker_id = c.owner_id and blocked_id = ${userId})`,
+      sql`c.invite_code = ${inviteCode}`,
     );
+    return circles.find(({ isBlockedByOwner, ...circle }) =>
+      codeAdmits(circle, { id: userId, isBlockedByOwner }),
+    );
+  }
+
+  async lookUp(userId: string, inviteCode: string): Promise<Invitation> {
     const { id, name, memberCount, isMember } =
-      circle ?? refuse('unknown_invite_code');
+      (await this.findByCode(userId, inviteCode)) ??
+      refuse('unknown_invite_code');
     return { id, name, memberCount, isMember };
   }
 
@@ -110,36 +136,42 @@ export class CirclesService {
   }
 
   rename(userId: string, id: string, name: string): Promise<Circle> {
-    return this.change(userId, id, sql`name = ${name}`);
+    return this.change(userId, id, (circle) => ({ ...circle, name }));
   }
 
   renewCode(userId: string, id: string): Promise<Circle> {
-    return this.change(
-      userId,
-      id,
-      sql`invite_code = ${newInviteCode()}, removed_ids = '{}'`,
+    return this.change(userId, id, (circle) =>
+      withNewCode(circle, newInviteCode()),
     );
   }
 
   /** Taken after users, schedules and trips. */
-  async lock(userId: string, id: string): Promise<Circle> {
+  async lock(userId: string, id: string): Promise<CircleRecord> {
     await this.db.rows(sql`select from circle where id = ${id} for update`);
-    return this.get(userId, id);
+    return this.joined(userId, id);
   }
 
-  async lockOwn(userId: string, id: string): Promise<Circle> {
+  async lockOwn(userId: string, id: string): Promise<CircleRecord> {
     const circle = await this.lock(userId, id);
-    return circle.ownerId === userId ? circle : refuse('forbidden');
+    checkRunsCircle(circle, userId);
+    return circle;
   }
 
-  /** An owner's circle passes to its longest-standing member, or ends with them. It must be locked. */
-  async leave(userId: string, { id, ownerId }: Circle): Promise<void> {
+  /** The circle must be locked. */
+  async leave(
+    userId: string,
+    { id, ownerId }: Pick<CircleRecord, 'id' | 'ownerId'>,
+  ): Promise<void> {
     await this.em.nativeDelete(CircleMemberEntity, { circleId: id, userId });
     if (ownerId !== userId) return;
-    const [heirId] = await this.db.ids(sql`
-      select m.user_id as id from circle_member m join app_user u on u.id = m.user_id
-      where m.circle_id = ${id}
-      order by u.suspended_at is not null, m.created_at, m.user_id limit 1`);
+    const heirId = heirAmong(
+      await this.db.rows<Membership>(sql`
+        select m.user_id as "userId",
+          date_part('epoch', m.created_at) * 1000 as "joinedAt",
+          date_part('epoch', u.suspended_at) * 1000 as "suspendedAt"
+        from circle_member m join app_user u on u.id = m.user_id
+        where m.circle_id = ${id}`),
+    );
     if (heirId)
       await this.em.nativeUpdate(CircleEntity, id, { ownerId: heirId });
     else await this.remove(id);
@@ -154,14 +186,13 @@ export class CirclesService {
   }
 
   /** Returns false for someone who was no member. The circle must be locked. */
-  async expel(userId: string, id: string): Promise<boolean> {
+  async expel(userId: string, circle: CircleRecord): Promise<boolean> {
     const wasMember = await this.em.nativeDelete(CircleMemberEntity, {
-      circleId: id,
+      circleId: circle.id,
       userId,
     });
     if (!wasMember) return false;
-    await this.db.rows(sql`
-      update circle set removed_ids = removed_ids || ${userId}::uuid where id = ${id}`);
+    await this.db.save(CircleEntity, [withoutMember(circle, userId)]);
     return true;
   }
 
@@ -174,12 +205,21 @@ export class CirclesService {
     return memberIds;
   }
 
-  private change(userId: string, id: string, columns: Sql): Promise<Circle> {
+  private change(
+    userId: string,
+    id: string,
+    rule: (circle: CircleRecord) => CircleRecord,
+  ): Promise<Circle> {
     return this.db.transact(async () => {
-      await this.lockOwn(userId, id);
-      await this.db.rows(sql`update circle set ${columns} where id = ${id}`);
+      await this.db.save(CircleEntity, [rule(await this.lockOwn(userId, id))]);
       return this.get(userId, id);
     });
+  }
+
+  /** To an outsider, a circle is absent. */
+  private async joined(userId: string, id: string): Promise<CircleRow> {
+    const [circle] = await this.select(userId, sql`c.id = ${id}`);
+    return circle?.isMember ? circle : refuse('not_found');
   }
 
   private async addMember(userId: string, id: string): Promise<Circle> {
@@ -197,7 +237,8 @@ export class CirclesService {
     return this.db.rows(sql`
       select ${this.db.columns(CircleEntity, 'c')},
         (select count(*)::int from circle_member where circle_id = c.id) as "memberCount",
-        exists (select from circle_member where circle_id = c.id and user_id = ${readerId}) as "isMember"
+        exists (select from circle_member where circle_id = c.id and user_id = ${readerId}) as "isMember",
+        exists (select from block where blocker_id = c.owner_id and blocked_id = ${readerId}) as "isBlockedByOwner"
       from circle c where ${condition} order by c.id`);
   }
 }

@@ -1,14 +1,17 @@
-import { INVITE_GUESSES, inviteCodeField, refuse } from '@carpool/common';
+import { countInviteTry, inviteCodeField } from '@carpool/common';
+import { EntityManager } from '@mikro-orm/core';
 import {
   type CanActivate,
   type ExecutionContext,
   Injectable,
 } from '@nestjs/common';
 import type { Request } from 'express';
-import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database, sqlInstant } from '../core/database/database.ts';
+import { Database } from '../core/database/database.ts';
 import { callerOf } from '../core/http/access.ts';
+import { UsersService } from '../users/users.service.ts';
+import { CirclesService } from './circles.service.ts';
+import { InviteGuessesEntity } from './invite-guesses.entity.ts';
 
 /**
  * Limits unknown invite codes. It is a guard because those run before a call's
@@ -17,28 +20,32 @@ import { callerOf } from '../core/http/access.ts';
 @Injectable()
 export class InviteGuessesGuard implements CanActivate {
   constructor(
+    private readonly em: EntityManager,
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
+    private readonly circles: CirclesService,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const { body } = context.switchToHttp().getRequest<Request>();
     const inviteCode = inviteCodeField.parse(body?.inviteCode).value;
-    // The DTO refuses it, with the cause.
-    if (!inviteCode) return true;
+    // Without one the DTO refuses the call, and names the cause.
+    if (inviteCode)
+      await this.count(callerOf(context)?.userId as string, inviteCode);
+    return true;
+  }
 
-    const now = this.clock.now();
-    const isStale = sql`g.since <= ${sqlInstant(now - INVITE_GUESSES.within)}`;
-    // One statement checks and counts, so that guesses made at once can't pass together.
-    const allowed = await this.db.ids(sql`
-      insert into invite_guesses as g (user_id, guesses, since)
-      select ${callerOf(context)?.userId}::uuid, 1 - count(*), ${sqlInstant(now)}
-      from circle where invite_code = ${inviteCode}
-      on conflict (user_id) do update set
-        guesses = excluded.guesses + case when ${isStale} then 0 else g.guesses end,
-        since = case when ${isStale} or g.guesses = 0 then excluded.since else g.since end
-      where ${isStale} or g.guesses < ${INVITE_GUESSES.max}
-      returning user_id as id`);
-    return allowed.length > 0 || refuse('too_many_guesses');
+  /** Under the user's lock, so that guesses made at once can't pass together. */
+  private count(userId: string, inviteCode: string): Promise<void> {
+    return this.db.transact(async () => {
+      await this.users.lock([userId]);
+      const counted = countInviteTry(
+        await this.em.findOne(InviteGuessesEntity, { userId }),
+        Boolean(await this.circles.findByCode(userId, inviteCode)),
+        this.clock.now(),
+      );
+      await this.em.upsert(InviteGuessesEntity, { userId, ...counted });
+    });
   }
 }

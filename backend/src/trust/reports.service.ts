@@ -1,6 +1,5 @@
 import {
-  DAY,
-  refuse,
+  newReport,
   type ReportInput,
   type ReportRecord,
   REPORTS_PER_DAY,
@@ -36,24 +35,18 @@ export class ReportsService {
   file(reporterId: string, input: ReportInput): Promise<ReportRecord> {
     return this.db.transact(async () => {
       const reported = await this.users.lockWithOther(reporterId, input.userId);
-      if (!reported.phone) refuse('not_found');
-      const now = this.clock.now();
-      const today = await this.em.count(ReportEntity, {
-        reporterId,
-        createdAt: { $gt: now - DAY },
-      });
-      if (today >= REPORTS_PER_DAY) {
-        refuse('too_many_reports', { max: REPORTS_PER_DAY });
-      }
-      const report = {
-        id: newId(),
-        reporterId,
-        reportedId: reported.id,
-        reason: input.reason,
-        message: input.message ?? '',
-        createdAt: now,
-        closedAt: null,
-      };
+      const earlier = await this.em.find(
+        ReportEntity,
+        { reporterId },
+        { orderBy: { createdAt: 'desc' }, limit: REPORTS_PER_DAY },
+      );
+      const report = newReport(
+        newId(),
+        { id: reporterId, earlier },
+        reported,
+        input,
+        this.clock.now(),
+      );
       await this.em.insert(ReportEntity, report);
       return report;
     });

@@ -1,8 +1,8 @@
 import {
   type ListedPerson,
   type Page,
-  type Person,
-  presentPerson,
+  type NamedPerson,
+  presentName,
 } from '@carpool/common';
 import { Controller, Delete, Get, HttpCode, Put, Query } from '@nestjs/common';
 import { CallerId } from '../core/http/access.ts';
@@ -29,8 +29,8 @@ export class TiesController {
   async trust(
     @CallerId() driverId: string,
     @IdParam('userId') riderId: string,
-  ): Promise<Person> {
-    return presentPerson(await this.ties.trust(driverId, riderId));
+  ): Promise<NamedPerson> {
+    return presentName(await this.ties.trust(driverId, riderId));
   }
 
   /** Stops trusting a rider. Their seats stay. */

@@ -1,7 +1,9 @@
 import {
+  checkMayTrust,
+  checkSomeoneElse,
   type ListedPerson,
   type Page,
-  refuse,
+  presentName,
   type UserRecord,
 } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
@@ -32,20 +34,19 @@ export class TiesService {
   trusted(driverId: string, page: PageDto): Promise<Page<ListedPerson>> {
     const ties = sql`select rider_id as user_id, created_at
       from trusted_rider where driver_id = ${driverId}`;
-    return pageOfPeople(this.db, ties, page);
+    return pageOfPeople(this.db, ties, page, presentName, this.clock.now());
   }
 
   blocked(blockerId: string, page: PageDto): Promise<Page<ListedPerson>> {
     const ties = sql`select blocked_id as user_id, created_at
       from block where blocker_id = ${blockerId}`;
-    return pageOfPeople(this.db, ties, page);
+    return pageOfPeople(this.db, ties, page, presentName, this.clock.now());
   }
 
   trust(driverId: string, riderId: string): Promise<UserRecord> {
     return this.db.transact(async () => {
       const rider = await this.users.lockWithOther(driverId, riderId);
-      const { blockedIds } = await this.viewers.get(driverId);
-      if (!rider.phone || blockedIds.includes(riderId)) refuse('not_found');
+      checkMayTrust(await this.viewers.get(driverId), rider);
       await this.db.rows(sql`
         insert into trusted_rider (driver_id, rider_id, created_at)
         values (${driverId}, ${riderId}, ${sqlInstant(this.clock.now())})
@@ -60,6 +61,7 @@ export class TiesService {
 
   /** It ends trust both ways. The seats between them are the caller's to cancel. */
   async block(blockerId: string, blockedId: string): Promise<UserRecord> {
+    checkSomeoneElse(blockerId, blockedId);
     const blocked = await this.users.lockWithOther(blockerId, blockedId);
     await this.db.rows(sql`
       insert into block (blocker_id, blocked_id, created_at)

@@ -1,10 +1,12 @@
 import { createHmac } from 'node:crypto';
+import { mustKeepNumber, type UserRecord } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { AppConfig } from '../core/config.ts';
 import { Database, sqlIds } from '../core/database/database.ts';
 import { FormerNumberEntity } from './former-number.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 /** Keeps a block or a suspension from being shed by deleting the account. */
 @Injectable()
@@ -37,10 +39,17 @@ export class FormerNumbersService {
   /** Drops those of these users' numbers that no block and no suspension needs any more. */
   async forgetUnneeded(userIds: string[]): Promise<void> {
     if (userIds.length === 0) return;
-    await this.db.rows(sql`
-      delete from former_number f using app_user u
-      where u.id = any(${sqlIds(userIds)}) and u.id = f.user_id and u.suspended_at is null
-        and not exists (select from block where blocked_id = f.user_id)`);
+    const accounts = await this.db.rows<
+      UserRecord & { isBlocked: boolean }
+    >(sql`
+      select ${this.db.columns(UserEntity, 'u')},
+        exists (select from block where blocked_id = u.id) as "isBlocked"
+      from app_user u where u.id = any(${sqlIds(userIds)})`);
+    await this.em.nativeDelete(FormerNumberEntity, {
+      userId: accounts
+        .filter((account) => !mustKeepNumber(account))
+        .map(({ id }) => id),
+    });
   }
 
   /** Keyed, since a plain hash of a mobile number is reversed by trying them all. */

@@ -1,6 +1,8 @@
 import {
+  checkMaySignIn,
   givenValues,
   type Instant,
+  isClosedAccount,
   newUser,
   type ProfileInput,
   refuse,
@@ -13,17 +15,17 @@ import {
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Clock } from '../core/clock.ts';
-import { Database, type Sql, sqlIds } from '../core/database/database.ts';
+import {
+  Database,
+  type Sql,
+  sqlIds,
+  sqlInstant,
+} from '../core/database/database.ts';
 import { newId } from '../core/ids.ts';
 import { actingUserId } from './acting-user.ts';
 import { FormerNumbersService } from './former-numbers.service.ts';
+import { tripsCompletedSql } from './person.sql.ts';
 import { UserEntity } from './user.entity.ts';
-
-/** The account is deleted or suspended. */
-export function isClosedSql(alias: string): Sql {
-  const user = sql.raw(alias);
-  return sql`(${user}.phone is null or ${user}.suspended_at is not null)`;
-}
 
 @Injectable()
 export class UsersService {
@@ -47,19 +49,18 @@ export class UsersService {
     return user;
   }
 
-  findByPhone(phone: string): Promise<UserRecord | null> {
-    return this.em.findOne(UserEntity, { phone });
+  async findByPhone(phone: string): Promise<UserRecord | undefined> {
+    return (await this.select(sql`u.phone = ${phone}`))[0];
   }
 
   /** Call it in the transaction that opens the session, which a suspension then waits for. */
   async checkMaySignIn(phone: string): Promise<void> {
-    const accounts = await this.db.rows<{ isSuspended: boolean }>(sql`
-      select suspended_at is not null as "isSuspended" from app_user
-      where phone = ${phone} or id = ${await this.formerNumbers.userIdOf(phone)}
-      for share`);
-    if (accounts.some(({ isSuspended }) => isSuspended)) {
-      refuse('account_suspended');
-    }
+    checkMaySignIn(
+      await this.db.rows<UserRecord>(sql`
+        select ${this.db.columns(UserEntity, 'u')} from app_user u
+        where phone = ${phone} or id = ${await this.formerNumbers.userIdOf(phone)}
+        for share`),
+    );
   }
 
   async get(id: string): Promise<UserRecord> {
@@ -68,18 +69,16 @@ export class UsersService {
 
   async byIds(ids: string[]): Promise<Map<string, UserRecord>> {
     if (ids.length === 0) return new Map();
-    const users = await this.db.rows<UserRecord>(sql`
-      select ${this.db.columns(UserEntity, 'u')}
-      from app_user u where u.id = any(${sqlIds(ids)})`);
+    const users = await this.select(sql`u.id = any(${sqlIds(ids)})`);
     return new Map(users.map((user) => [user.id, user]));
   }
 
   update(id: string, patch: Partial<ProfileInput>): Promise<UserRecord> {
     return this.db.transact(async () => {
       await this.lock([id]);
-      const user = { ...(await this.get(id)), ...givenValues(patch) };
-      await this.db.save(UserEntity, [user]);
-      return user;
+      const stored = await this.em.findOneOrFail(UserEntity, id);
+      await this.db.save(UserEntity, [{ ...stored, ...givenValues(patch) }]);
+      return this.get(id);
     });
   }
 
@@ -94,18 +93,16 @@ export class UsersService {
    */
   async lock(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    const users = await this.db.rows<{ id: string; isClosed: boolean }>(sql`
-      select id, ${isClosedSql('app_user')} as "isClosed"
-      from app_user where id = any(${sqlIds(ids)})
+    const users = await this.db.rows<UserRecord>(sql`
+      select ${this.db.columns(UserEntity, 'u')}
+      from app_user u where id = any(${sqlIds(ids)})
       order by id for no key update`);
-    if (users.some(({ id, isClosed }) => isClosed && id === actingUserId())) {
-      refuse('unauthorized');
-    }
+    const acting = users.find(({ id }) => id === actingUserId());
+    if (acting && isClosedAccount(acting)) refuse('unauthorized');
   }
 
   /** For something that one user does about another. Returns the other. */
   async lockWithOther(userId: string, otherId: string): Promise<UserRecord> {
-    if (userId === otherId) refuse('not_yourself');
     await this.lock([userId, otherId]);
     return this.get(otherId);
   }
@@ -117,5 +114,21 @@ export class UsersService {
       update app_user u set trips_completed = u.trips_completed + done.trips
       from (select id, count(*) trips from unnest(${sqlIds(ids)}) id group by id) done
       where u.id = done.id`);
+  }
+
+  /** For showing. Their counts run ahead of the stored ones, so they must not be saved. */
+  private async select(condition: Sql): Promise<UserRecord[]> {
+    const now = sqlInstant(this.clock.now());
+    const rows = await this.db.rows<{
+      user: UserRecord;
+      tripsCompleted: number;
+    }>(sql`
+      select ${this.db.object(UserEntity, 'u')} as user,
+        ${tripsCompletedSql('u', now)} as "tripsCompleted"
+      from app_user u where ${condition}`);
+    return rows.map(({ user, tripsCompleted }) => ({
+      ...user,
+      tripsCompleted,
+    }));
   }
 }

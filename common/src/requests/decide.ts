@@ -5,8 +5,12 @@ import type { Ledger } from '../trips/ledger.ts';
 import { tell } from '../trips/notify.ts';
 import { freeSeats, holdsSeat, type RequestRecord } from '../trips/records.ts';
 import { checkStatus } from '../trips/run-trip.ts';
-import { closeRequest, isBookedElsewhere, takeSeats } from '../trips/seats.ts';
-import { isOfferedTo } from '../trust/visibility.ts';
+import {
+  closeRequest,
+  isBookedElsewhere,
+  isOpenTo,
+  takeSeats,
+} from '../trips/seats.ts';
 
 export const REOPEN_WITHIN = MINUTE;
 
@@ -83,8 +87,7 @@ const reopen: RequestRule = (ledger, userId, requestId) => {
   checkStatus(trip, 'scheduled', 'active');
   if (trip.departAt <= ledger.now) refuse('trip_departed');
   if (freeSeats(trip) === 0) refuse('trip_full');
-  const rider = ledger.person(passengerId);
-  if (rider.isClosed || !isOfferedTo(trip, rider)) refuse('unavailable');
+  if (!isOpenTo(ledger, trip, passengerId)) refuse('unavailable');
   if (isBookedElsewhere(ledger, passengerId, trip)) refuse('booked_elsewhere');
   const latest = ledger.requestsOf(passengerId, trip.id).at(-1);
   if (latest?.id !== requestId) refuse('already_requested');

@@ -22,6 +22,14 @@ export function weekdaysWithRoom(leg: OfferedLeg, seats: number): number[] {
   return leg.weekdays.filter((day) => (leg.freeByWeekday[day] ?? 0) >= seats);
 }
 
+export function mayAskWeekly(offer: ScheduleOffer): boolean {
+  return (
+    offer.state === 'running' &&
+    !offer.myStandingSeat &&
+    weekdaysWithRoom(offer, 1).length > 0
+  );
+}
+
 /** The return leg runs on some of these weekdays, and has room on all of those. */
 export function hasRoomToReturn(
   { returnLeg }: ScheduleOffer,

@@ -3,9 +3,14 @@ import type { Instant } from '../core/calendar.ts';
 import type { Point } from '../core/point.ts';
 import { refuse } from '../problems/refusal.ts';
 import type { Ledger } from '../trips/ledger.ts';
-import { presentRequest, type RequestSource } from '../trips/present.ts';
+import {
+  presentRequest,
+  type RequestSource,
+  type Trip,
+} from '../trips/present.ts';
 import { holdsSeat, type RequestStatus } from '../trips/records.ts';
 import { checkStatus, ownTrip } from '../trips/run-trip.ts';
+import { isAboard } from '../trips/standpoint.ts';
 import type { Viewer } from '../trust/visibility.ts';
 import type { Person } from '../users/user.ts';
 
@@ -30,7 +35,11 @@ function byPickupOrder(
   return a.pickupOrder - b.pickupOrder;
 }
 
-/** `sources` are requests on one trip, which the reader drives or holds a seat on. */
+export function checkMayListRiders(trip: Trip, readerId: string): void {
+  if (!isAboard(trip, readerId)) refuse('forbidden');
+}
+
+/** `sources` are requests on one trip, whose riders the reader may list. */
 export function presentRiders(
   sources: RequestSource[],
   reader: Pick<Viewer, 'id' | 'blockedIds'>,

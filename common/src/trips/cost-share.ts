@@ -2,3 +2,11 @@
 export function costShare(fuelCost: number, seatsTaken: number): number {
   return Math.ceil(fuelCost / (seatsTaken + 1));
 }
+
+/** EGP for one seat once this many more are taken. */
+export function shareWith(
+  trip: { fuelCost: number; seatsTaken: number },
+  moreSeats: number,
+): number {
+  return costShare(trip.fuelCost, trip.seatsTaken + moreSeats);
+}

@@ -6,6 +6,7 @@ import {
   type WallClock,
 } from '../core/calendar.ts';
 import { type Point, startOf } from '../core/point.ts';
+import { isDeleted } from '../users/account.ts';
 import {
   type Person,
   type PersonRecord,
@@ -13,10 +14,11 @@ import {
 } from '../users/user.ts';
 import type { TripVehicle } from '../vehicles/vehicle.ts';
 import { barToAsking } from './ask-again.ts';
-import { costShare } from './cost-share.ts';
+import { costShare, shareWith } from './cost-share.ts';
 import { requestAsOf, tripAsOf } from './deadlines.ts';
 import { toOffer } from './offer.ts';
 import {
+  type ClosedTrip,
   holdsSeat,
   isOver,
   type Offer,
@@ -25,7 +27,6 @@ import {
   type RequestStatus,
   type TripReason,
   type TripRecord,
-  type TripScope,
   type TripStatus,
 } from './records.ts';
 
@@ -86,7 +87,7 @@ function summariseTrip(trip: TripRecord): TripSummary {
     localTime: trip.localTime,
     seatsTaken: trip.seatsTaken,
     costShare: costShare(trip.fuelCost, trip.seatsTaken),
-    costShareIfJoined: costShare(trip.fuelCost, trip.seatsTaken + 1),
+    costShareIfJoined: shareWith(trip, 1),
     status: trip.status,
     reason: trip.reason ?? undefined,
     startedAt: optionalIso(trip.startedAt),
@@ -159,21 +160,23 @@ export function presentTrip(source: TripSource, now: Instant): Trip {
   );
 }
 
-/** For My Trips, where a closed request shows the trip as it stood then. */
-export function presentMyTrip(source: TripSource, now: Instant): Trip {
-  const request = myRequestAsOf(source, now);
-  const trip = request?.tripAtClose ?? tripAsOf(source.trip, now);
-  return presentAs(trip, source, request);
+/** A photo that was taken down, and the name of a deleted account, are gone from here too. */
+function driverAtClose(
+  driver: PersonRecord,
+  { driver: then }: ClosedTrip,
+): PersonRecord {
+  if (!then || isDeleted(driver)) return driver;
+  const photoId = then.photoId === driver.photoId ? then.photoId : null;
+  return { ...driver, ...then, photoId };
 }
 
-/** The tab of My Trips for a result of `presentMyTrip`. */
-export function scopeOf(trip: Trip, now: Instant): TripScope {
-  const request = trip.myRequest;
-  const isAhead = Date.parse(trip.departAt) > now;
-  if (request && !holdsSeat(request)) return isAhead ? 'upcoming' : 'past';
-  if (trip.status === 'cancelled') return isAhead ? 'upcoming' : 'past';
-  if (trip.status === 'scheduled') return 'upcoming';
-  return trip.status === 'active' ? 'active' : 'past';
+/** For My Trips, where a closed request shows the trip and its driver as they stood then. */
+export function presentMyTrip(source: TripSource, now: Instant): Trip {
+  const request = myRequestAsOf(source, now);
+  const closed = request?.tripAtClose;
+  if (!closed) return presentTrip(source, now);
+  const driver = driverAtClose(source.driver, closed);
+  return presentAs(closed, { ...source, driver }, request);
 }
 
 export interface RequestSource {

@@ -3,6 +3,7 @@ import type { Instant, WallClock } from '../core/calendar.ts';
 import type { Point, RoutePoints } from '../core/point.ts';
 import type { RequestReason } from '../problems/trips.ts';
 import type { Audience } from '../trust/visibility.ts';
+import type { PersonRecord } from '../users/user.ts';
 import type { TripVehicle } from '../vehicles/vehicle.ts';
 
 export type { RequestReason };
@@ -48,6 +49,14 @@ export interface TripRecord extends Offer, WallClock {
   createdAt: Instant;
 }
 
+export interface ClosedTrip extends TripRecord {
+  /** Absent until the closing is written down, and once the driver's account is deleted. */
+  driver?: Pick<
+    PersonRecord,
+    'displayName' | 'gender' | 'photoId' | 'tripsCompleted'
+  >;
+}
+
 export interface RequestRecord {
   id: string;
   tripId: string;
@@ -67,7 +76,7 @@ export interface RequestRecord {
   /** The words of whoever decided last. */
   message: string;
   /** All that a closed request shows, so that it can't be used to follow a driver. */
-  tripAtClose: TripRecord | null;
+  tripAtClose: ClosedTrip | null;
   createdAt: Instant;
   decidedAt: Instant | null;
 }
@@ -82,6 +91,16 @@ export function isOpenRequest(request: { status: RequestStatus }): boolean {
 
 export function isOver(trip: { status: TripStatus }): boolean {
   return trip.status === 'completed' || trip.status === 'cancelled';
+}
+
+/** Waiting or booked, with the rider not yet in the car. Until then either side may call it off. */
+export function isStillAhead(
+  request: { status: RequestStatus },
+  trip: { status: TripStatus },
+): boolean {
+  return (
+    isOpenRequest(request) && request.status !== 'pickedUp' && !isOver(trip)
+  );
 }
 
 export function freeSeats(trip: { seats: number; seatsTaken: number }): number {

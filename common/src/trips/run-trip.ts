@@ -12,7 +12,7 @@ import {
   type TripRecord,
   type TripStatus,
 } from './records.ts';
-import { expirePending, mayReadTrip } from './seats.ts';
+import { expirePending, mayReadTrip, putClosed } from './seats.ts';
 
 export function readableTrip(
   ledger: Ledger,
@@ -114,7 +114,8 @@ export function callOffTrip(
     endedAt: ledger.now,
   });
   for (const request of open) {
-    ledger.putRequest(
+    putClosed(
+      ledger,
       closedRequest(request, cancelled, 'trip_cancelled', ledger.now),
     );
     tell(ledger, 'rider', request, 'trip_cancelled');
@@ -137,7 +138,7 @@ export function cancelTrip(
 export function recordDeadlines(ledger: Ledger, tripId: string): void {
   for (const request of ledger.requestsOn(tripId)) {
     if (request === ledger.recordedRequest(request.id)) continue;
-    ledger.putRequest(request);
+    putClosed(ledger, request);
     if (request.status === 'expired') {
       tell(ledger, 'rider', request, 'request_expired', {
         reason: 'trip_departed',

@@ -79,6 +79,19 @@ export function takeSeats(
   return seated;
 }
 
+/** Writes down a closed request, with the driver as its rider could see them then. */
+export function putClosed(
+  ledger: Ledger,
+  closed: RequestRecord,
+): RequestRecord {
+  const { displayName, gender, photoId, tripsCompleted } = ledger.person(
+    closed.driverId,
+  );
+  const driver = { displayName, gender, photoId, tripsCompleted };
+  const tripAtClose = closed.tripAtClose && { ...closed.tripAtClose, driver };
+  return ledger.putRequest({ ...closed, tripAtClose });
+}
+
 /** Closes an open request and frees its seats. The caller tells its two sides. */
 export function closeRequest(
   ledger: Ledger,
@@ -93,7 +106,7 @@ export function closeRequest(
         seatsTaken: before.seatsTaken - request.seats,
       })
     : before;
-  const closed = ledger.putRequest({
+  const closed = putClosed(ledger, {
     ...closedRequest(request, trip, reason, ledger.now),
     message,
   });
@@ -119,6 +132,16 @@ export function expirePendingIfFull(ledger: Ledger, tripId: string): void {
   }
 }
 
+/** Whether a rider whose request has closed could still be brought back to the trip. */
+export function isOpenTo(
+  ledger: Ledger,
+  trip: TripRecord,
+  riderId: string,
+): boolean {
+  const rider = ledger.person(riderId);
+  return !rider.isClosed && isOfferedTo(trip, rider);
+}
+
 /** If `before` was full and no longer is, those it shut out may ask again. */
 export function announceFreedSeats(ledger: Ledger, before: TripRecord): void {
   const trip = ledger.trip(before.id);
@@ -132,7 +155,7 @@ export function announceFreedSeats(ledger: Ledger, before: TripRecord): void {
   for (const request of latestByRider.values()) {
     if (
       request.reason === 'trip_full' &&
-      isOfferedTo(trip, ledger.person(request.passengerId))
+      isOpenTo(ledger, trip, request.passengerId)
     ) {
       tell(ledger, 'rider', request, 'seat_freed');
     }

@@ -1,6 +1,6 @@
 import { type Instant, toIso } from '../core/calendar.ts';
 import { text } from '../core/fields.ts';
-import type { Person } from '../users/user.ts';
+import type { NamedPerson, Person } from '../users/user.ts';
 import { inviteCodeField } from './invite-code.ts';
 
 export const circleFields = { name: text(50), inviteCode: inviteCodeField };
@@ -33,8 +33,12 @@ export interface Circle {
   createdAt: string;
 }
 
-/** A member of a circle, or someone trusted or blocked. */
-export interface ListedPerson extends Person {
+export interface CircleMember extends Person {
+  since: string;
+}
+
+/** Someone trusted or blocked. Anyone can list anyone, so it shows no more than a name. */
+export interface ListedPerson extends NamedPerson {
   since: string;
 }
 

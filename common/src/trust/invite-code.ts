@@ -1,10 +1,7 @@
 // Invite codes are digits, so that they can be typed on any keyboard and read out in Arabic.
-import { HOUR } from '../core/calendar.ts';
 import { type Field, fault, numericField } from '../core/fields.ts';
 
 export const INVITE_CODE_DIGITS = 12;
-/** How many unknown codes one user may try, and in how long. */
-export const INVITE_GUESSES = { max: 10, within: HOUR } as const;
 
 const SEPARATORS = /[\s.\u2010-\u2015-]/g;
 const IN_LINK = /\/join\/?#(\d{12})(?!\d)/;

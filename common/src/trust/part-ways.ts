@@ -1,11 +1,17 @@
 // What a block, a left circle or a closed account does to rides. No notice says which it was.
+import { refuse } from '../problems/refusal.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
 import { mergeTripNotices } from '../schedules/merge-notices.ts';
 import { removeSchedulesOf } from '../schedules/remove.ts';
 import { endStandingSeatsWhere } from '../standing-seats/end.ts';
 import type { Ledger } from '../trips/ledger.ts';
 import { tell } from '../trips/notify.ts';
-import { holdsSeat, isOver, type RequestRecord } from '../trips/records.ts';
+import {
+  holdsSeat,
+  isOver,
+  isStillAhead,
+  type RequestRecord,
+} from '../trips/records.ts';
 import { callOffTrip } from '../trips/run-trip.ts';
 import { closeRequest } from '../trips/seats.ts';
 import { withoutCircle } from './circle.ts';
@@ -26,12 +32,10 @@ function closeWithoutCause(
   }
 }
 
-/** Waiting or booked, with the rider not yet in the car. */
 function requestsAhead(ledger: Ledger, riderId: string): RequestRecord[] {
   return ledger
     .requestsBy(riderId)
-    .filter(({ status }) => status === 'pending' || status === 'accepted')
-    .filter(({ tripId }) => !isOver(ledger.trip(tripId)));
+    .filter((request) => isStillAhead(request, ledger.trip(request.tripId)));
 }
 
 /** A seat on a trip that has started stays, since the two may be about to meet. */
@@ -55,16 +59,17 @@ function cancelSeatsBetween(
   }
 }
 
-/** The ledger must hold the user's trips that are not over, driven or asked for. */
-export function isOnActiveTrip(ledger: Ledger, userId: string): boolean {
+/** An active trip bars it. The ledger must hold the user's trips that are not over, driven or asked for. */
+export function checkMayDeleteAccount(ledger: Ledger, userId: string): void {
   const ridden = ledger.requestsBy(userId).filter(holdsSeat);
-  return ledger
+  const isUnderWay = ledger
     .trips()
     .filter(({ status }) => status === 'active')
     .some(
       ({ id, driverId }) =>
         driverId === userId || ridden.some(({ tripId }) => tripId === id),
     );
+  if (isUnderWay) refuse('has_active_trip');
 }
 
 /** Cancels the trips that a user would drive and the seats that they would take. */

@@ -1,5 +1,9 @@
-import { type Instant, toIso } from '../core/calendar.ts';
+import { DAY, type Instant, toIso } from '../core/calendar.ts';
 import { idField, oneOf, text } from '../core/fields.ts';
+import { refuse } from '../problems/refusal.ts';
+import { isDeleted } from '../users/account.ts';
+import type { UserRecord } from '../users/user.ts';
+import { checkSomeoneElse } from './ties.ts';
 
 export const REPORT_REASONS = [
   'unsafe_driving',
@@ -39,6 +43,33 @@ export interface ReportRecord {
 export interface Report extends Required<ReportInput> {
   id: string;
   createdAt: string;
+}
+
+/** `earlier` must hold the reporter's latest `REPORTS_PER_DAY` reports. */
+export function newReport(
+  id: string,
+  reporter: { id: string; earlier: Pick<ReportRecord, 'createdAt'>[] },
+  reported: Pick<UserRecord, 'id' | 'phone'>,
+  input: Omit<ReportInput, 'userId'>,
+  now: Instant,
+): ReportRecord {
+  checkSomeoneElse(reporter.id, reported.id);
+  if (isDeleted(reported)) refuse('not_found');
+  const inLastDay = reporter.earlier.filter(
+    ({ createdAt }) => now - createdAt < DAY,
+  );
+  if (inLastDay.length >= REPORTS_PER_DAY) {
+    refuse('too_many_reports', { max: REPORTS_PER_DAY });
+  }
+  return {
+    id,
+    reporterId: reporter.id,
+    reportedId: reported.id,
+    reason: input.reason,
+    message: input.message ?? '',
+    createdAt: now,
+    closedAt: null,
+  };
 }
 
 export function presentReport(report: ReportRecord): Report {

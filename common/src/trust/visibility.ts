@@ -1,10 +1,9 @@
-import type { Gender } from '../users/user.ts';
+import type { NamedPerson } from '../users/user.ts';
 
 /** A user with the ties that decide what they may see and book. */
-export interface Viewer {
-  id: string;
-  displayName: string;
-  gender: Gender;
+export interface Viewer extends NamedPerson {
+  photoId: string | null;
+  tripsCompleted: number;
   circleIds: string[];
   /** People whom they blocked, or who blocked them. */
   blockedIds: string[];

@@ -39,11 +39,15 @@ export interface UserRecord extends Required<ProfileInput> {
   createdAt: Instant;
 }
 
-/** Someone as others see them. A deleted account has an empty name. */
-export interface Person {
+/** Enough to speak of someone, and nothing to follow them by. A deleted account has an empty name. */
+export interface NamedPerson {
   id: string;
   displayName: string;
   gender: Gender;
+}
+
+/** Someone as those who may ride with them see them. */
+export interface Person extends NamedPerson {
   tripsCompleted: number;
   /** A path on the server, which needs the bearer token. */
   photoUrl?: string;
@@ -66,14 +70,20 @@ export type PersonRecord = Omit<
   'language' | 'theme' | 'circlesOnly' | 'suspendedAt' | 'createdAt'
 >;
 
+export function presentName({
+  id,
+  displayName,
+  gender,
+}: NamedPerson): NamedPerson {
+  return { id, displayName, gender };
+}
+
 export function presentPerson(
   user: PersonRecord,
   { ridingTogether = false } = {},
 ): Person {
   return {
-    id: user.id,
-    displayName: user.displayName,
-    gender: user.gender,
+    ...presentName(user),
     tripsCompleted: user.tripsCompleted,
     photoUrl: user.photoId ? `/photos/${user.photoId}` : undefined,
     phone: (ridingTogether && user.sharePhone && user.phone) || undefined,

@@ -1,4 +1,4 @@
-import type { Circle, ListedPerson } from '@carpool/common';
+import type { Circle, CircleMember } from '@carpool/common';
 import {
   useQuery,
   useQueryClient,
@@ -31,7 +31,7 @@ export function useCircles(): UseQueryResult<Circle[]> {
   });
 }
 
-export function useMembers(circleId: string): Paged<ListedPerson> {
+export function useMembers(circleId: string): Paged<CircleMember> {
   return usePaged(
     ['trust', 'members', circleId],
     (cursor) => fetchMembers(circleId, cursor),

@@ -1,4 +1,4 @@
-import type { ListedPerson, Person, ReportInput } from '@carpool/common';
+import type { ListedPerson, NamedPerson, ReportInput } from '@carpool/common';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { about } from '../services/i18n';
@@ -21,7 +21,11 @@ export function usePeople(list: PeopleList): UseQueryResult<ListedPerson[]> {
   });
 }
 
-type ChangeList = (list: PeopleList, person: Person, isListed: boolean) => void;
+type ChangeList = (
+  list: PeopleList,
+  person: NamedPerson,
+  isListed: boolean,
+) => void;
 
 /** Trusts or blocks someone, or stops. The toast that says so offers Undo. */
 export function useChangeList(): ChangeList {

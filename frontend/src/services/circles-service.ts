@@ -1,4 +1,4 @@
-import type { Circle, Invitation, ListedPerson, Page } from '@carpool/common';
+import type { Circle, Invitation, CircleMember, Page } from '@carpool/common';
 import { api } from './api';
 
 export interface Membership {
@@ -13,7 +13,7 @@ export function fetchCircles(): Promise<Circle[]> {
 export function fetchMembers(
   id: string,
   cursor?: string,
-): Promise<Page<ListedPerson>> {
+): Promise<Page<CircleMember>> {
   return api.get(`/circles/${id}/members`, { cursor });
 }
 

@@ -1,6 +1,6 @@
 import {
-  isOnActiveTrip,
-  refuse,
+  checkMayDeleteAccount,
+  type Ledger,
   type UserRecord,
   withdrawFromAllRides,
 } from '@carpool/common';
@@ -33,14 +33,14 @@ export class ClosuresService {
   delete(userId: string): Promise<void> {
     return this.db.transact(async () => {
       await this.eraser.erase(
-        await this.shutOut(userId, { evenMidTrip: false }),
+        await this.shutOut(userId, checkMayDeleteAccount),
       );
     });
   }
 
   suspend(userId: string): Promise<void> {
     return this.db.transact(async () => {
-      const { suspendedAt } = await this.shutOut(userId, { evenMidTrip: true });
+      const { suspendedAt } = await this.shutOut(userId);
       await this.users.setSuspended(userId, suspendedAt ?? this.clock.now());
       await this.reports.close({ reportedId: userId });
     });
@@ -56,13 +56,12 @@ export class ClosuresService {
   /** Withdraws the user's rides and revokes their tokens. They stay locked. */
   private async shutOut(
     userId: string,
-    { evenMidTrip }: { evenMidTrip: boolean },
+    check?: (ledger: Ledger, userId: string) => void,
   ): Promise<UserRecord> {
     await this.books.run(
       () => this.scopes.of(userId),
       (book) => {
-        if (!evenMidTrip && isOnActiveTrip(book.ledger, userId))
-          refuse('has_active_trip');
+        check?.(book.ledger, userId);
         withdrawFromAllRides(book, userId);
       },
     );

@@ -17,7 +17,8 @@ function wipesOfHistory(userId: string): Sql[] {
       and not exists (select from seat_request where trip_id = t.id)`,
     sql`update trip set notes = '' where driver_id = ${userId} and notes <> ''`,
     sql`update seat_request
-      set note = '', message = '', trip_at_close = trip_at_close || '{"notes": ""}'
+      set note = '', message = '',
+        trip_at_close = (trip_at_close - 'driver') || '{"notes": ""}'
       where driver_id = ${userId}`,
     sql`update seat_request set note = '', message = '', pickup = null
       where passenger_id = ${userId}`,

@@ -1,5 +1,5 @@
 import {
-  checkNoWomenOnlyRides,
+  checkGenderChange,
   type ProfileInput,
   refuse,
   type UserRecord,
@@ -19,7 +19,6 @@ import { RideScopes } from '../relationships/ride-scopes.ts';
 export class ProfilesService {
   constructor(
     private readonly db: Database,
-
     private readonly users: UsersService,
     private readonly formerNumbers: FormerNumbersService,
     private readonly ties: TiesService,
@@ -53,9 +52,9 @@ export class ProfilesService {
   update(userId: string, patch: Partial<ProfileInput>): Promise<UserRecord> {
     return this.db.transact(async () => {
       const user = await this.users.update(userId, patch);
-      if (patch.gender === 'male') {
+      if (patch.gender) {
         await this.books.preview(await this.scopes.of(userId), (book) =>
-          checkNoWomenOnlyRides(book, userId),
+          checkGenderChange(book, userId, user.gender),
         );
       }
       return user;

@@ -17,7 +17,7 @@ import {
   type BookScope,
   ScheduleBooks,
 } from '../../schedules/schedule-books.service.ts';
-import { mayBeUnfinishedSql } from '../../trips/deadlines.sql.ts';
+import { mayBeUnfinishedSql } from '../../core/deadlines.sql.ts';
 import { VehiclesService } from '../../vehicles/vehicles.service.ts';
 
 @Injectable()

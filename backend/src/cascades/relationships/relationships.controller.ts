@@ -1,4 +1,4 @@
-import { type Person, presentPerson } from '@carpool/common';
+import { type NamedPerson, presentName } from '@carpool/common';
 import { Controller, Delete, HttpCode, Put } from '@nestjs/common';
 import { CallerId } from '../../core/http/access.ts';
 import { IdParam } from '../../core/http/input.ts';
@@ -13,8 +13,8 @@ export class RelationshipsController {
   async block(
     @CallerId() blockerId: string,
     @IdParam('userId') blockedId: string,
-  ): Promise<Person> {
-    return presentPerson(await this.relationships.block(blockerId, blockedId));
+  ): Promise<NamedPerson> {
+    return presentName(await this.relationships.block(blockerId, blockedId));
   }
 
   /** Removes a member from a circle that you own, or with your own id, leaves one. */

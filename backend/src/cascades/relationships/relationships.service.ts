@@ -1,8 +1,7 @@
 import {
-  type Circle,
+  checkMayRemoveMember,
   dropCircleFromRides,
-  type NoticeDraft,
-  refuse,
+  noticesOfRemoval,
   separate,
   type UserRecord,
 } from '@carpool/common';
@@ -13,16 +12,6 @@ import { ScheduleBooks } from '../../schedules/schedule-books.service.ts';
 import { CirclesService } from '../../trust/circles.service.ts';
 import { TiesService } from '../../trust/ties.service.ts';
 import { RideScopes } from './ride-scopes.ts';
-
-function outOfCircle({ ownerId, name }: Circle, userId: string): NoticeDraft {
-  return {
-    userId,
-    actorId: ownerId,
-    kind: 'circle_left',
-    tripId: null,
-    details: { circleName: name },
-  };
-}
 
 @Injectable()
 export class RelationshipsService {
@@ -53,8 +42,11 @@ export class RelationshipsService {
     memberId: string,
   ): Promise<void> {
     // Checked first too, so that no outsider gets to lock a member's rides.
-    const { ownerId } = await this.circles.get(userId, circleId);
-    if (![ownerId, memberId].includes(userId)) refuse('forbidden');
+    checkMayRemoveMember(
+      await this.circles.get(userId, circleId),
+      userId,
+      memberId,
+    );
 
     await this.books.run(
       () => this.scopes.of(memberId, userId),
@@ -66,8 +58,8 @@ export class RelationshipsService {
           );
         } else {
           const circle = await this.circles.lockOwn(userId, circleId);
-          if (!(await this.circles.expel(memberId, circleId))) return;
-          book.ledger.notices.push(outOfCircle(circle, memberId));
+          if (!(await this.circles.expel(memberId, circle))) return;
+          book.ledger.notices.push(...noticesOfRemoval(circle, [memberId]));
         }
         dropCircleFromRides(book, memberId, circleId);
       },
@@ -79,11 +71,7 @@ export class RelationshipsService {
     return this.db.transact(async () => {
       const circle = await this.circles.lockOwn(userId, id);
       const memberIds = await this.circles.remove(id);
-      await this.inbox.send(
-        memberIds
-          .filter((memberId) => memberId !== userId)
-          .map((memberId) => outOfCircle(circle, memberId)),
-      );
+      await this.inbox.send(noticesOfRemoval(circle, memberIds));
     });
   }
 }

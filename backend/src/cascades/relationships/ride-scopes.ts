@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { Clock } from '../../core/clock.ts';
 import { Database } from '../../core/database/database.ts';
 import { ScheduleBooks } from '../../schedules/schedule-books.service.ts';
-import { mayBeUnfinishedSql } from '../../trips/deadlines.sql.ts';
+import { mayBeUnfinishedSql } from '../../core/deadlines.sql.ts';
 import type { LedgerScope } from '../../trips/ledger.service.ts';
 
 @Injectable()

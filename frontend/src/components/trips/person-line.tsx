@@ -1,4 +1,4 @@
-import type { Person } from '@carpool/common';
+import type { NamedPerson, Person } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -8,7 +8,11 @@ import { Fact } from '../ui/fact';
 import { MainColumn, Row } from '../ui/layout';
 
 /** Who someone is, wherever a ride is arranged: photo, name, gender and trips. */
-export function PersonLine({ person }: { person: Person }): ReactElement {
+export function PersonLine({
+  person,
+}: {
+  person: NamedPerson & Partial<Person>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap>
@@ -22,10 +26,14 @@ export function PersonLine({ person }: { person: Person }): ReactElement {
             icon={person.gender}
             text={t(`common.gender.${person.gender}`)}
           />
-          <Fact
-            icon="checkmark-done"
-            text={t('common.tripsCompleted', { count: person.tripsCompleted })}
-          />
+          {person.tripsCompleted !== undefined && (
+            <Fact
+              icon="checkmark-done"
+              text={t('common.tripsCompleted', {
+                count: person.tripsCompleted,
+              })}
+            />
+          )}
         </Row>
       </MainColumn>
     </Row>

@@ -1,4 +1,4 @@
-import type { Person } from '@carpool/common';
+import type { NamedPerson } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -7,7 +7,7 @@ import { about } from '../../services/i18n';
 import { type MenuAction, MenuSheet } from './menu-sheet';
 
 export interface PersonMenuOptions {
-  person: Person;
+  person: NamedPerson;
   /** They ride with this user, or may. */
   canTrust?: boolean;
   /** What else the screen can do with them. */
@@ -31,7 +31,7 @@ export function PersonMenu({
   const { t } = useTranslation();
   const name = useFormat().name(person);
   const changeList = useChangeList();
-  const isThem = ({ id }: Person): boolean => id === person.id;
+  const isThem = ({ id }: NamedPerson): boolean => id === person.id;
   const isTrusted = usePeople('trusted').data?.some(isThem);
   const isBlocked = usePeople('blocks').data?.some(isThem);
 

@@ -1,5 +1,5 @@
 import {
-  type Person,
+  type NamedPerson,
   REPORT_REASONS,
   reportFields,
   type ReportReason,
@@ -19,7 +19,7 @@ import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 
 interface Props {
-  person: Person;
+  person: NamedPerson;
   isOpen: boolean;
   onClose: () => void;
 }

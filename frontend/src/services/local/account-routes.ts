@@ -1,7 +1,7 @@
 import {
   cairoClockAt,
+  checkMayDeleteAccount,
   givenValues,
-  isOnActiveTrip,
   newUser,
   phoneField,
   presentNotice,
@@ -61,7 +61,7 @@ export const accountRoutes: Routes = {
     ),
   'DELETE /me': ({ memory, me }) => {
     memory.change((book) => {
-      if (isOnActiveTrip(book.ledger, me.id)) refuse('has_active_trip');
+      checkMayDeleteAccount(book.ledger, me.id);
       removeSchedulesOf(book, me.id);
       withdrawRides(book.ledger, me.id);
     });

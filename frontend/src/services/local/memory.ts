@@ -24,15 +24,8 @@ type Emit = <Name extends keyof RealtimeEvents>(
   payload: RealtimeEvents[Name],
 ) => void;
 
-export function viewerOf({ id, displayName, gender }: UserRecord): Viewer {
-  return {
-    id,
-    displayName,
-    gender,
-    circleIds: [],
-    blockedIds: [],
-    trustedByIds: [],
-  };
+export function viewerOf(user: UserRecord): Viewer {
+  return { ...user, circleIds: [], blockedIds: [], trustedByIds: [] };
 }
 
 export class Memory {

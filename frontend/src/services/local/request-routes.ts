@@ -1,9 +1,10 @@
 import {
   askForSeats,
-  holdsSeat,
+  checkMayListRiders,
   isPartyTo,
   presentRequest,
   presentRiders,
+  presentTrip,
   readableTrip,
   refuse,
   REQUEST_RULES,
@@ -80,11 +81,16 @@ export const requestRoutes: Routes = {
   'GET /trips/:id/riders': (call) => {
     const { memory, me, id } = call;
     const { ledger } = memory.open();
-    const { driverId } = readableTrip(ledger, me.id, id);
-    const seated = ledger.requestsOn(id).filter(holdsSeat);
-    if (driverId !== me.id && !seated.some((seat) => isPartyTo(seat, me.id)))
-      refuse('forbidden');
-    const sources = seated.map((request) => sourceOf(call, request));
+    const trip = readableTrip(ledger, me.id, id);
+    const myRequest = ledger.requestsOf(me.id, id).at(-1);
+    const driver = memory.user(trip.driverId);
+    checkMayListRiders(
+      presentTrip({ trip, driver, myRequest }, ledger.now),
+      me.id,
+    );
+    const sources = ledger
+      .requestsOn(id)
+      .map((request) => sourceOf(call, request));
     return { items: presentRiders(sources, viewerOf(me), memory.now()) };
   },
 };
