@@ -182,7 +182,7 @@ it.each([
       await rider.ok.put(`/trusted/${driver.id}`),
       await itemsAt(rider, '/trusted'),
       await rider.ok.put(`/blocks/${driver.id}`),
-      await itemsAt(rider, '/blocks'),
+      await rider.ok.get('/me/export'),
     ];
     expect(JSON.stringify(listed)).not.toMatch(/"tripsCompleted":1|photoUrl/);
 

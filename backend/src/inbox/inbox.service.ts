@@ -1,19 +1,18 @@
 import {
-  type Instant,
   type Notice,
   type NoticeDraft,
   type NoticeRecord,
+  type OutdatedNotices,
   type Page,
   presentNotice,
   type RequestRecord,
-  type TripRecord,
 } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Broadcaster } from '../core/broadcaster.ts';
 import { Clock } from '../core/clock.ts';
-import { Database, sqlIds, sqlInstant } from '../core/database/database.ts';
+import { Database, sqlInstant } from '../core/database/database.ts';
 import { byInstant, type PageDto, toPage } from '../core/http/page.dto.ts';
 import { newId } from '../core/ids.ts';
 import { UsersService } from '../users/users.service.ts';
@@ -62,18 +61,14 @@ export class InboxService {
     });
   }
 
-  /** That a trip has started is no news once it is over. */
-  async markStartsRead(trips: TripRecord[]): Promise<void> {
-    if (trips.length === 0) return;
-    const since = Math.min(
-      ...trips.map(({ startedAt }) => startedAt as Instant),
-    );
+  async markOutdated(outdated: OutdatedNotices[]): Promise<void> {
+    if (outdated.length === 0) return;
     await this.db.rows(sql`
       update notice n set read_at = ${sqlInstant(this.clock.now())}
-      from seat_request r
-      where r.trip_id = any(${sqlIds(trips.map(({ id }) => id))})
-        and n.user_id = r.passenger_id and n.created_at >= ${sqlInstant(since)}
-        and n.trip_id = r.trip_id and n.kind = 'trip_started' and n.read_at is null`);
+      from json_to_recordset(${JSON.stringify(outdated)}::text::json)
+        gone ("userId" uuid, "tripId" uuid, kind text, since float8)
+      where n.user_id = gone."userId" and n.created_at >= to_timestamp(gone.since / 1000)
+        and n.trip_id = gone."tripId" and n.kind = gone.kind and n.read_at is null`);
   }
 
   async list(userId: string, page: PageDto): Promise<Page<Notice>> {

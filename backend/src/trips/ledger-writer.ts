@@ -3,6 +3,7 @@ import {
   isOpenRequest,
   type Ledger,
   type LedgerChanges,
+  outdatedNotices,
   statusAudiences,
 } from '@carpool/common';
 import { Injectable } from '@nestjs/common';
@@ -37,9 +38,7 @@ export class LedgerWriter {
     for (const request of changes.reopened) {
       await this.inbox.withdrawDecline(request);
     }
-    await this.inbox.markStartsRead(
-      trips.filter(({ status }) => status === 'completed'),
-    );
+    await this.inbox.markOutdated(outdatedNotices(ledger));
     await this.inbox.send(changes.notices);
 
     this.db.afterCommit(() => {

@@ -6,11 +6,7 @@ import {
   toIso,
 } from '../core/calendar.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
-import {
-  type Person,
-  type PersonRecord,
-  presentPerson,
-} from '../users/user.ts';
+import { type NamedPerson, presentName } from '../users/user.ts';
 import type { Plate } from '../vehicles/plate.ts';
 
 export type NoticeKind =
@@ -81,21 +77,21 @@ export interface Notice extends NoticeDetails {
   id: string;
   kind: NoticeKind;
   tripId?: string;
-  actor?: Person;
+  actor?: NamedPerson;
   createdAt: string;
   readAt?: string;
 }
 
 export function presentNotice(
   notice: NoticeRecord,
-  actor: PersonRecord | undefined,
+  actor: NamedPerson | undefined,
 ): Notice {
   return {
     ...notice.details,
     id: notice.id,
     kind: notice.kind,
     tripId: notice.tripId ?? undefined,
-    actor: actor && presentPerson(actor),
+    actor: actor && presentName(actor),
     createdAt: toIso(notice.createdAt),
     readAt: optionalIso(notice.readAt),
   };

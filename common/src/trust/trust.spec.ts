@@ -77,7 +77,7 @@ describe('trying invite codes', () => {
     });
   });
 
-  it('lets through the same wrong ones, whatever right ones come between', () => {
+  it('lets through the same wrong ones, whatever right ones come between', async () => {
     const wrongOnesHeard = (tries) => {
       let count = null;
       return tries.filter(
@@ -90,7 +90,7 @@ describe('trying invite codes', () => {
       isRight: fc.constantFrom(false, false, true),
       at: fc.nat(150).map((minutes) => NOW + minutes * MINUTE),
     });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(anyTry, { minLength: 60 }), (unsorted) => {
         const tries = [...unsorted].sort((a, b) => a.at - b.at);
         const heard = wrongOnesHeard(tries);
@@ -135,14 +135,14 @@ describe('a circle', () => {
     expect([hiddenFrom('mona'), hiddenFrom('owner')]).toEqual([['salma'], []]);
   });
 
-  it('passes to the longest-standing member who can sign in, in whatever order they are listed', () => {
+  it('passes to the longest-standing member who can sign in, in whatever order they are listed', async () => {
     const members = [
       { userId: 'suspended', joinedAt: 1, suspendedAt: NOW },
       { userId: 'a', joinedAt: 3, suspendedAt: null },
       { userId: 'b', joinedAt: 2, suspendedAt: null },
       { userId: 'c', joinedAt: 2, suspendedAt: null },
     ];
-    fc.assert(
+    await fc.assert(
       fc.property(fc.shuffledSubarray(members), (left) => {
         const inLine = ['b', 'c', 'a', 'suspended'].filter((id) =>
           left.some(({ userId }) => userId === id),

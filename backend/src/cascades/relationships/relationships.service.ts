@@ -8,6 +8,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../core/database/database.ts';
 import { InboxService } from '../../inbox/inbox.service.ts';
+import { LiveRoomsService } from '../../live/live-rooms.service.ts';
 import { ScheduleBooks } from '../../schedules/schedule-books.service.ts';
 import { CirclesService } from '../../trust/circles.service.ts';
 import { TiesService } from '../../trust/ties.service.ts';
@@ -22,6 +23,7 @@ export class RelationshipsService {
     private readonly circles: CirclesService,
     private readonly ties: TiesService,
     private readonly inbox: InboxService,
+    private readonly rooms: LiveRoomsService,
   ) {}
 
   block(blockerId: string, blockedId: string): Promise<UserRecord> {
@@ -30,6 +32,7 @@ export class RelationshipsService {
       async (book) => {
         const blocked = await this.ties.block(blockerId, blockedId);
         separate(book, blockerId, blockedId);
+        this.rooms.keepApart(blockerId, blockedId);
         return blocked;
       },
     );

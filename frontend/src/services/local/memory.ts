@@ -4,6 +4,7 @@ import {
   type Instant,
   Ledger,
   type NoticeRecord,
+  outdatedNotices,
   presentNotice,
   recordDeadlines,
   refuse,
@@ -102,12 +103,15 @@ export class Memory {
         kind !== 'request_declined' ||
         !reopened.some(({ id }) => id === details.requestId),
     );
-    // That a trip has started is no news once it is over.
-    for (const notice of this.notices) {
-      const isOver =
-        this.trips.get(notice.tripId ?? '')?.status === 'completed';
-      if (notice.kind === 'trip_started' && isOver)
-        notice.readAt ??= ledger.now;
+    for (const { userId, tripId, kind } of outdatedNotices(ledger)) {
+      for (const notice of this.notices) {
+        if (
+          notice.userId === userId &&
+          notice.tripId === tripId &&
+          notice.kind === kind
+        )
+          notice.readAt ??= ledger.now;
+      }
     }
 
     const listenerId = this.signedInUser()?.id ?? '';
