@@ -10,9 +10,9 @@ export const sessionRoom = (sessionId: string): string =>
 export class Broadcaster {
   @WebSocketServer() readonly server!: Server;
 
-  toUsers(userIds: string[], event: string, payload: object): void {
+  toUsers(userIds: string[], event: string, ...payload: object[]): void {
     // With no rooms, Socket.IO would send to everyone.
     if (userIds.length)
-      this.server.to(userIds.map(userRoom)).emit(event, payload);
+      this.server.to(userIds.map(userRoom)).emit(event, ...payload);
   }
 }

@@ -19,3 +19,7 @@ export interface Entry extends LatLng {
 export function isArea({ kind }: Entry): boolean {
   return ['city', 'district', 'town', 'village'].includes(kind);
 }
+
+export function isArabic(name: string): boolean {
+  return /\p{Script=Arabic}/u.test(name);
+}

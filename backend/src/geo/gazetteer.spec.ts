@@ -1,6 +1,7 @@
 import { distanceM, pointFields } from '@carpool/common';
 import { beforeAll, describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
+import { wordPlace } from './address.ts';
 import { BEYOND_CAIRO } from './built-in/beyond-cairo.ts';
 import { builtInEntries } from './built-in/built-in.ts';
 import { GREATER_CAIRO } from './built-in/greater-cairo.ts';
@@ -148,6 +149,55 @@ describe('reverse look-up', () => {
     [{ lat: 29, lng: 25.2 }, 'Near Siwa Oasis, Matrouh'],
   ])('names %j', (point, address) => {
     expect(gazetteer.reverse(point, 'en').address).toBe(address);
+  });
+});
+
+describe('translating addresses', () => {
+  const translate = (address) =>
+    gazetteer.translator.translationsIn({ address })?.[address];
+
+  it('words every built-in place, and every pin, in the other language', () => {
+    const pins = [{ lat: 29, lng: 25.2 }, ...gazetteer.entries];
+    const pairs = [
+      ...gazetteer.entries.map(
+        (entry) => (language) => wordPlace(entry, language),
+      ),
+      ...pins.map((pin) => (language) => gazetteer.reverse(pin, language)),
+    ].map((word) => [word('en').address, word('ar').address]);
+    expect(
+      pairs.map(([en, ar]) => [translate(ar)?.en, translate(en)?.ar]),
+    ).toEqual(pairs);
+  });
+
+  it.each([
+    'Maadi',
+    'maadi, cairo',
+    'Maadi, Giza',
+    '12 Road 9, Maadi, Cairo',
+    'Near Cairo Airport, Cairo',
+    'جنب البنزينة، المعادي',
+    '__proto__',
+  ])('leaves %s as its author wrote it', (address) => {
+    expect(gazetteer.translator.translationsIn({ address })).toBeUndefined();
+  });
+
+  it('knows a street in each district that it runs through', async () => {
+    const street = {
+      id: 'way/1',
+      kind: 'street',
+      names: { en: 'Road 9, East', ar: 'شارع 9 شرق' },
+      aliases: [],
+      area: { en: 'Maadi', ar: 'المعادي' },
+      lat: 29.96,
+      lng: 31.257,
+      lines: [[31.257, 29.96, 31.277, 29.958]],
+    };
+    const { translator } = await Gazetteer.of([...gazetteer.entries, street]);
+    expect(
+      translator.translationsIn({ address: 'Road 9, East, Degla' }),
+    ).toEqual({
+      'Road 9, East, Degla': { ar: 'شارع ٩ شرق، دجلة' },
+    });
   });
 });
 

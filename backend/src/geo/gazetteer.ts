@@ -1,42 +1,17 @@
 // A set of places, indexed by name and by position.
-import {
-  type GeoPlace,
-  type Language,
-  type LatLng,
-  LIMITS,
-  toArabicDigits,
-} from '@carpool/common';
-import type { Entry, Names } from './entry.ts';
-import { isArabic } from './merge-duplicates.ts';
+import type { GeoPlace, Language, LatLng } from '@carpool/common';
+import { nearTo, wordPlace } from './address.ts';
+import type { Entry } from './entry.ts';
 import { NearestPlaces, NearestStreets } from './nearest.ts';
 import { NameIndex } from './search/name-index.ts';
+import { Translator } from './translator.ts';
 
 const RESULTS = 10;
 const STREET_WITHIN_M = 150;
 
 function present(entry: Entry, language: Language): GeoPlace {
-  const { id, kind, names, lat, lng } = entry;
-  const shown = (text: string): string =>
-    isArabic(text) ? toArabicDigits(text) : text;
-  const name = shown(names[language]);
-  const areaName = entry.area && shown(entry.area[language]);
-  const area = areaName && areaName !== name ? areaName : undefined;
-  const address = area
-    ? [name, area].join(language === 'ar' ? '، ' : ', ')
-    : name;
-  return {
-    id,
-    kind,
-    name,
-    area,
-    address: [...address].slice(0, LIMITS.addressLength).join(''),
-    lat,
-    lng,
-  };
-}
-
-function nearTo({ en, ar }: Names): Names {
-  return { en: `Near ${en}`, ar: `قرب ${ar}` };
+  const { id, kind, lat, lng } = entry;
+  return { id, kind, ...wordPlace(entry, language), lat, lng };
 }
 
 export class Gazetteer {
@@ -45,6 +20,7 @@ export class Gazetteer {
 
   private constructor(
     readonly entries: Entry[],
+    readonly translator: Translator,
     private readonly names: NameIndex,
   ) {
     this.places = new NearestPlaces(entries);
@@ -52,7 +28,11 @@ export class Gazetteer {
   }
 
   static async of(entries: Entry[]): Promise<Gazetteer> {
-    return new Gazetteer(entries, await NameIndex.of(entries));
+    return new Gazetteer(
+      entries,
+      await Translator.of(entries),
+      await NameIndex.of(entries),
+    );
   }
 
   search(text: string, language: Language, near?: LatLng): GeoPlace[] {
@@ -75,6 +55,6 @@ export class Gazetteer {
       ['city', 'district', 'town', 'village'],
       Infinity,
     ) as Entry;
-    return present({ ...town, names: nearTo(town.names) }, language);
+    return present(nearTo(town), language);
   }
 }

@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
-import { HttpAdapterHost } from '@nestjs/core';
+import { APP_INTERCEPTOR, HttpAdapterHost } from '@nestjs/core';
 import { GeoController } from './geo.controller.ts';
 import { GeoService } from './geo.service.ts';
+import { TranslationsInterceptor } from './translations.interceptor.ts';
 
 @Module({
   controllers: [GeoController],
-  providers: [GeoService],
+  providers: [
+    GeoService,
+    { provide: APP_INTERCEPTOR, useClass: TranslationsInterceptor },
+  ],
   exports: [GeoService],
 })
 export class GeoModule {

@@ -20,6 +20,7 @@ import { builtInEntries } from './built-in/built-in.ts';
 import { Gazetteer } from './gazetteer.ts';
 import { GeoFolder } from './geo-folder.ts';
 import { Roads, type Tile } from './roads.ts';
+import type { Translator } from './translator.ts';
 
 interface MapData {
   gazetteer: Gazetteer;
@@ -34,11 +35,11 @@ const CHECK_FOR_IMPORT_MS = 2000;
 /** The same for every server in the process. */
 let builtIn: Promise<MapData> | undefined;
 
-async function loadBuiltIn(): Promise<MapData> {
-  return {
-    gazetteer: await Gazetteer.of(await builtInEntries()),
+function loadBuiltIn(): Promise<MapData> {
+  return (builtIn ??= builtInEntries().then(async (entries) => ({
+    gazetteer: await Gazetteer.of(entries),
     sources: { credits: [...BUILT_IN_CREDITS] },
-  };
+  })));
 }
 
 @Injectable()
@@ -47,6 +48,7 @@ export class GeoService implements OnModuleInit, OnModuleDestroy {
   private readonly folder: GeoFolder;
   /** Loaded when first needed, so that a server starts at once. */
   private current?: Promise<MapData>;
+  private ready?: MapData;
   private reloading = Promise.resolve();
 
   constructor(config: AppConfig) {
@@ -80,6 +82,11 @@ export class GeoService implements OnModuleInit, OnModuleDestroy {
 
   async reverse(point: LatLng, language: Language): Promise<GeoPlace> {
     return (await this.data()).gazetteer.reverse(point, language);
+  }
+
+  /** Replies and notices never wait for an import to load: until then the built-in places serve. */
+  async translator(): Promise<Translator> {
+    return (this.ready ?? (await loadBuiltIn())).gazetteer.translator;
   }
 
   async route(ends: RouteEnds): Promise<GeoRoute> {
@@ -118,7 +125,7 @@ export class GeoService implements OnModuleInit, OnModuleDestroy {
         `The map data in ${this.folder.root} can't be read, so the built-in places serve. Import it again. ${error.message}`,
       );
     });
-    return imported ?? (builtIn ??= loadBuiltIn());
+    return (this.ready = imported ?? (await loadBuiltIn()));
   }
 
   private async loadImported(): Promise<MapData | undefined> {

@@ -1,6 +1,6 @@
 // One place often comes several times: from two sources, as a point and an area, or as a street's many pieces.
 import { GEO_KINDS, type GeoKind, type LatLng, wordsOf } from '@carpool/common';
-import { type Entry, isArea, type Names } from './entry.ts';
+import { type Entry, isArabic, isArea, type Names } from './entry.ts';
 import {
   closestTo,
   flatDistanceM,
@@ -37,10 +37,6 @@ interface Anchor {
 function cellOf(point: LatLng, size: number): number {
   const [x, y] = toPlane(point);
   return Math.floor(y / size) * CELLS_IN_A_ROW + Math.floor(x / size);
-}
-
-export function isArabic(name: string): boolean {
-  return /\p{Script=Arabic}/u.test(name);
 }
 
 function familyOf(entry: Entry): keyof typeof CELL_M {

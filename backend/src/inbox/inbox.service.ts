@@ -15,6 +15,7 @@ import { Clock } from '../core/clock.ts';
 import { Database, sqlInstant } from '../core/database/database.ts';
 import { byInstant, type PageDto, toPage } from '../core/http/page.dto.ts';
 import { newId } from '../core/ids.ts';
+import { GeoService } from '../geo/geo.service.ts';
 import { UsersService } from '../users/users.service.ts';
 import { NoticeEntity } from './notice.entity.ts';
 
@@ -24,6 +25,7 @@ export class InboxService {
     private readonly em: EntityManager,
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly geo: GeoService,
     private readonly users: UsersService,
     private readonly broadcaster: Broadcaster,
   ) {}
@@ -39,9 +41,15 @@ export class InboxService {
     }));
     await this.db.save(NoticeEntity, notices);
     const present = await this.presenter(notices);
+    const translator = await this.geo.translator();
     this.db.afterCommit(() => {
       for (const notice of notices) {
-        this.broadcaster.toUsers([notice.userId], 'notice', present(notice));
+        this.broadcaster.toUsers(
+          [notice.userId],
+          'notice',
+          present(notice),
+          translator.translationsIn(notice.details) ?? {},
+        );
       }
     });
   }

@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { createBackoff } from '../utils/backoff';
+import { learnAddresses } from './addresses';
 import { Unreachable } from './api-client';
 import type { Realtime } from './realtime';
 
@@ -22,6 +23,8 @@ export function createSocketRealtime(url: string): Realtime {
     // The next handshake tells a revoked session from a server that is going down.
     if (reason === 'io server disconnect') again.retry();
   });
+  // Added first, so it runs before any listener that words the notice.
+  socket.on('notice', (_, translations) => learnAddresses(translations));
 
   // Not `volatile`, which also drops the second of two events sent together.
   const sendNow = (event: string, payload: object): void => {

@@ -1,3 +1,4 @@
+import { useAddresses } from '../stores/addresses.store';
 import { useServerClock } from '../stores/clock.store';
 import { useRides } from '../stores/live.store';
 import { useSettings } from '../stores/settings.store';
@@ -12,6 +13,7 @@ async function start(): Promise<void> {
   await Promise.all([
     useSettings.persist.rehydrate(),
     useServerClock.persist.rehydrate(),
+    useAddresses.persist.rehydrate(),
     useRides.persist.rehydrate(),
     useTold.persist.rehydrate(),
     restoreSession().catch(reportError),

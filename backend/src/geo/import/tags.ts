@@ -1,7 +1,6 @@
 // Reads a place's names and kind from OpenStreetMap's tags, or from a GeoJSON feature's properties.
 import { type GeoKind, withoutInvisibleMarks } from '@carpool/common';
-import type { Entry } from '../entry.ts';
-import { isArabic } from '../merge-duplicates.ts';
+import { type Entry, isArabic } from '../entry.ts';
 
 export type Tags = Record<string, string | undefined>;
 export type Description = Pick<Entry, 'kind' | 'names' | 'aliases'>;

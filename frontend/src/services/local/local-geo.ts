@@ -1,4 +1,5 @@
 import { distanceM, type GeoPlace, straightRoute } from '@carpool/common';
+import { learnAddresses } from '../addresses';
 import type { Geo } from '../geo';
 import type { Credentials } from '../http-client';
 
@@ -10,13 +11,22 @@ const PLACES = [
   { en: 'Downtown', ar: 'وسط البلد', lat: 30.044, lng: 31.236 },
 ];
 
+const TRANSLATIONS = Object.fromEntries(
+  PLACES.flatMap(({ en, ar }) => [
+    [en, { ar }],
+    [ar, { en }],
+  ]),
+);
+
 /** Offers the same few places, whatever is typed. */
 export function createLocalGeo(credentials: Credentials): Geo {
-  const places = (): GeoPlace[] =>
-    PLACES.map(({ en, ar, lat, lng }) => {
+  const places = (): GeoPlace[] => {
+    learnAddresses(TRANSLATIONS);
+    return PLACES.map(({ en, ar, lat, lng }) => {
       const name = credentials().language === 'ar' ? ar : en;
       return { id: en, name, address: name, lat, lng };
     });
+  };
   return {
     search: async () => places(),
     reverse: async (point) =>
