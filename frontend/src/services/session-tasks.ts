@@ -2,6 +2,7 @@
 import { NO_RIDES, usePositions, useRides } from '../stores/live.store';
 import { useSession } from '../stores/session.store';
 import { useTold } from '../stores/told.store';
+import { forgetAddresses } from './addresses';
 import { realtime } from './backend';
 import { reportError } from './crash-reports';
 import { setBackgroundCheck } from './device/background-check';
@@ -36,6 +37,7 @@ function clearPhone(): void {
   useRides.setState(NO_RIDES);
   usePositions.setState({}, true);
   useTold.setState({ ids: [] });
+  forgetAddresses();
   for (const step of [
     ...rides.map(({ trip }) => notifier.endLiveStatus(trip.id)),
     endLocationFeed(),
