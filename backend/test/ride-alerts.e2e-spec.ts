@@ -25,6 +25,13 @@ import {
 } from './support/places.ts';
 import { useServer } from './support/use-server.ts';
 
+const COMMUTE_ENDS = {
+  fromLat: MAADI.lat,
+  fromLng: MAADI.lng,
+  toLat: SMART_VILLAGE.lat,
+  toLng: SMART_VILLAGE.lng,
+};
+
 async function queueDrained(server) {
   const waiting = sql`select id from pgboss.job where name = 'ride-alerts' and state < 'completed'`;
   while ((await server.app.get(Database).ids(waiting)).length)
@@ -88,6 +95,13 @@ describe.each([
       },
       { routeId: quiet.id, count: 0 },
     ]);
+    const firstRide = (person, date) =>
+      person.ok.get('/routes/first-ride', { ...COMMUTE_ENDS, date });
+    expect(await firstRide(me, '2027-01-11T20:30')).toEqual({
+      departure: { localDate: '2027-01-11', localTime: '07:00' },
+    });
+    expect(await firstRide(me, '2027-01-13T07:30')).toEqual({});
+    expect(await firstRide(driver, '2027-01-11T20:30')).toEqual({});
     await saveCommute(driver);
     expect((await driver.ok.get('/routes/rides')).items).toMatchObject([
       { count: 0 },
@@ -177,6 +191,47 @@ describe('alerts', () => {
     await driver.ok.patch(`/trips/${trip.id}`, { circleIds: [] });
     expect(await seen(outsider)).toEqual([1, 1]);
     expect(await seen(member)).toEqual([1, 1]);
+  });
+
+  it('and counts keep to a rider’s circles, if she asks', async () => {
+    const [colleague, stranger] = [
+      await signUpDriver(server),
+      await signUpDriver(server),
+    ];
+    const me = await watcher(server, { usualTime: '11:30' });
+    const { inviteCode } = await colleague.ok.post('/circles', {
+      name: 'Office',
+    });
+    await me.ok.post('/circles/join', { inviteCode });
+    await me.ok.patch('/me', { circlesOnly: true });
+    await stranger.publish({ departAt: '2027-01-10T11:20' });
+    const trip = await colleague.publish({ departAt: '2027-01-10T11:40' });
+
+    expect(await alertsOf(server, me)).toMatchObject([{ tripId: trip.id }]);
+    expect((await me.ok.get('/routes/rides')).items).toMatchObject([
+      { count: 1 },
+    ]);
+    expect(
+      await me.ok.get('/routes/first-ride', {
+        ...COMMUTE_ENDS,
+        date: '2027-01-10T18:00',
+      }),
+    ).toMatchObject({ departure: { localTime: '11:40' } });
+  });
+
+  it('reach every batch of routes, but no one who has asked for the ride', async () => {
+    const driver = await signUpDriver(server);
+    const trip = await driver.publish({ departAt: '2027-01-10T13:30' });
+    await queueDrained(server);
+    const people = await Promise.all(
+      Array.from({ length: 5 }, () => watcher(server, { usualTime: '13:30' })),
+    );
+    await people[0].ask(trip);
+    await server.app.get(RideAlertsJob).run([trip.id], 2);
+    const alerts = await Promise.all(
+      people.map((person) => alertsOf(server, person)),
+    );
+    expect(alerts.map(({ length }) => length)).toEqual([0, 1, 1, 1, 1]);
   });
 
   it('follow a place that moves', async () => {

@@ -2,6 +2,7 @@ import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
 import { InboxModule } from '../inbox/inbox.module.ts';
 import { TripsModule } from '../trips/trips.module.ts';
+import { TrustModule } from '../trust/trust.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { PlaceEntity } from './place.entity.ts';
 import { PlacesController } from './places.controller.ts';
@@ -17,6 +18,7 @@ import { SentAlertEntity } from './sent-alert.entity.ts';
     MikroOrmModule.forFeature([PlaceEntity, SavedRouteEntity, SentAlertEntity]),
     InboxModule,
     TripsModule,
+    TrustModule,
     UsersModule,
   ],
   controllers: [PlacesController, SavedRoutesController],

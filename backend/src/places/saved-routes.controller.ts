@@ -1,6 +1,7 @@
 import {
   addSavedRoute,
   editSavedRoute,
+  type FirstRide,
   type Page,
   removeSavedRoute,
   type RouteRides,
@@ -19,6 +20,11 @@ import {
 import { CallerId } from '../core/http/access.ts';
 import { IdParam } from '../core/http/input.ts';
 import { PageDto, pageOfList } from '../core/http/page.dto.ts';
+import {
+  ApiSearchQuery,
+  type SearchDto,
+  SearchQuery,
+} from '../search/dto/search.dto.ts';
 import { SavedRouteDto, SavedRoutePatchDto } from './dto/saved-route.dto.ts';
 import { PlacesService } from './places.service.ts';
 import { RouteRidesService } from './route-rides.service.ts';
@@ -43,6 +49,16 @@ export class SavedRoutesController {
   @Get('rides')
   async countRides(@CallerId() userId: string): Promise<Page<RouteRides>> {
     return { items: await this.rides.count(userId) };
+  }
+
+  /** For a search that found nothing: when the first ride between its ends leaves, on its day or later. */
+  @Get('first-ride')
+  @ApiSearchQuery()
+  firstRide(
+    @CallerId() userId: string,
+    @SearchQuery() search: SearchDto,
+  ): Promise<FirstRide> {
+    return this.rides.first(userId, search);
   }
 
   /** One of your routes. */

@@ -1,35 +1,43 @@
 // Ride alerts: the search rule turned around, from a trip to the routes that want it.
-import {
-  type LocalTime,
-  type WallClock,
-  wallClockAtOffset,
-  weekdayOf,
-} from '../core/calendar.ts';
+import type { Instant, LocalTime, WallClock } from '../core/calendar.ts';
+import type { RouteEnds } from '../core/point.ts';
 import type { NoticeDraft } from '../inbox/notice.ts';
 import type { Change } from '../trips/ledger.ts';
 import type { TripRecord } from '../trips/records.ts';
-import { SEARCH_WINDOW } from '../trips/search.ts';
+import { isFindable, SEARCH_WINDOW } from '../trips/search.ts';
+import { isSuggestedTo, type Viewer } from '../trust/visibility.ts';
+import { minutesOn, suitsUsualTimes, type UsualTimes } from './usual-times.ts';
 
-/** The usual times on one weekday at which a search would find a trip. */
-export interface AlertWindow {
-  weekday: number;
-  earliest: LocalTime;
-  latest: LocalTime;
-  /** Routes with no usual time go by the trip's own day. */
-  isTripDay: boolean;
+/** A saved route with its alert on. */
+export interface WatchedRoute extends RouteEnds, UsualTimes {
+  id: string;
+  userId: string;
 }
 
-/** One window, or two where it spans midnight. */
-export function alertWindows(trip: WallClock): AlertWindow[] {
-  const asIfUtc = Date.parse(`${trip.localDate}T${trip.localTime}Z`);
-  const first = wallClockAtOffset(asIfUtc, -SEARCH_WINDOW.default);
-  const last = wallClockAtOffset(asIfUtc, SEARCH_WINDOW.default);
-  return [...new Set([first.localDate, last.localDate])].map((date) => ({
-    weekday: weekdayOf(date),
-    earliest: date === first.localDate ? first.localTime : '00:00',
-    latest: date === last.localDate ? last.localTime : '23:59',
-    isTripDay: date === trip.localDate,
-  }));
+export interface NewRide extends TripRecord {
+  driverCircleIds: string[];
+  /** Whoever has asked for a seat knows of it already. */
+  askedByIds: string[];
+}
+
+export interface AlertCandidate {
+  ride: NewRide;
+  route: WatchedRoute;
+  owner: Viewer;
+}
+
+/** The usual times that could suit a trip: one span, or two across midnight. */
+export function usualTimesNear(
+  trip: WallClock,
+): { earliest: LocalTime; latest: LocalTime }[] {
+  const earliest = minutesOn(trip, -SEARCH_WINDOW.default).localTime;
+  const latest = minutesOn(trip, SEARCH_WINDOW.default).localTime;
+  return earliest < latest
+    ? [{ earliest, latest }]
+    : [
+        { earliest, latest: '23:59' },
+        { earliest: '00:00', latest },
+      ];
 }
 
 const WHAT_MATCHES = [
@@ -51,13 +59,39 @@ export function mayAlert({ before, after }: Change<TripRecord>): boolean {
   );
 }
 
-export function rideAlert(
-  trip: TripRecord,
-  { userId, routeId }: { userId: string; routeId: string },
-): NoticeDraft {
+/** What a user is told of once: a whole schedule, or a one-off trip. */
+export function offerIdOf(trip: TripRecord): string {
+  return trip.scheduleId ?? trip.id;
+}
+
+function isDue({ ride, route, owner }: AlertCandidate, now: Instant): boolean {
+  return (
+    !owner.isClosed &&
+    !ride.askedByIds.includes(owner.id) &&
+    isSuggestedTo(ride, owner, ride.driverCircleIds) &&
+    isFindable(ride, route, owner.id, now) &&
+    suitsUsualTimes(route, ride)
+  );
+}
+
+/** For each user and offer, the soonest ride that one of their routes would find. */
+export function dueAlerts(
+  candidates: AlertCandidate[],
+  now: Instant,
+): AlertCandidate[] {
+  const soonest = new Map<string, AlertCandidate>();
+  for (const candidate of candidates.filter((one) => isDue(one, now))) {
+    const key = `${candidate.owner.id} ${offerIdOf(candidate.ride)}`;
+    if (candidate.ride.departAt < (soonest.get(key)?.ride.departAt ?? Infinity))
+      soonest.set(key, candidate);
+  }
+  return [...soonest.values()];
+}
+
+export function rideAlert({ ride: trip, route }: AlertCandidate): NoticeDraft {
   const { localDate, localTime, fromAddress, toAddress } = trip;
   return {
-    userId,
+    userId: route.userId,
     kind: 'ride_alert',
     actorId: trip.driverId,
     tripId: trip.id,
@@ -66,7 +100,7 @@ export function rideAlert(
       localTime,
       fromAddress,
       toAddress,
-      routeId,
+      routeId: route.id,
       scheduleId: trip.scheduleId ?? undefined,
     },
   };

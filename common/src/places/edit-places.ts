@@ -13,16 +13,17 @@ import {
   isSameSpot,
   type Place,
   type PlaceInput,
+  placeOfKind,
   type PlaceRecord,
   presentPlace,
   toPoint,
 } from './place.ts';
-import { routesThrough } from './saved-route.ts';
+import { madeNameLanguage, routeName } from './route-name.ts';
+import { routesThrough, type SavedRouteRecord } from './saved-route.ts';
 
 function checkKindIsFree(book: AddressBook, { id, kind }: PlaceRecord): void {
-  if (kind === 'custom') return;
-  const holder = book.places.find((other) => other.kind === kind);
-  if (holder && holder.id !== id) {
+  const holder = placeOfKind(book.places, kind);
+  if (kind !== 'custom' && holder && holder.id !== id) {
     refuse(`${kind}_exists`, { placeId: holder.id });
   }
 }
@@ -51,6 +52,21 @@ export function addPlace(
   };
 }
 
+/** A route that was named after its places goes on being named after them. */
+function withNewNames(before: AddressBook, book: AddressBook): AddressBook {
+  const routes = book.routes.map((route): SavedRouteRecord => {
+    const [oldFrom, oldTo] = placesOf(before, route);
+    const [from, to] = placesOf(book, route);
+    const language = madeNameLanguage(route.label, [
+      oldFrom.label,
+      oldTo.label,
+    ]);
+    const label = language && routeName([from.label, to.label], language);
+    return label && label !== route.label ? { ...route, label } : route;
+  });
+  return { ...book, routes };
+}
+
 /** Routes hold their places by id, so they follow. Trips have their own copy. */
 export function editPlace(
   before: AddressBook,
@@ -68,7 +84,7 @@ export function editPlace(
     .filter((route) => isSameSpot(...placesOf(book, route)))
     .map(({ label }) => label);
   if (routes.length) refuse('route_ends_would_meet', { routes });
-  return { book, reply: presentPlace(place) };
+  return { book: withNewNames(before, book), reply: presentPlace(place) };
 }
 
 export function removePlace(

@@ -4,4 +4,8 @@ export * from './edit-places.ts';
 export * from './edit-routes.ts';
 export * from './meeting-point.ts';
 export * from './place.ts';
+export * from './route-name.ts';
+export * from './route-rides.ts';
 export * from './saved-route.ts';
+export * from './suggestions.ts';
+export * from './usual-times.ts';

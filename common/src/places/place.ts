@@ -6,6 +6,7 @@ import { SAME_PLACE_M } from '../trips/offer.ts';
 
 export const PLACE_KINDS = ['home', 'work', 'custom'] as const;
 export const LABEL_LENGTH = 30;
+const NUDGE_M = 300;
 
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
@@ -75,6 +76,34 @@ export function placeAt<Spot extends LatLng>(
   return places
     .filter((place) => isSameSpot(place, point))
     .sort((a, b) => distanceM(a, point) - distanceM(b, point))[0];
+}
+
+/** A move so short that an address which the user wrote still holds. */
+export function isNudge(from: LatLng, to: LatLng): boolean {
+  return distanceM(from, to) < NUDGE_M;
+}
+
+/** The user's Home or Work. No place holds the kind `custom` to itself. */
+export function placeOfKind<Spot extends { kind: PlaceKind }>(
+  places: Spot[],
+  kind: PlaceKind,
+): Spot | undefined {
+  return kind === 'custom'
+    ? undefined
+    : places.find((place) => place.kind === kind);
+}
+
+/** Which of Home and Work are still to be saved. */
+export function missingKinds(places: Place[]): ('home' | 'work')[] {
+  return (['home', 'work'] as const).filter(
+    (kind) => !placeOfKind(places, kind),
+  );
+}
+
+/** One goes Home from Work, and anywhere else from Home. */
+export function usualStartFor(places: Place[], to: Place): Place | undefined {
+  const start = placeOfKind(places, to.kind === 'home' ? 'work' : 'home');
+  return start && !isSameSpot(start, to) ? start : undefined;
 }
 
 /** Shortens text until it passes as a label. */

@@ -1,12 +1,12 @@
-import {
-  addDays,
-  type Instant,
-  type LocalTime,
-  type WallClock,
-  weekdayOf,
-} from '../core/calendar.ts';
+import type { Instant, LocalTime } from '../core/calendar.ts';
 import { flagField, integer, setOf, timeField } from '../core/fields.ts';
-import type { LatLng, Point } from '../core/point.ts';
+import {
+  type LatLng,
+  type Point,
+  routeBetween,
+  type RouteEnds,
+} from '../core/point.ts';
+import { goesTheSameWay } from '../trips/search.ts';
 import { isSameSpot, type Place, placeFields } from './place.ts';
 
 export const savedRouteFields = {
@@ -51,26 +51,6 @@ export interface SavedRoute extends SavedRouteCore {
   createdAt: string;
 }
 
-/** An item of `GET /routes/rides`: what searching the route at `departure` finds. */
-export interface RouteRides {
-  routeId: string;
-  /** The next usual departure. Without a usual time, the soonest ride's, if there is one. */
-  departure?: WallClock;
-  count: number;
-}
-
-export function nextUsualDeparture(
-  { usualTime, weekdays }: { usualTime?: LocalTime | null; weekdays: number[] },
-  now: WallClock,
-): WallClock | undefined {
-  if (!usualTime) return undefined;
-  let localDate = addDays(now.localDate, usualTime > now.localTime ? 0 : 1);
-  while (weekdays.length && !weekdays.includes(weekdayOf(localDate))) {
-    localDate = addDays(localDate, 1);
-  }
-  return { localDate, localTime: usualTime };
-}
-
 export function savedRouteBetween(
   routes: SavedRoute[],
   from: LatLng,
@@ -78,6 +58,16 @@ export function savedRouteBetween(
 ): SavedRoute | undefined {
   return routes.find(
     (route) => isSameSpot(route.from, from) && isSameSpot(route.to, to),
+  );
+}
+
+/** A saved route whose search would find a trip between these ends. */
+export function savedRouteServedBy(
+  routes: SavedRoute[],
+  trip: RouteEnds,
+): SavedRoute | undefined {
+  return routes.find(({ from, to }) =>
+    goesTheSameWay(trip, routeBetween(from, to)),
   );
 }
 
