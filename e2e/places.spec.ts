@@ -62,6 +62,12 @@ test('places are saved by search, by long-press and by current location', async 
   await button(page, 'Add Work').click();
   await longPress(page, { x: 280, y: 250 });
   await expect(field(page, 'Address')).not.toHaveValue('');
+  await field(page, 'Landmark (optional)').fill('Tower B');
+  await button(page, 'Enlarge the map').click();
+  await longPress(page, { x: 100, y: 500 });
+  await button(page, 'Use this point').click();
+  // The map shrinks for the fields, and the pin must stay on it.
+  await expect(marker(page, 'pin')).toBeInViewport({ ratio: 1 });
   await button(page, 'Save place').click();
 
   await button(page, 'Add a place').click();
@@ -84,7 +90,7 @@ test('places are saved by search, by long-press and by current location', async 
     note: 'Gate 2',
   });
   expect(home.lng).toBeGreaterThan(found.lng);
-  expect(work).toMatchObject({ kind: 'work', label: 'Work' });
+  expect(work).toMatchObject({ kind: 'work', label: 'Work', note: 'Tower B' });
   expect(gym).toMatchObject({
     kind: 'custom',
     lat: HELIOPOLIS.lat,

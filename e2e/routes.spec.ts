@@ -1,5 +1,9 @@
 import { distanceM, startOf } from '@carpool/common';
-import { saveCommute, savePlace } from '../backend/test/support/places.ts';
+import {
+  northOf,
+  saveCommute,
+  savePlace,
+} from '../backend/test/support/places.ts';
 import {
   button,
   byTestId,
@@ -47,7 +51,7 @@ test('a route is saved from two places, shown, reversed and deleted', async ({
     /Home → Work.*Today.*8:15.*No rides yet/,
   );
   expect(await routesOf(me)).toMatchObject([
-    { from: home, to: work, weekdays: [0, 1, 2, 3], alert: false },
+    { from: home, to: work, weekdays: [0, 1, 2, 3], alert: true },
   ]);
 
   await button(page, 'Manage').click();
@@ -56,7 +60,7 @@ test('a route is saved from two places, shown, reversed and deleted', async ({
   await expect(text(page, /^2\d(\.\d)? km in a straight line$/)).toBeVisible();
   await expect(text(page, /^About \d/)).toBeVisible();
   await page.getByRole('switch').click();
-  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(page.getByRole('switch')).not.toBeChecked();
 
   await button(page, 'Reverse').click();
   await button(page, 'Save route').click();
@@ -67,13 +71,20 @@ test('a route is saved from two places, shown, reversed and deleted', async ({
   await button(page, 'Save route').click();
   await expect(toast(page)).toContainText('Home → Work saved');
   expect(await routesOf(me)).toMatchObject([
-    { from: work, to: home, alert: true },
+    { from: work, to: home, alert: false },
     { from: home, to: work, usualTime: '17:00' },
   ]);
 
+  await button(page, /^The way back/).click();
+  await button(page, /^To Work/).click();
+  await field(page, 'Name').fill('Office');
+  await button(page, 'Save place').click();
+  await expect(
+    page.getByRole('heading', { name: 'Home → Office' }),
+  ).toBeVisible();
   await button(page, 'Delete route').click();
   await button(sheet(page), 'Delete').click();
-  await expect(byTestId(page, 'route-card')).toHaveText([/Home → Work/]);
+  await expect(byTestId(page, 'route-card')).toHaveText([/Office → Home/]);
 });
 
 test('an empty search is saved with an alert, whose notice opens the ride', async ({
@@ -127,6 +138,13 @@ test('from Home, a saved route’s rides are 1 tap away and a seat request 4', a
     .toMatchObject([
       { tripId: trip.id, passengerId: me.id, status: 'pending' },
     ]);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(byTestId(page, 'route-tile')).toContainText('Requested');
+  const [request] = (await driver.ok.get('/requests')).items;
+  await driver.ok.post(`/requests/${request.id}/accept`);
+  await expect(byTestId(page, 'route-tile')).toContainText('Booked');
 });
 
 test('a route is saved from a trip', async ({ server, open }) => {
@@ -140,6 +158,13 @@ test('a route is saved from a trip', async ({ server, open }) => {
   expect(await routesOf(me)).toMatchObject([
     { from: MAADI, to: SMART_VILLAGE, usualTime: '09:10' },
   ]);
+
+  // Her own door need not be the driver's start.
+  const [{ fromPlaceId }] = await routesOf(me);
+  await me.ok.patch(`/places/${fromPlaceId}`, northOf(MAADI, 500));
+  await page.reload();
+  await byTestId(page, 'trip-card').click();
+  await expect(button(page, /^Saved as/)).toBeVisible();
 });
 
 test('a driver’s tile fills a schedule, and the start is moved away from Home', async ({
@@ -175,6 +200,10 @@ test('a driver’s tile fills a schedule, and the start is moved away from Home'
   expect(distanceM(start, home)).toBeGreaterThan(150);
   expect(distanceM(start, home)).toBeLessThan(700);
   expect(start.address).not.toContain('Villa');
+
+  await page.reload();
+  await byTestId(page, 'route-tile').filter({ hasText: 'Published' }).click();
+  await expect(text(page, 'January 2027')).toBeVisible();
 });
 
 test('a driver reaches Saved and Settings from Home', async ({

@@ -1,5 +1,5 @@
 import { routeBetween } from '@carpool/common';
-import { northOf } from '../backend/test/support/places.ts';
+import { northOf, saveCommute } from '../backend/test/support/places.ts';
 import {
   button,
   byTestId,
@@ -42,15 +42,13 @@ test('acceptance 4: a search within 2 km of both ends finds the trip, with the d
   await pickPlace(page, 'From', 'المعادي', 'Maadi');
   await pickPlace(page, 'To', 'القرية الذكية', 'Smart Village');
   await expect(text(page, 'No rides on this route yet')).toBeVisible();
-  await button(page, /^Today/).click();
-  await field(page, 'Date').fill('2027-01-11');
-  await field(page, 'Time').fill('07:30');
-  await button(page, 'Done').click();
+  await button(page, /^First ride: Tomorrow, 7:30/).click();
   await expect(byTestId(page, 'trip-card')).toHaveText([
     /Tomorrow, 7:30.AM.*60 EGP.*Karim.*Male.*3 free seats/,
   ]);
 
   await button(page, '± 30 min').click();
+  await field(page, 'Date').fill('2027-01-11');
   await field(page, 'Time').fill('07:50');
   await page.getByRole('radio', { name: '± 15 min' }).click();
   await button(page, 'Done').click();
@@ -84,4 +82,54 @@ test('long presses set both ends, and a pin can be dragged', async ({
   await drawnMap(page);
   await dragBy(marker(page, 'to'), 80, 0);
   await expect(text(page, 'No rides on this route yet')).toBeVisible();
+});
+
+test('a rider keeps to her circles, and can widen one search', async ({
+  server,
+  open,
+}) => {
+  const me = await signUp(server);
+  const colleague = await signUpDriver(server, { displayName: 'Dina' });
+  const stranger = await signUpDriver(server, { displayName: 'Omar' });
+  await saveCommute(me);
+  await stranger.publish();
+  const page = await open(me);
+  const [tile, cards] = ['route-tile', 'trip-card'].map((id) =>
+    byTestId(page, id),
+  );
+  const setting = page.getByRole('switch', {
+    name: 'Only rides from my circles',
+  });
+  const chip = page.getByRole('checkbox', { name: 'My circles only' });
+  await expect(tile).toContainText('1 ride');
+  await tab(page, 'Settings').click();
+  await expect(text(page, 'Share my phone number')).toBeVisible();
+  await expect(setting).toHaveCount(0);
+
+  const { inviteCode } = await colleague.ok.post('/circles', {
+    name: 'Office',
+  });
+  await me.ok.post('/circles/join', { inviteCode });
+  await page.reload();
+  await tab(page, 'Settings').click();
+  await setting.click();
+  await expect(setting).toBeChecked();
+  await tab(page, 'Home').click();
+  await expect(tile).toContainText('No rides yet');
+
+  await tile.click();
+  await expect(text(page, 'No rides from your circles yet')).toBeVisible();
+  await button(page, 'Alert me to new rides').click();
+  await expect(text(page, 'You will get a notice')).toBeVisible();
+  await button(page, 'Show all drivers this time').click();
+  await expect(cards).toHaveText([/Omar/]);
+  await expect(chip).not.toBeChecked();
+  await button(page, 'Back').click();
+
+  await colleague.publish();
+  await expect(tile).toContainText('1 ride');
+  await tile.click();
+  await expect(cards).toHaveText([/Dina/]);
+  await chip.click();
+  await expect(cards).toHaveCount(2);
 });

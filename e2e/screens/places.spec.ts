@@ -1,4 +1,4 @@
-import { routeBetween } from '@carpool/common';
+import { endOf, routeBetween, startOf } from '@carpool/common';
 import {
   HELIOPOLIS,
   saveCommute,
@@ -10,6 +10,7 @@ import {
   byTestId,
   expect,
   MAADI,
+  sheet,
   signUp,
   signUpDriver,
   SMART_VILLAGE,
@@ -100,6 +101,16 @@ tour(
     await button(page, t('places.add.home')).click();
     await drawnMap(page);
     await stop(page, 'place-new');
+    await longPress(page);
+    await button(page, t('places.place.save')).click();
+    await tab(page, t('common.tabs.Home')).click();
+    await expect(button(page, t('places.add.work'))).toBeVisible();
+    await stop(page, 'home-setting-up');
+    await tab(page, t('common.tabs.Saved')).click();
+    await tab(page, t('places.tabs.routes')).click();
+    await button(page, t('places.route.add')).click();
+    await button(page, t('places.route.save')).click();
+    await stop(page, 'route-new');
   },
 );
 
@@ -116,7 +127,7 @@ tour(
       { ...MAADI, address: words.addresses[0] },
       { ...SMART_VILLAGE, address: words.addresses[1] },
     );
-    await driver.publish(commute);
+    const first = await driver.publish(commute);
     await driver.publish({
       ...commute,
       departAt: '2027-01-10T07:45',
@@ -126,6 +137,10 @@ tour(
       me,
       await driver.publish({ ...commute, departAt: '2027-01-11T07:30' }),
     );
+    await me.ok.post('/circles/join', {
+      inviteCode: (await driver.ok.post('/circles', { name: 'B12' }))
+        .inviteCode,
+    });
     await furnish(me, words, t('places.place.noteExample'));
     const page = await open(me);
     const back = () => button(page, t('common.back')).click();
@@ -149,9 +164,26 @@ tour(
     await button(page, t('common.done')).click();
     await back();
 
+    await me.ok.patch('/me', { circlesOnly: true });
+    await driver.publish({
+      ...routeBetween(endOf(commute), startOf(commute)),
+      departAt: '2027-01-11T15:00',
+    });
+    await driver.seat(me, first);
+    await expect(text(page, t('home.circlesOnly'))).toBeVisible();
+    await expect(text(page, t('home.booked'))).toBeVisible();
+    await stop(page, 'home-booked');
+    await byTestId(page, 'route-tile').nth(1).click();
+    await expect(
+      button(page, new RegExp(t('search.firstRide', { when: '' }))),
+    ).toBeVisible();
+    await drawnMap(page);
+    await stop(page, 'search-circles');
+    await back();
+
     await page.getByRole('radio').last().click();
     await stop(page, 'home-driver');
-    await byTestId(page, 'route-tile').first().click();
+    await byTestId(page, 'route-tile').last().click();
     await drawnMap(page);
     await stop(page, 'near-home');
     await back();
@@ -160,6 +192,13 @@ tour(
     await byTestId(page, 'place-card').nth(1).click();
     await drawnMap(page);
     await stop(page, 'place-edit');
+    await button(page, t('places.place.delete')).click();
+    await sheet(page).hover();
+    await stop(page, 'place-delete');
+    await button(sheet(page), t('common.close')).click();
+    await page.getByRole('radio', { name: t('places.kind.home') }).click();
+    await stop(page, 'place-second-home');
+    await page.getByRole('radio', { name: t('places.kind.work') }).click();
     await back();
     await button(page, t('places.place.reorder')).click();
     await stop(page, 'saved-places-order');

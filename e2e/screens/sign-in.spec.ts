@@ -3,11 +3,12 @@ import { tour } from '../support/tour.ts';
 
 tour('signing in', async ({ open, t, stop }) => {
   const page = await open();
-  await button(page, t('signIn.sendCode')).click();
+  await expect(field(page, t('signIn.phone'))).toBeVisible();
   await stop(page, 'welcome');
   await field(page, t('signIn.phone')).fill('01012345678');
   await button(page, t('signIn.sendCode')).click();
-  await expect(field(page, t('signIn.code'))).toBeVisible();
+  await field(page, t('signIn.code')).fill('123456');
+  await expect(page.getByRole('alert')).toBeVisible();
   await stop(page, 'enter-code');
   await field(page, t('signIn.code')).fill('000000');
   await expect(text(page, t('signIn.profileTitle'))).toBeVisible();

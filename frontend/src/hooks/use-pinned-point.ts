@@ -4,9 +4,10 @@ import { type Pin, usePin } from './use-pin';
 
 interface PinnedPoint {
   pin: Pin;
-  /** Moves to a point that was searched for or located, but not to one placed by hand. */
+  /** Moves to a point that was searched for or located, or is the first of all, but else not to one placed by hand. */
   focus?: LatLng | null;
   jumpTo: (point: Point) => void;
+  lookAt: (point: LatLng) => void;
 }
 
 /** One pin on a map, and where that map should look. */
@@ -17,11 +18,12 @@ export function usePinnedPoint(
   const [jumpedTo, setJumpedTo] = useState<LatLng>();
   const isByHand = useRef(false);
   const pin = usePin((point) => {
-    if (!isByHand.current) setJumpedTo(point);
+    if (!isByHand.current || !(jumpedTo ?? start)) setJumpedTo(point);
     onPlaced(point);
   });
   return {
     focus: jumpedTo ?? start,
+    lookAt: setJumpedTo,
     jumpTo: (point) => {
       pin.reset();
       setJumpedTo(point);

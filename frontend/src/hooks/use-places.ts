@@ -1,8 +1,10 @@
 import {
+  type LatLng,
   type Page,
   type Place,
   placeAt,
   type PlaceInput,
+  placeOfKind,
   type Point,
 } from '@carpool/common';
 import {
@@ -23,6 +25,7 @@ import { useWrite, type Write } from './use-write';
 /** A route shows its places, may create them, and has a count of rides. */
 export const SAVED_GROUPS: QueryGroup[] = ['places', 'routes', 'search'];
 
+const CITY_DEGREES = 0.15;
 const queryKey = ['places', 'saved'];
 
 export function usePlaces(): UseQueryResult<Place[]> {
@@ -33,6 +36,20 @@ export function usePlaces(): UseQueryResult<Place[]> {
 export function useSavedPlaceAt(point?: Point | null): Place | undefined {
   const { data = [] } = usePlaces();
   return point ? placeAt(data, point) : undefined;
+}
+
+export function useHome(): Place | undefined {
+  return placeOfKind(usePlaces().data ?? [], 'home');
+}
+
+/** Where a map with nothing on it starts: the city around Home, if there is one. */
+export function useHomeCity(): LatLng[] {
+  const home = useHome();
+  if (!home) return [];
+  return [-CITY_DEGREES, CITY_DEGREES].map((step) => ({
+    lat: home.lat + step,
+    lng: home.lng + step,
+  }));
 }
 
 export function useSavePlace(): Write<Saving<PlaceInput>, Place> {

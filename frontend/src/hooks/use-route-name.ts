@@ -1,25 +1,20 @@
 import {
-  fitLabel,
-  LABEL_LENGTH,
   labelFromAddress,
   placeAt,
   type Point,
+  routeName,
 } from '@carpool/common';
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../stores/settings.store';
+import { useFormat } from './use-format';
 import { usePlaces } from './use-places';
 
-const JOINER_LENGTH = 3;
-
-/** "Home → Work": the name of a route whose owner gives it none. */
+/** Names a route after the saved places at its ends, or else their addresses. */
 export function useRouteName(): (from: Point, to: Point) => string {
-  const { t } = useTranslation();
+  const language = useLanguage();
+  const format = useFormat();
   const { data: places = [] } = usePlaces();
   const nameOf = (point: Point): string =>
-    placeAt(places, point)?.label ?? labelFromAddress(point.address);
-  return (start, end) => {
-    const room = LABEL_LENGTH - JOINER_LENGTH;
-    const to = nameOf(end);
-    const from = fitLabel(nameOf(start), Math.max(room - to.length, room >> 1));
-    return fitLabel(t('places.route.defaultName', { from, to }));
-  };
+    placeAt(places, point)?.label ??
+    labelFromAddress(format.address(point.address));
+  return (from, to) => routeName([nameOf(from), nameOf(to)], language);
 }

@@ -1,4 +1,14 @@
-import type { RouteRides, SavedRoute, SavedRouteInput } from '@carpool/common';
+import {
+  endOf,
+  type RoutePoints,
+  type RouteRides,
+  type SavedRoute,
+  savedRouteBetween,
+  type SavedRouteInput,
+  type SearchInput,
+  startOf,
+  type WallClock,
+} from '@carpool/common';
 import {
   useQuery,
   useQueryClient,
@@ -7,6 +17,7 @@ import {
 import { HAS_SERVER } from '../services/backend';
 import {
   deleteRoute,
+  fetchFirstRide,
   fetchRouteRides,
   fetchSavedRoutes,
   saveRoute,
@@ -23,6 +34,12 @@ export function useSavedRoutes(): UseQueryResult<SavedRoute[]> {
   return useQuery({ queryKey, queryFn: fetchSavedRoutes, meta: KEPT_OFFLINE });
 }
 
+/** The saved route between these ends, if there is one. */
+export function useSavedRouteAlong(route: RoutePoints): SavedRoute | undefined {
+  const { data = [] } = useSavedRoutes();
+  return savedRouteBetween(data, startOf(route), endOf(route));
+}
+
 /** The ride counts of all routes, from one call. They are kept fresh only while wanted. */
 export function useRouteRides(isWanted: boolean): RouteRides[] | undefined {
   const { data, isPaused, isError } = useQuery({
@@ -33,6 +50,16 @@ export function useRouteRides(isWanted: boolean): RouteRides[] | undefined {
     refetchInterval: RECOUNT_MS,
   });
   return isPaused || isError ? undefined : data;
+}
+
+/** For a search that found nothing: when the first ride between its ends leaves. */
+export function useFirstRide(search: SearchInput): WallClock | undefined {
+  return useQuery({
+    queryKey: ['search', 'first-ride', search],
+    queryFn: () => fetchFirstRide(search),
+    enabled: HAS_SERVER,
+    staleTime: 0,
+  }).data?.departure;
 }
 
 export function useSaveRoute(): Write<Saving<SavedRouteInput>, SavedRoute> {

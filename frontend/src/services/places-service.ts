@@ -1,10 +1,12 @@
 import type {
+  FirstRide,
   Page,
   Place,
   PlaceInput,
   RouteRides,
   SavedRoute,
   SavedRouteInput,
+  SearchInput,
 } from '@carpool/common';
 import { api } from './api';
 
@@ -45,6 +47,10 @@ export function fetchSavedRoutes(): Promise<SavedRoute[]> {
 
 export async function fetchRouteRides(): Promise<RouteRides[]> {
   return (await api.get<Page<RouteRides>>('/routes/rides')).items;
+}
+
+export function fetchFirstRide(search: SearchInput): Promise<FirstRide> {
+  return api.get('/routes/first-ride', { ...search });
 }
 
 export function saveRoute(

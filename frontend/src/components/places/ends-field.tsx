@@ -35,6 +35,7 @@ export function EndsField({ from, to, onChange, error }: Props): ReactElement {
           <PointButton
             label={t('places.from')}
             placeholder={t('places.whereFrom')}
+            title={t('places.whereFrom')}
             icon="ellipse-outline"
             colour="route"
             value={from}
@@ -45,6 +46,7 @@ export function EndsField({ from, to, onChange, error }: Props): ReactElement {
           <PointButton
             label={t('places.to')}
             placeholder={t('places.whereTo')}
+            title={t('places.whereTo')}
             icon="location"
             colour="pin"
             value={to}

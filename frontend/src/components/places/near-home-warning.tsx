@@ -11,7 +11,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useAddressLookup, useGeoRoute } from '../../hooks/use-geo';
-import { usePlaces } from '../../hooks/use-places';
+import { useHome } from '../../hooks/use-places';
 import { RouteMap } from '../map/route-map';
 import { AppText } from '../ui/app-text';
 import { Banner } from '../ui/banner';
@@ -70,13 +70,13 @@ function MeetingPointOffer({
             id: 'meeting',
             icon: 'people',
             colour: 'pin',
-            label: point.address,
+            label: format.address(point.address),
           },
         ]}
       />
       <AppText variant="meta">
         {t('places.nearHome.suggestion', {
-          address: point.address,
+          address: format.address(point.address),
           distance: format.distance(distanceM(home, point)),
         })}
       </AppText>
@@ -115,7 +115,7 @@ export function NearHomeWarning({
   onMoveEnd,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const home = usePlaces().data?.find(({ kind }) => kind === 'home');
+  const home = useHome();
   const sides = [
     { side: 'start', point: start, far: end, move: onMove },
     { side: 'end', point: end, far: start, move: onMoveEnd },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Pin } from '../../hooks/use-pin';
+import { useHomeCity } from '../../hooks/use-places';
 import { themedStyles, usePalette } from '../../styles/theme';
 import {
   CONTROL_HEIGHT,
@@ -24,6 +25,8 @@ interface Props {
   focus?: LatLng | null;
   icon?: IconName;
   onSearch: () => void;
+  /** For a small map. Its controls then keep to the corners. */
+  onEnlarge?: () => void;
 }
 
 /** A map for placing one pin: long-press, drag, search or current location. */
@@ -33,12 +36,23 @@ export function PinMap({
   focus,
   icon = 'location',
   onSearch,
+  onEnlarge,
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const colours = usePalette();
+  const homeCity = useHomeCity();
   const spot = pin.pending ?? point;
   const marker = spot && { lat: spot.lat, lng: spot.lng, id: 'pin', icon };
+  const disc = (
+    glyph: IconName,
+    name: string,
+    onPress: () => void,
+  ): ReactElement => (
+    <View style={styles.disc}>
+      <IconButton icon={glyph} colour="primary" name={name} onPress={onPress} />
+    </View>
+  );
   return (
     <View style={styles.fill}>
       <RouteMap
@@ -54,7 +68,7 @@ export function PinMap({
               ]
             : []
         }
-        focus={focus ? [focus] : []}
+        focus={focus ? [focus] : homeCity}
         inset={{ bottom: CONTROL_HEIGHT + SPACE.l }}
         onLongPress={pin.drop}
         onMarkerDrag={(_, to) => pin.drop(to)}
@@ -64,24 +78,27 @@ export function PinMap({
         text={t(spot ? 'places.dragHint' : 'places.pressHint')}
       />
       <Row style={styles.controls}>
-        <View style={styles.fill}>
-          <SearchPill label={t('places.picker.search')} onPress={onSearch} />
-        </View>
-        <View style={styles.disc}>
-          {pin.isLocating ? (
+        {onEnlarge ? (
+          <>
+            {disc('expand', t('places.enlarge'), onEnlarge)}
+            <View style={styles.gap} />
+            {disc('search', t('places.picker.search'), onSearch)}
+          </>
+        ) : (
+          <View style={styles.fill}>
+            <SearchPill label={t('places.picker.search')} onPress={onSearch} />
+          </View>
+        )}
+        {pin.isLocating ? (
+          <View style={styles.disc}>
             <ActivityIndicator
               aria-label={t('places.location.finding')}
               color={colours.primary}
             />
-          ) : (
-            <IconButton
-              icon="locate"
-              colour="primary"
-              name={t('places.location.current')}
-              onPress={pin.locate}
-            />
-          )}
-        </View>
+          </View>
+        ) : (
+          disc('locate', t('places.location.current'), pin.locate)
+        )}
       </Row>
     </View>
   );
@@ -89,7 +106,9 @@ export function PinMap({
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  gap: { flex: 1, pointerEvents: 'none' },
   controls: {
+    pointerEvents: 'box-none',
     position: 'absolute',
     start: SPACE.l,
     end: SPACE.l,

@@ -2,6 +2,7 @@ import { type LatLng, type Point, toPoint } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/use-format';
 import { usePin } from '../../hooks/use-pin';
 import { usePinnedPoint } from '../../hooks/use-pinned-point';
 import { usePlaces } from '../../hooks/use-places';
@@ -36,6 +37,7 @@ function MapStep({
   onClose,
 }: Omit<Props, 'title'>): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const [point, setPoint] = useState(value);
   const { pin, focus } = usePinnedPoint(value ?? near, setPoint);
   return (
@@ -43,7 +45,7 @@ function MapStep({
       <PinMap pin={pin} point={point} focus={focus} onSearch={onClose} />
       {point && (
         <Column style={styles.choice}>
-          <PlaceRow icon="location" title={point.address} />
+          <PlaceRow icon="location" title={format.address(point.address)} />
           <Button
             label={t('places.picker.usePoint')}
             busy={pin.pending !== undefined}

@@ -67,7 +67,7 @@ export function PlaceRow({
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: { minHeight: DISC + SPACE.s },
+  row: { minHeight: DISC + SPACE.s, paddingVertical: SPACE.xs },
   disc: {
     width: DISC,
     height: DISC,

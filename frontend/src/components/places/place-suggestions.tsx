@@ -2,15 +2,15 @@ import {
   distanceM,
   labelFromAddress,
   type LatLng,
+  matchesTyped,
   placeAt,
   type Point,
-  wordsOf,
 } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useGeoSearch } from '../../hooks/use-geo';
-import { usePlaces } from '../../hooks/use-places';
+import { useHome, usePlaces } from '../../hooks/use-places';
 import { useRecentPlaces } from '../../hooks/use-recent-places';
 import { AppText } from '../ui/app-text';
 import { Column } from '../ui/layout';
@@ -30,24 +30,16 @@ export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
   const format = useFormat();
   const { data: places = [] } = usePlaces();
   const recents = useRecentPlaces();
-  const home = places.find(({ kind }) => kind === 'home');
+  const home = useHome();
   const search = useGeoSearch(typed, near ?? home ?? recents.points[0]);
 
-  const wanted = wordsOf(typed, { unfinished: true });
-  const matches = (...texts: string[]): boolean => {
-    const text = texts.join(' ');
-    const words = wordsOf(text);
-    // The plain test keeps a place listed while an article is half typed.
-    return (
-      text.toLowerCase().includes(typed.trim().toLowerCase()) ||
-      wanted.every((start) => words.some((word) => word.startsWith(start)))
-    );
-  };
+  const matches = ({ address }: Point, ...names: string[]): boolean =>
+    matchesTyped(typed, [...names, address, format.address(address)]);
   const saved = places.filter((place) =>
-    matches(place.label, place.address, place.note),
+    matches(place, place.label, place.note),
   );
   const recent = recents.points.filter(
-    (point) => matches(point.address) && !placeAt(saved, point),
+    (point) => matches(point) && !placeAt(saved, point),
   );
   const found = search.places.filter(
     (place) => !placeAt([...saved, ...recent], place),
@@ -67,7 +59,7 @@ export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
           icon={KIND_ICONS[place.kind]}
           fill="sage"
           title={place.label}
-          details={[place.address, place.note]}
+          details={[format.address(place.address), place.note]}
           onPress={() => onPick(place)}
         />
       ))}
@@ -83,8 +75,8 @@ export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
           key={`${point.lat},${point.lng}`}
           testID="suggestion"
           icon="time-outline"
-          title={labelFromAddress(point.address)}
-          details={[point.address]}
+          title={labelFromAddress(format.address(point.address))}
+          details={[format.address(point.address)]}
           onPress={() => onPick(point)}
         />
       ))}

@@ -1,6 +1,7 @@
 import type { LatLng, Point } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useFormat } from '../../hooks/use-format';
 import { useSavedPlaceAt } from '../../hooks/use-places';
 import { type ColourName, SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
@@ -18,6 +19,8 @@ export interface PointProps {
 
 interface Props extends PointProps {
   placeholder: string;
+  /** The picker's, if the label is too bare for one. */
+  title?: string;
   icon: IconName;
   colour: ColourName;
   style: StyleProp<ViewStyle>;
@@ -30,13 +33,16 @@ export function PointButton({
   onChange,
   near,
   placeholder,
+  title = label,
   icon,
   colour,
   style,
 }: Props): ReactElement {
   const [isPicking, setPicking] = useState(false);
-  const name = useSavedPlaceAt(value)?.label ?? value?.address;
-  const address = name === value?.address ? undefined : value?.address;
+  const format = useFormat();
+  const written = value ? format.address(value.address) : undefined;
+  const name = useSavedPlaceAt(value)?.label ?? written;
+  const address = name === written ? undefined : written;
   const shown = [name ?? placeholder, address].join(' ').trim();
   return (
     <>
@@ -57,7 +63,7 @@ export function PointButton({
       </Tappable>
       {isPicking && (
         <PlacePicker
-          title={label}
+          title={title}
           value={value}
           near={near}
           onPick={onChange}

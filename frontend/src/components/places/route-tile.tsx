@@ -16,11 +16,17 @@ import { Icon, type IconName } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 
+/** Along a tile's bottom: what a tap leads to. */
+export interface Band {
+  icon: IconName;
+  text: string;
+  fill: 'sage' | 'sky' | 'field';
+}
+
 interface Props {
   route: SavedRoute;
   departure?: WallClock;
-  /** The band along the bottom: what a tap leads to. */
-  band: { icon: IconName; text: string; fill: 'sage' | 'sky' | 'field' };
+  band: Band;
   onPress: () => void;
 }
 
@@ -80,7 +86,7 @@ export function RouteTile({
       </Column>
       <Row gap="xs" style={[styles.band, styles[band.fill]]}>
         <Icon name={band.icon} size={16} colour="text" />
-        <AppText variant="caption" bold colour="text">
+        <AppText grow variant="caption" bold colour="text">
           {band.text}
         </AppText>
       </Row>

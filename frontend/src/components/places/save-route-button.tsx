@@ -3,14 +3,17 @@ import {
   type LocalDate,
   type LocalTime,
   type RoutePoints,
-  savedRouteBetween,
+  savedRouteServedBy,
   startOf,
   weekdayOf,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedRoutes } from '../../hooks/use-saved-routes';
+import {
+  useSavedRouteAlong,
+  useSavedRoutes,
+} from '../../hooks/use-saved-routes';
 import { WORK_WEEK } from '../../utils/format';
 import { Button } from '../ui/button';
 
@@ -20,7 +23,9 @@ interface Props {
   time?: LocalTime;
   /** The day of the search or trip. On a weekend, that day is offered as the usual one. */
   date?: LocalDate;
-  /** No ride was found, so saving is the main action, and the alert starts on. */
+  /** A search has the user's own ends. A trip's are the driver's, and count as saved if a route finds it. */
+  isSearch?: boolean;
+  /** No ride was found, so saving is the main action. */
   toWait?: boolean;
 }
 
@@ -29,12 +34,14 @@ export function SaveRouteButton({
   route,
   time,
   date,
+  isSearch,
   toWait,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [from, to] = [startOf(route), endOf(route)];
-  const saved = savedRouteBetween(useSavedRoutes().data ?? [], from, to);
+  const exact = useSavedRouteAlong(route);
+  const { data: routes = [] } = useSavedRoutes();
+  const saved = isSearch ? exact : (exact ?? savedRouteServedBy(routes, route));
   const day = date === undefined ? undefined : weekdayOf(date);
   const weekdays =
     day === undefined || WORK_WEEK.includes(day) ? WORK_WEEK : [day];
@@ -53,11 +60,10 @@ export function SaveRouteButton({
       label={t('places.route.saveThis')}
       onPress={() =>
         navigation.navigate('RouteForm', {
-          from,
-          to,
+          from: startOf(route),
+          to: endOf(route),
           time,
           weekdays,
-          alert: toWait,
         })
       }
     />

@@ -26,7 +26,7 @@ export function SearchPill({
   const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={styles.pill}>
-      <AppText grow maxFontSizeMultiplier={1.4} colour="textSecondary">
+      <AppText grow maxFontSizeMultiplier={1.3} colour="textSecondary">
         {label}
       </AppText>
       <View style={styles.cap}>

@@ -39,14 +39,17 @@ export function ProfileHeader({ person, children }: Props): ReactElement {
           {children}
         </Row>
         <Row wrap gap="l" style={styles.figures}>
-          <Figure
-            value={
-              person.tripsCompleted
-                ? format.number(person.tripsCompleted)
-                : t('settings.noTrips')
-            }
-            label={t('settings.tripsCompleted')}
-          />
+          {person.tripsCompleted ? (
+            <Figure
+              value={format.number(person.tripsCompleted)}
+              label={t('settings.tripsCompleted')}
+            />
+          ) : (
+            <Figure
+              value={t('settings.noTrips.value')}
+              label={t('settings.noTrips.label')}
+            />
+          )}
           <Figure
             value={t(`common.gender.${person.gender}`)}
             label={t('signIn.gender')}

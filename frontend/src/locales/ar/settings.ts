@@ -1,7 +1,7 @@
 export const settings = {
   tripsCompleted: 'الرحلات',
   // The digit alone is only a dot.
-  noTrips: 'صفر',
+  noTrips: { value: 'لسه مفيش', label: 'رحلات' },
   editProfile: 'تعديل بياناتك',
   profileSaved: 'بياناتك اتحفظت.',
   removePhoto: 'حذف الصورة',
@@ -14,6 +14,11 @@ export const settings = {
   },
   theme: 'المظهر',
   themes: { system: 'تلقائي', light: 'فاتح', dark: 'غامق' },
+  circlesOnly: {
+    label: 'رحلات دوايري بس',
+    hint: 'البحث والتنبيهات بيعرضوا بس السائقين اللي معاك في دايرة.',
+    noCircle: 'مفيش عندك دواير دلوقتي، فمش هتظهرلك أي رحلة.',
+  },
   sharePhone: 'إظهار رقم موبايلي',
   sharePhoneHint: 'بيظهر للسائق أو للركاب المقبولين معاك، لحد ما الرحلة تخلص.',
   signedInAs: 'الدخول برقم {{phone}}',

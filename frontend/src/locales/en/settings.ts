@@ -1,6 +1,6 @@
 export const settings = {
   tripsCompleted: 'Trips',
-  noTrips: '0',
+  noTrips: { value: '0', label: 'Trips' },
   editProfile: 'Edit profile',
   profileSaved: 'Your profile was saved.',
   removePhoto: 'Remove photo',
@@ -13,6 +13,11 @@ export const settings = {
   },
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  circlesOnly: {
+    label: 'Only rides from my circles',
+    hint: 'Search and alerts offer only drivers who share a circle with you.',
+    noCircle: 'You are in no circle now, so no ride is offered to you.',
+  },
   sharePhone: 'Share my phone number',
   sharePhoneHint:
     'Shown to your driver or your accepted riders, until the trip ends.',

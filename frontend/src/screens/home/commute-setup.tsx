@@ -1,3 +1,4 @@
+import { missingKinds, placeOfKind } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Card } from '../../components/ui/card';
 import { Fact } from '../../components/ui/fact';
 import { Column } from '../../components/ui/layout';
 import { NumberedRow } from '../../components/ui/numbered-row';
+import { useFormat } from '../../hooks/use-format';
 import { usePlaces } from '../../hooks/use-places';
 
 /** Stands in for the route tiles until there is one, and leads there in three steps. */
@@ -17,14 +19,15 @@ export function CommuteSetup({
   isDriver: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const { data: places } = usePlaces();
   if (!places) return null;
   const steps = (['home', 'work'] as const).map((kind) => ({
     kind,
-    place: places.find((place) => place.kind === kind),
+    place: placeOfKind(places, kind),
   }));
-  const kind = steps.find(({ place }) => !place)?.kind;
+  const [kind] = missingKinds(places);
 
   return (
     <Card>
@@ -43,7 +46,7 @@ export function CommuteSetup({
               <Fact
                 icon="checkmark-circle"
                 colour="success"
-                text={step.place.address}
+                text={format.address(step.place.address)}
               />
             ) : (
               <AppText>{t(`home.setup.${step.kind}`)}</AppText>

@@ -58,7 +58,7 @@ export function HomeScreen(): ReactElement {
       <TripUnderWay />
       <SearchPill
         icon={isDriver ? 'add' : 'search'}
-        label={t('home.fromTo')}
+        label={t(isDriver ? 'home.whereDriving' : 'home.fromTo')}
         onPress={() =>
           navigation.navigate(isDriver ? 'OfferRide' : 'RouteSearch')
         }

@@ -1,4 +1,4 @@
-import { isOpenRequest, type Trip } from '@carpool/common';
+import { isPlanned, type Trip } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../components/places/section-heading';
@@ -21,10 +21,7 @@ export function TripUnderWay(): ReactElement | null {
 
 /** The next trip that is still on. */
 export function useNextTrip(): Trip | undefined {
-  return useMyTrips('upcoming').data?.find(
-    ({ status, myRequest }) =>
-      status === 'scheduled' && (!myRequest || isOpenRequest(myRequest)),
-  );
+  return useMyTrips('upcoming').data?.find(isPlanned);
 }
 
 export function NextTrip(): ReactElement {

@@ -1,8 +1,9 @@
 import {
-  isSameSpot,
+  missingKinds,
   type Place,
   type Point,
   savedRouteBetween,
+  usualStartFor,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -40,15 +41,12 @@ export function PlaceChips({
     else take.search(way);
   }
   const goTo = (place: Place): void => {
-    const startKind = place.kind === 'home' ? 'work' : 'home';
-    const start = places.find(({ kind }) => kind === startKind);
-    if (start && !isSameSpot(start, place)) go(start, place);
+    const start = usualStartFor(places, place);
+    if (start) go(start, place);
     else setAwaitingStart(place);
   };
   // Until there is a route, the set-up card asks for these.
-  const missing = (['home', 'work'] as const).filter(
-    (kind) => routes.length > 0 && !places.some((place) => place.kind === kind),
-  );
+  const missing = routes.length ? missingKinds(places) : [];
 
   return (
     <>

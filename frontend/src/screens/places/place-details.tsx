@@ -2,6 +2,7 @@ import {
   type Place,
   PLACE_KINDS,
   placeAt,
+  placeOfKind,
   problem,
   routesThrough,
 } from '@carpool/common';
@@ -38,9 +39,7 @@ export function PlaceDetails({ place, editing }: Props): ReactElement {
 
   const isMoved = point !== place;
   const twin = isMoved && point ? placeAt(others, point) : undefined;
-  const holder = others.find(
-    (other) => other.kind === kind && kind !== 'custom',
-  );
+  const holder = placeOfKind(others, kind);
   const following = place && isMoved ? routesThrough(routes, place.id) : [];
 
   return (

@@ -26,8 +26,10 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
   const { t } = useTranslation();
   const editing = usePlaceForm(place, kind);
   const { point } = editing;
-  const { pin, focus, jumpTo } = usePinnedPoint(place, editing.moveTo);
+  const { pin, focus, jumpTo, lookAt } = usePinnedPoint(place, editing.moveTo);
   const [isSearching, setSearching] = useState(false);
+  const [isEnlarged, setEnlarged] = useState(false);
+  const hasFields = point !== null && !isEnlarged;
   const title = place ? place.label : t(`places.add.${kind}`);
 
   return (
@@ -46,14 +48,25 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
         )
       }
       footer={
-        point && (
+        isEnlarged ? (
           <Button
-            writes
-            kind="submit"
-            label={t('places.place.save')}
-            busy={editing.isSaving || pin.pending !== undefined}
-            onPress={editing.save}
+            label={t('places.picker.usePoint')}
+            busy={pin.pending !== undefined}
+            onPress={() => {
+              setEnlarged(false);
+              if (point) lookAt(point);
+            }}
           />
+        ) : (
+          point && (
+            <Button
+              writes
+              kind="submit"
+              label={t('places.place.save')}
+              busy={editing.isSaving || pin.pending !== undefined}
+              onPress={editing.save}
+            />
+          )
         )
       }
     >
@@ -64,9 +77,10 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
           focus={focus}
           icon={KIND_ICONS[editing.kind]}
           onSearch={() => setSearching(true)}
+          onEnlarge={hasFields ? () => setEnlarged(true) : undefined}
         />
       </View>
-      {point && (
+      {hasFields && (
         <View style={styles.details}>
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -1,18 +1,22 @@
-import type { Place } from '@carpool/common';
+import { missingKinds, type Place } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { KIND_ICONS, PlaceRow } from '../../components/places/place-row';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { Footer } from '../../components/ui/footer';
 import { Icon } from '../../components/ui/icon';
 import { IconButton } from '../../components/ui/icon-button';
-import { Row } from '../../components/ui/layout';
+import { Column, Row } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { EmptyState } from '../../components/ui/states';
+import { useFormat } from '../../hooks/use-format';
+import { useIsOffline } from '../../hooks/use-is-offline';
 import { useOrderPlaces, usePlaces } from '../../hooks/use-places';
 import { HAS_SERVER } from '../../services/backend';
+import { SPACE } from '../../styles/tokens';
 
 interface CardProps {
   place: Place;
@@ -24,6 +28,7 @@ interface CardProps {
 function PlaceCard({ place, order, onOrder }: CardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const open = (): void =>
     navigation.navigate('PlaceForm', { placeId: place.id });
   const arrow = (all: Place[], step: -1 | 1): ReactElement => {
@@ -48,7 +53,7 @@ function PlaceCard({ place, order, onOrder }: CardProps): ReactElement {
         icon={KIND_ICONS[place.kind]}
         fill="sage"
         title={place.label}
-        details={[place.address, place.note]}
+        details={[format.address(place.address), place.note]}
       >
         {order ? (
           <Row gap="none">
@@ -63,30 +68,34 @@ function PlaceCard({ place, order, onOrder }: CardProps): ReactElement {
   );
 }
 
+/** Holds the spot of a Home or Work that is not saved yet. */
+function MissingCard({ kind }: { kind: 'home' | 'work' }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('PlaceForm', { kind })}>
+      <PlaceRow
+        icon={`${KIND_ICONS[kind]}-outline`}
+        fill="sky"
+        title={t(`places.add.${kind}`)}
+      >
+        <Icon name="add" size={24} colour="primary" />
+      </PlaceRow>
+    </Card>
+  );
+}
+
 export function PlacesList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const query = usePlaces();
   const reorder = useOrderPlaces();
   const [order, setOrder] = useState<Place[]>();
   const places = query.data ?? [];
-  const missing = (['home', 'work'] as const).filter(
-    (kind) => query.data && !places.some((place) => place.kind === kind),
-  );
-
-  const addButton = (kind: Place['kind']): ReactElement => (
-    <Button
-      key={kind}
-      grow
-      writes
-      kind={kind === 'custom' ? 'add' : 'outline'}
-      icon={kind === 'custom' ? 'add' : `${KIND_ICONS[kind]}-outline`}
-      label={t(`places.add.${kind}`)}
-      onPress={() => navigation.navigate('PlaceForm', { kind })}
-    />
-  );
-  const finishOrder = (ids: string[]): void =>
-    reorder.run(ids, { onDone: () => setOrder(undefined) });
+  const missing =
+    query.data && !order && !isOffline ? missingKinds(places) : [];
+  const endOrdering = (): void => setOrder(undefined);
 
   return (
     <>
@@ -96,6 +105,15 @@ export function PlacesList(): ReactElement {
         renderItem={(place) => (
           <PlaceCard place={place} order={order} onOrder={setOrder} />
         )}
+        header={
+          missing.length ? (
+            <Column gap="m" style={styles.missing}>
+              {missing.map((kind) => (
+                <MissingCard key={kind} kind={kind} />
+              ))}
+            </Column>
+          ) : undefined
+        }
         empty={
           <EmptyState
             icon="bookmark-outline"
@@ -106,32 +124,54 @@ export function PlacesList(): ReactElement {
       />
       <Footer>
         {order ? (
-          <Button
-            writes
-            kind="submit"
-            icon="checkmark"
-            label={t('places.place.saveOrder')}
-            busy={reorder.isPending}
-            onPress={() => finishOrder(order.map(({ id }) => id))}
-          />
+          <Row wrap gap="m" style={styles.buttons}>
+            <Button
+              grow
+              writes
+              kind="submit"
+              icon="checkmark"
+              label={t('places.place.saveOrder')}
+              busy={reorder.isPending}
+              onPress={() =>
+                reorder.run(
+                  order.map(({ id }) => id),
+                  { onDone: endOrdering },
+                )
+              }
+            />
+            <Button
+              kind="link"
+              label={t('places.place.keepOrder')}
+              onPress={endOrdering}
+            />
+          </Row>
         ) : (
-          <>
-            {missing.length > 0 && <Row wrap>{missing.map(addButton)}</Row>}
-            <Row wrap gap="m">
-              {addButton('custom')}
-              {HAS_SERVER && places.length > 1 && (
-                <Button
-                  writes
-                  kind="link"
-                  icon="swap-vertical"
-                  label={t('places.place.reorder')}
-                  onPress={() => setOrder(places)}
-                />
-              )}
-            </Row>
-          </>
+          <Row wrap gap="m" style={styles.buttons}>
+            <Button
+              grow
+              writes
+              kind="add"
+              icon="add"
+              label={t('places.add.custom')}
+              onPress={() => navigation.navigate('PlaceForm')}
+            />
+            {HAS_SERVER && places.length > 1 && (
+              <Button
+                writes
+                kind="link"
+                icon="swap-vertical"
+                label={t('places.place.reorder')}
+                onPress={() => setOrder(places)}
+              />
+            )}
+          </Row>
         )}
       </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  missing: { marginBottom: SPACE.m },
+  buttons: { justifyContent: 'center', rowGap: SPACE.xs },
+});

@@ -19,7 +19,8 @@ declare global {
             routeId?: string;
             from?: Point;
             to?: Point;
-            time?: LocalTime;
+            /** Null for a route with no usual time. */
+            time?: LocalTime | null;
             weekdays?: number[];
             alert?: boolean;
           }

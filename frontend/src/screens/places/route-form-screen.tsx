@@ -5,12 +5,12 @@ import { DateTimeField } from '../../components/form/date-time-field';
 import { SwitchField } from '../../components/form/switch-field';
 import { FormTextField } from '../../components/form/text-field';
 import { WeekdaysField } from '../../components/form/weekdays-field';
+import { AlertSwitch } from '../../components/places/alert-switch';
 import { EndsField } from '../../components/places/ends-field';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
 import { useSavedRoutes } from '../../hooks/use-saved-routes';
-import { HAS_SERVER } from '../../services/backend';
 import { describeProblem } from '../../services/i18n';
 import type { ScreenProps } from '../../utils/routes';
 import { type RoutePrefill, useRouteForm } from './use-route-form';
@@ -78,14 +78,7 @@ function RouteEditor({ route, prefill }: Props): ReactElement {
         value={values.weekdays}
         onChange={set('weekdays')}
       />
-      {HAS_SERVER && (
-        <SwitchField
-          label={t('places.route.alert')}
-          hint={t('places.route.alertHint')}
-          value={values.alert}
-          onChange={set('alert')}
-        />
-      )}
+      <AlertSwitch value={values.alert} onChange={set('alert')} />
     </Screen>
   );
 }

@@ -1,66 +1,58 @@
-import {
-  routeBetween,
-  type SavedRoute,
-  savedRouteBetween,
-  toPoint,
-} from '@carpool/common';
+import { routeBetween, type SavedRoute } from '@carpool/common';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchField } from '../../components/form/switch-field';
 import { RouteHero } from '../../components/map/route-hero';
 import { KIND_ICONS, PlaceRow } from '../../components/places/place-row';
 import { RouteFacts } from '../../components/places/route-facts';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { Fact } from '../../components/ui/fact';
+import { Icon } from '../../components/ui/icon';
 import { IconButton } from '../../components/ui/icon-button';
-import { Row } from '../../components/ui/layout';
-import { LinkRow } from '../../components/ui/link-row';
+import { Column, Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { useFormat } from '../../hooks/use-format';
 import { useGeoRoute } from '../../hooks/use-geo';
-import { useIsOffline } from '../../hooks/use-is-offline';
-import {
-  useDeleteRoute,
-  useRouteRides,
-  useSavedRoutes,
-  useSaveRoute,
-} from '../../hooks/use-saved-routes';
+import { useRouteRides, useSavedRoutes } from '../../hooks/use-saved-routes';
 import { useTakeRoute } from '../../hooks/use-take-route';
-import { HAS_SERVER } from '../../services/backend';
-import { showToast } from '../../services/toasts';
-import { askToConfirm } from '../../stores/confirmation.store';
 import { useSettings } from '../../stores/settings.store';
 import { SPACE } from '../../styles/tokens';
 import { WORK_WEEK } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
+import { RouteChanges } from './route-changes';
 import { WithSaved } from './with-saved';
 
 interface Props {
   route: SavedRoute;
 }
 
-const HOME_TIME = '17:00';
-
 function Summary({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const way = useGeoRoute(routeBetween(route.from, route.to));
   const distance = format.distance(way?.distanceM ?? 0);
   return (
     <Card>
-      {[route.from, route.to].map((place, index) => (
-        <PlaceRow
-          key={place.id}
-          icon={KIND_ICONS[place.kind]}
-          fill="sage"
-          title={t(index ? 'places.route.to' : 'places.route.from', {
-            label: place.label,
-          })}
-          details={[place.address, place.note]}
-        />
-      ))}
+      <Column gap="none">
+        {[route.from, route.to].map((place, index) => (
+          <PlaceRow
+            key={place.id}
+            icon={KIND_ICONS[place.kind]}
+            fill="sage"
+            title={t(index ? 'places.route.to' : 'places.route.from', {
+              label: place.label,
+            })}
+            details={[format.address(place.address), place.note]}
+            onPress={() =>
+              navigation.navigate('PlaceForm', { placeId: place.id })
+            }
+          >
+            <Icon name="chevron-forward" colour="textMuted" />
+          </PlaceRow>
+        ))}
+      </Column>
       <Row wrap gap="m" style={{ rowGap: SPACE.xs }}>
         <RouteFacts route={route} />
         {way && (
@@ -82,82 +74,6 @@ function Summary({ route }: Props): ReactElement {
           </>
         )}
       </Row>
-    </Card>
-  );
-}
-
-function Changes({ route }: Props): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const saving = useSaveRoute();
-  const deleting = useDeleteRoute();
-  const { id, label, weekdays } = route;
-  const back = { from: toPoint(route.to), to: toPoint(route.from) };
-  const hasWayBack = savedRouteBetween(
-    useSavedRoutes().data ?? [],
-    back.from,
-    back.to,
-  );
-
-  async function remove(): Promise<void> {
-    const isAgreed = await askToConfirm({
-      title: t('places.deleteTitle', { label }),
-      message: t('places.route.deleteHint'),
-      action: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isAgreed) return;
-    deleting.run(id, {
-      onDone: () => {
-        navigation.goBack();
-        showToast(t('places.deleted', { label }));
-      },
-    });
-  }
-
-  return (
-    <Card>
-      {HAS_SERVER && (
-        <SwitchField
-          label={t('places.route.alert')}
-          hint={t('places.route.alertHint')}
-          value={route.alert}
-          disabled={isOffline}
-          onChange={(alert) => saving.run({ id, alert })}
-        />
-      )}
-      {!hasWayBack && (
-        <>
-          <LinkRow
-            icon="return-down-back-outline"
-            label={t('places.route.wayBack')}
-            disabled={isOffline}
-            onPress={() =>
-              navigation.navigate('RouteForm', {
-                ...back,
-                weekdays,
-                time: HOME_TIME,
-              })
-            }
-          />
-          <LinkRow
-            icon="swap-vertical"
-            label={t('places.route.reverse')}
-            disabled={isOffline}
-            onPress={() =>
-              navigation.navigate('RouteForm', { ...back, routeId: id })
-            }
-          />
-        </>
-      )}
-      <LinkRow
-        icon="trash-outline"
-        colour="danger"
-        label={t('places.route.delete')}
-        disabled={isOffline}
-        onPress={() => void remove()}
-      />
     </Card>
   );
 }
@@ -214,7 +130,7 @@ export function SavedRouteScreen({
     >
       <RouteHero route={routeBetween(route.from, route.to)} />
       <Summary route={route} />
-      <Changes route={route} />
+      <RouteChanges route={route} />
     </Screen>
   );
   return (

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { type MapMarker, RouteMap } from '../../components/map/route-map';
 import type { Ends } from '../../components/places/ends-field';
 import { MapHint } from '../../components/places/map-hint';
+import { useFormat } from '../../hooks/use-format';
 import { useGeoRoute } from '../../hooks/use-geo';
 import { usePin } from '../../hooks/use-pin';
+import { useHomeCity } from '../../hooks/use-places';
 
 type End = keyof Ends;
 
@@ -30,6 +32,8 @@ function endFor({ from, to }: Ends, spot: LatLng): End {
 
 export function SearchMap({ ends, focus, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const homeCity = useHomeCity();
   const { from, to } = ends;
   const line = useGeoRoute(from && to ? routeBetween(from, to) : null);
   const [moving, setMoving] = useState<End>('from');
@@ -41,7 +45,9 @@ export function SearchMap({ ends, focus, onChange }: Props): ReactElement {
 
   const markers = (['from', 'to'] as const).flatMap((id): MapMarker[] => {
     const spot = (id === moving && pin.pending) || ends[id];
-    const label = t(`map.${id}`, { address: ends[id]?.address ?? '' });
+    const label = t(`map.${id}`, {
+      address: format.address(ends[id]?.address ?? ''),
+    });
     return spot ? [{ ...spot, ...LOOKS[id], id, label, draggable: true }] : [];
   });
   return (
@@ -49,7 +55,7 @@ export function SearchMap({ ends, focus, onChange }: Props): ReactElement {
       <RouteMap
         markers={markers}
         line={line}
-        focus={line ? undefined : focus}
+        focus={line ? undefined : focus.length ? focus : homeCity}
         onLongPress={(spot) => drop(endFor(ends, spot), spot)}
         onMarkerDrag={(id, spot) => drop(id as End, spot)}
       />

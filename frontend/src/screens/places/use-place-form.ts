@@ -1,5 +1,5 @@
 import {
-  distanceM,
+  isNudge,
   LABEL_LENGTH,
   labelFromAddress,
   type Place,
@@ -21,9 +21,6 @@ import { useSavedRoutes } from '../../hooks/use-saved-routes';
 import type { Saving } from '../../services/places-service';
 import { showToast } from '../../services/toasts';
 import { askToConfirm } from '../../stores/confirmation.store';
-
-/** Within this, moving the pin refines a place, so an address that the user wrote still holds. */
-const NUDGE_M = 300;
 
 const PARSERS = {
   label: text(LABEL_LENGTH, { mayBeEmpty: true }),
@@ -139,8 +136,7 @@ export function usePlaceForm(
     moveTo: (next) => {
       const isOwnWording =
         typedAddress !== '' && typedAddress !== moved?.address;
-      const isNudge = point !== null && distanceM(point, next) < NUDGE_M;
-      if (!(isOwnWording && isNudge)) {
+      if (!(isOwnWording && point && isNudge(point, next))) {
         form.setValue('address', next.address, { shouldValidate: true });
       }
       setMoved(next);

@@ -2,8 +2,12 @@ import {
   isSameSpot,
   LABEL_LENGTH,
   type LocalTime,
+  madeNameLanguage,
   placeAt,
+  placeOfKind,
+  type Point,
   problem,
+  RUSH_HOURS,
   type SavedRoute,
   savedRouteBetween,
   text,
@@ -16,12 +20,14 @@ import { useTranslation } from 'react-i18next';
 import type { Ends } from '../../components/places/ends-field';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { type FieldsForm, useFieldsForm } from '../../hooks/use-fields-form';
+import { useFormat } from '../../hooks/use-format';
 import { usePlaces } from '../../hooks/use-places';
 import { useRouteName } from '../../hooks/use-route-name';
 import { useSavedRoutes, useSaveRoute } from '../../hooks/use-saved-routes';
 import { HAS_SERVER } from '../../services/backend';
 import { describeProblem } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
+import { useSettings } from '../../stores/settings.store';
 import { WORK_WEEK } from '../../utils/format';
 import type { Routes } from '../../utils/routes';
 
@@ -37,7 +43,6 @@ interface Values {
 }
 
 const PARSERS = { label: text(LABEL_LENGTH, { mayBeEmpty: true }) };
-const RUSH_HOUR = '07:30';
 
 interface RouteForm {
   form: FieldsForm<Values, typeof PARSERS>;
@@ -58,23 +63,26 @@ function useStartValues(
 ): Values {
   const { data: places = [] } = usePlaces();
   const { data: routes = [] } = useSavedRoutes();
-  const nameOf = useRouteName();
-  const [home, work] = ['home', 'work'].map((kind) =>
-    places.find((place) => place.kind === kind),
-  );
+  const isDriver = useSettings((settings) => settings.role === 'driver');
+  const commute = {
+    from: placeOfKind(places, 'home'),
+    to: placeOfKind(places, 'work'),
+  };
   // The commute is nearly everyone's first route.
-  const usual = route ?? (routes.length ? {} : { from: home, to: work });
+  const usual = route ?? (routes.length ? {} : commute);
   const { from = null, to = null } = { ...usual, ...prefill };
   // A name made from the old ends, or for the other direction, would mislead.
   const keepsName =
-    route && !prefill.from && route.label !== nameOf(route.from, route.to);
+    route &&
+    !prefill.from &&
+    !madeNameLanguage(route.label, [route.from.label, route.to.label]);
   return {
     ends: { from: from && toPoint(from), to: to && toPoint(to) },
     label: keepsName ? route.label : '',
-    hasTime: !route || route.usualTime !== undefined,
-    usualTime: prefill.time ?? route?.usualTime ?? RUSH_HOUR,
+    hasTime: route ? route.usualTime !== undefined : prefill.time !== null,
+    usualTime: prefill.time ?? route?.usualTime ?? RUSH_HOURS.morning,
     weekdays: prefill.weekdays ?? route?.weekdays ?? WORK_WEEK,
-    alert: HAS_SERVER && (prefill.alert ?? route?.alert ?? false),
+    alert: HAS_SERVER && (prefill.alert ?? route?.alert ?? !isDriver),
   };
 }
 
@@ -84,6 +92,7 @@ export function useRouteForm(
 ): RouteForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const saving = useSaveRoute();
   const nameOf = useRouteName();
   const others = (useSavedRoutes().data ?? []).filter(
@@ -109,6 +118,12 @@ export function useRouteForm(
   const defaultLabel =
     (!route && twin?.label) || (from && to ? nameOf(from, to) : undefined);
 
+  // A new place is named after its address, which may have come from a driver who uses the other language.
+  const asShown = (point: Point): Point => ({
+    ...point,
+    address: format.address(point.address),
+  });
+
   function send({ label, hasTime, usualTime, weekdays, alert }: Values): void {
     if (!from || !to || !defaultLabel) {
       return form.setError('ends', { message: t('places.route.needsEnds') });
@@ -121,8 +136,8 @@ export function useRouteForm(
     const own = target ? [target.from, target.to] : [];
     const input = {
       label: label || defaultLabel,
-      from,
-      to,
+      from: asShown(from),
+      to: asShown(to),
       fromPlaceId: placeAt(own, from)?.id,
       toPlaceId: placeAt(own, to)?.id,
       usualTime: hasTime ? usualTime : null,

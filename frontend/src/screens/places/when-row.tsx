@@ -1,5 +1,5 @@
 import { aYearAfter, SEARCH_WINDOW, type WallClock } from '@carpool/common';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/form/choice-field';
 import { DateTimeField } from '../../components/form/date-time-field';
@@ -18,6 +18,8 @@ export interface When extends WallClock {
 interface Props {
   when: When;
   onChange: (when: When) => void;
+  /** More chips for the row. */
+  children?: ReactNode;
 }
 
 const WINDOWS = [
@@ -30,7 +32,7 @@ const WINDOWS = [
 ];
 
 /** The date, time and window of a search, as chips that open a sheet. */
-export function WhenRow({ when, onChange }: Props): ReactElement {
+export function WhenRow({ when, onChange, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useNow().localDate;
@@ -47,6 +49,7 @@ export function WhenRow({ when, onChange }: Props): ReactElement {
         onPress={open}
       />
       <Chip label={margin(when.window)} onPress={open} />
+      {children}
       <Sheet isOpen={isOpen} onClose={close} title={t('search.when')}>
         <DateTimeField
           mode="date"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +19,11 @@ export function WithSaved<Item extends { id: string }>({
   children,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const current = query.data?.find((item) => item.id === id);
   const [last, setLast] = useState(current);
   if (current && current !== last) setLast(current);
-  const item = current ?? last;
+  const item = current ?? (isFocused ? undefined : last);
   if (!id || item) return children(item);
   return (
     <Screen title={t('common.tabs.Saved')}>

@@ -6,12 +6,12 @@ import { ChoiceField } from '../../components/form/choice-field';
 import { SwitchField } from '../../components/form/switch-field';
 import { MapCredits } from '../../components/map/map-credits';
 import { DeviceSettings } from '../../components/notices/device-settings';
+import { CirclesOnlySwitch } from '../../components/profile/circles-only-switch';
 import { LanguageField } from '../../components/profile/language-field';
 import { ProfileHeader } from '../../components/profile/profile-header';
 import { AppText } from '../../components/ui/app-text';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
-import { IconButton } from '../../components/ui/icon-button';
 import { Column } from '../../components/ui/layout';
 import { LinkRow } from '../../components/ui/link-row';
 import { Screen } from '../../components/ui/screen';
@@ -116,20 +116,19 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.Settings')}>
       <Card>
-        <ProfileHeader person={useMe()}>
-          <IconButton
-            icon="create-outline"
-            colour="primary"
-            name={t('settings.editProfile')}
-            onPress={() => navigation.navigate('EditProfile')}
-          />
-        </ProfileHeader>
+        <ProfileHeader person={useMe()} />
+        <Button
+          kind="submit"
+          label={t('settings.editProfile')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       </Card>
       <Shortcuts />
       <Section title={t('settings.sections.display')}>
         <DisplayChoices />
       </Section>
       <Section title={t('settings.sections.privacy')}>
+        <CirclesOnlySwitch />
         <PhoneSharing />
         <DeviceSettings />
       </Section>

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: SPACE.l,
     paddingBottom: SPACE.l,
   },
 });
