@@ -45,16 +45,27 @@ async function bookedTrip(at = server) {
   return { driver, rider, trip, seat, start };
 }
 
-async function joinedTrip(at = server, riderAt = at) {
+async function joinedTrip(at = server) {
   const booked = await bookedTrip(at);
   await booked.start();
   const car = await phoneOf(booked.driver, booked.trip, at);
-  const waiting = await phoneOf(booked.rider, booked.trip, riderAt);
+  const waiting = await phoneOf(booked.rider, booked.trip, at);
   expect([await car.join(), await waiting.join()]).toEqual([
     { ok: true },
     { ok: true },
   ]);
   return { ...booked, car, waiting };
+}
+
+/** Lets something happen between the next read of who may see a trip and its use. */
+function whileJudging(happen) {
+  const access = server.app.get(LiveAccessService);
+  const judge = access.judge.bind(access);
+  jest.spyOn(access, 'judge').mockImplementationOnce(async (ids) => {
+    const outdated = await judge(ids);
+    await happen();
+    return outdated;
+  });
 }
 
 async function expectSilence(car, waiting) {
@@ -126,13 +137,7 @@ describe('joining', () => {
       await phoneOf(rider, trip),
     ];
     await car.join();
-    const access = server.app.get(LiveAccessService);
-    const judge = access.judge.bind(access);
-    jest.spyOn(access, 'judge').mockImplementationOnce(async (ids) => {
-      const outdated = await judge(ids);
-      await driver.ok.post(`/requests/${seat.id}/cancel`);
-      return outdated;
-    });
+    whileJudging(() => driver.ok.post(`/requests/${seat.id}/cancel`));
     expect(await waiting.join()).toEqual({ ok: false, code: 'not_found' });
     await expectSilence(car, waiting);
   });
@@ -301,19 +306,35 @@ it('keeps fellow riders with a block between them from each other, not from the 
     [0, 3],
     [0, 1, 2],
   ]);
-  await third.ok.put(`/blocks/${blocked.id}`);
+
+  // This block commits while a recheck holds what it read before.
+  whileJudging(() => third.ok.put(`/blocks/${blocked.id}`));
+  await server.app.get(LiveRoomsService).recheck();
+  expect(await whoSeesWhom()).toEqual([[1, 2, 3], [0, 3], [0], [0, 1]]);
+
+  await third.ok.put(`/blocks/${rider.id}`);
+  await driver.ok.put(`/blocks/${third.id}`);
+  expect(await whoSeesWhom()).toEqual([[1, 2, 3], [0], [0], [0]]);
+
+  await third.ok.delete(`/blocks/${rider.id}`);
   await server.app.get(LiveRoomsService).recheck();
   expect(await whoSeesWhom()).toEqual([[1, 2, 3], [0, 3], [0], [0, 1]]);
 });
 
-it('relays and evicts across two servers', async () => {
+it('relays, blocks and evicts across two servers', async () => {
   const second = await startServer({ databaseUrl: server.config.databaseUrl });
   try {
     second.clock.set('2027-01-10T07:10');
-    const { driver, rider, seat, car, waiting } = await joinedTrip(
-      server,
-      second,
-    );
+    const fellow = await signUp(server);
+    const { driver, rider, trip, seat, start } = await bookedTrip();
+    await driver.seat(fellow, trip);
+    await start();
+    const [car, near, waiting] = [
+      await phoneOf(driver, trip),
+      await phoneOf(fellow, trip),
+      await phoneOf(rider, trip, second),
+    ];
+    for (const phone of [car, near, waiting]) await phone.join();
     const deliver = (from, userId, phone) => {
       from.app.get(Broadcaster).toUsers([userId], 'marker', {});
       return nextEvent(phone.socket, 'marker');
@@ -328,6 +349,16 @@ it('relays and evicts across two servers', async () => {
     car.ping();
     waiting.ping();
     await Promise.all(heard);
+    await deliver(second, fellow.id, near);
+
+    await fellow.ok.put(`/blocks/${rider.id}`);
+    near.pings.length = 0;
+    for (const phone of [near, waiting]) phone.ping();
+    await settle(near, waiting);
+    await deliver(server, rider.id, waiting);
+    await deliver(second, fellow.id, near);
+    expect(near.pings).toEqual([]);
+    expect(waiting.pings.map(({ userId }) => userId)).toEqual([driver.id]);
 
     await driver.ok.post(`/requests/${seat.id}/cancel`);
     car.ping();
