@@ -1,45 +1,37 @@
 // The real Sentry SDK, reporting to a mock of its server on loopback.
-import { createServer, request } from 'node:http';
-import { text } from 'node:stream/consumers';
 import * as Sentry from '@sentry/react-native';
 import { waitFor } from '@testing-library/react-native';
 import { api } from '../src/services/api';
 import { reportError } from '../src/services/crash-reports';
 import { startSentry } from '../src/services/sentry';
 import { scrub } from '../src/utils/scrub';
+import { startSentryMock } from './support/sentry-mock';
 
 jest.mock('../src/services/backend', () =>
   jest.requireActual('./support/fake-server'),
 );
 
 const TOKEN = 'eyJhbGciOiJIUzI1NiJ9.eyJzaWQiOiIxIn0.c2lnbmF0dXJl';
-const received = [];
-const mock = createServer(async (call, reply) => {
-  received.push(await text(call));
-  reply.end('{}');
-});
+let mock;
 
 beforeAll(async () => {
-  await new Promise((done) => mock.listen(0, '127.0.0.1', done));
-  // With no native module the SDK sends by `fetch`, which jest-expo has replaced with a dummy.
-  globalThis.fetch = (url, { method, body }) =>
-    new Promise((resolve, reject) => {
-      request(url, { method, agent: false }, ({ statusCode }) =>
-        resolve({ status: statusCode, headers: new Map() }),
-      )
-        .on('error', reject)
-        .end(body);
-    });
+  mock = await startSentryMock();
 });
 afterAll(async () => {
-  mock.close();
+  await mock.close();
   await Sentry.close();
 });
 
-it('reports unhandled errors and failed calls, scrubbed, and carries on when Sentry is gone', async () => {
+it('reports unhandled errors, rejections and failed calls, scrubbed, and carries on when Sentry is gone', async () => {
   ErrorUtils.setGlobalHandler(() => undefined);
   reportError(new Error('Before there is a DSN'));
-  startSentry(`http://key@127.0.0.1:${mock.address().port}/1`);
+  const track = jest.fn();
+  globalThis.HermesInternal = {
+    hasPromise: () => true,
+    enablePromiseRejectionTracker: track,
+  };
+  startSentry(mock.dsn);
+  track.mock.lastCall[0].onUnhandled(1, new Error('Code 482913 was refused'));
 
   Sentry.addBreadcrumb({ message: 'GET /geo/reverse?lat=29.96012' });
   ErrorUtils.getGlobalHandler()(
@@ -50,21 +42,19 @@ it('reports unhandled errors and failed calls, scrubbed, and carries on when Sen
   for (let tries = 0; tries < 2; tries++) {
     await expect(api.get(path, { lat: 29.96012 })).rejects.toThrow();
   }
-  await waitFor(() => expect(received).toHaveLength(2), { timeout: 15_000 });
-  const events = received.map((envelope) =>
-    JSON.parse(envelope.split('\n')[2]),
-  );
-  expect(
-    events.map(({ exception }) => exception.values[0].value).sort(),
-  ).toEqual([
+  await waitFor(() => expect(mock.envelopes).toHaveLength(3), {
+    timeout: 15_000,
+  });
+  expect(mock.messages()).toEqual([
+    'Code [number] was refused',
     'GET /trips/:id failed: no answer',
     'No road at [coordinate],[coordinate] for [number] with [token]',
   ]);
-  expect(received.join()).not.toMatch(
+  expect(mock.envelopes.join()).not.toMatch(
     /29\.96012|31\.25734|1012345678|eyJhbGci/,
   );
 
-  await new Promise((done) => mock.close(done));
+  await mock.close();
   reportError(new Error('Nobody is listening'));
   await new Promise(setImmediate);
   await expect(Sentry.flush()).resolves.toBe(true);

@@ -30,6 +30,9 @@ export function startSentry(dsn: string): void {
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     beforeSend: scrubbed,
+    // After catching an error in a browser, this one mutes rejections too until the next timer.
+    integrations: (defaults) =>
+      defaults.filter(({ name }) => name !== 'BrowserApiErrors'),
   });
   sendReportsTo(captureException);
 }
