@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
-import { createBackoff } from '../utils/backoff';
 import { learnAddresses } from './addresses';
 import { Unreachable } from './api-client';
 import type { Realtime } from './realtime';
+import { createRetries } from './retries';
 
 const JOIN_TIMEOUT_MS = 10_000;
 
@@ -13,15 +13,23 @@ function isBadToken(error: Error): boolean {
 export function createSocketRealtime(url: string): Realtime {
   const socket = io(url, { autoConnect: false, transports: ['websocket'] });
   // Socket.IO mends a broken link by itself, but gives up once a server turns it away.
-  const again = createBackoff(() => socket.connect());
-  socket.on('connect', again.reset);
+  let turnedAway: (error: Error) => void;
+  const link = createRetries(
+    () =>
+      new Promise((_, reject) => {
+        turnedAway = reject;
+        socket.connect();
+      }),
+  );
+  // Makes the next wait short again.
+  socket.on('connect', link.start);
   socket.on('connect_error', (error) => {
-    if (!socket.active && !isBadToken(error)) again.retry();
+    if (!socket.active && !isBadToken(error)) turnedAway(error);
   });
   socket.on('disconnect', (reason) => {
     socket.sendBuffer = [];
     // The next handshake tells a revoked session from a server that is going down.
-    if (reason === 'io server disconnect') again.retry();
+    if (reason === 'io server disconnect') turnedAway(new Unreachable());
   });
   // Added first, so it runs before any listener that words the notice.
   socket.on('notice', (_, translations) => learnAddresses(translations));
@@ -34,10 +42,10 @@ export function createSocketRealtime(url: string): Realtime {
   return {
     connect(token) {
       socket.auth = { token };
-      socket.connect();
+      link.start();
     },
     disconnect() {
-      again.reset();
+      link.stop();
       socket.disconnect();
     },
     on(name, listener) {

@@ -13,9 +13,10 @@ import {
   usePositions,
   useRides,
 } from '../../stores/live.store';
-import { createBackoff } from '../../utils/backoff';
+import { Unreachable } from '../api-client';
 import { realtime } from '../backend';
 import { fetchRiders } from '../requests-service';
+import { createRetries } from '../retries';
 import { fetchMyTrips } from '../trips-service';
 
 const PASSING: (ProblemCode | undefined)[] = [
@@ -63,39 +64,30 @@ async function fetchRides(): Promise<Ride[]> {
   return rides.sort((a, b) => startedAt(b.trip) - startedAt(a.trip));
 }
 
+async function joinRides(signal: AbortSignal): Promise<void> {
+  const rides = await fetchRides();
+  signal.throwIfAborted();
+  setRides(rides);
+  useRides.setState(({ hiddenOn }) => ({
+    hiddenOn: hiddenOn.filter(isFollowed),
+  }));
+  for (const { trip } of rides) {
+    const { ok, code } = await realtime.join(trip.id);
+    signal.throwIfAborted();
+    if (PASSING.includes(code)) throw new Unreachable();
+    if (!ok) dropRide(trip.id);
+  }
+}
+
 /** Returns the function that stops it. It needs no screen, as Android keeps sharing after the app is swiped away. */
 export function followRides(): () => void {
-  /** Only the latest refresh may act. */
-  let latest = 0;
-  const again = createBackoff(() => void refresh());
-
-  async function refresh(): Promise<void> {
-    const mine = ++latest;
-    try {
-      const rides = await fetchRides();
-      if (mine !== latest) return;
-      setRides(rides);
-      useRides.setState(({ hiddenOn }) => ({
-        hiddenOn: hiddenOn.filter(isFollowed),
-      }));
-      for (const { trip } of rides) {
-        const { ok, code } = await realtime.join(trip.id);
-        if (mine !== latest) return;
-        if (PASSING.includes(code)) return again.retry();
-        if (!ok) dropRide(trip.id);
-      }
-      again.reset();
-    } catch {
-      if (mine === latest) again.retry();
-    }
-  }
-
+  const refresh = createRetries(joinRides);
   const stops = [
-    realtime.on('connect', refresh),
+    realtime.on('connect', refresh.start),
     realtime.on('trip:status', ({ tripId, status }) => {
       if (status !== 'active' && !isFollowed(tripId)) return;
       if (isOver({ status })) dropRide(tripId);
-      void refresh();
+      refresh.start();
     }),
     realtime.on('ping', ({ tripId, userId, ...fix }) => {
       if (isFollowed(tripId)) setPosition(tripId, userId, fix);
@@ -105,8 +97,7 @@ export function followRides(): () => void {
     ),
   ];
   return () => {
-    latest++;
-    again.reset();
+    refresh.stop();
     stops.forEach((stop) => stop());
   };
 }

@@ -1,15 +1,15 @@
 // Sends the phone's position to its rides, and runs the location feed only while there is one to send it to.
 import { type Fix, isPingDue } from '@carpool/common';
+import pLimit from 'p-limit';
 import { setPosition, useOwnFix, useRides } from '../../stores/live.store';
 import { usePermissions } from '../../stores/permissions.store';
-import { createTurns } from '../../utils/in-turn';
 import { realtime } from '../backend';
 import { startLocationFeed, stopLocationFeed } from '../device/location-feed';
 import { dropOverrunRides } from './rides';
 
 const TICK_MS = 1000;
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 function sharedTripIds(): string[] {
   const { rides, hiddenOn } = useRides.getState();

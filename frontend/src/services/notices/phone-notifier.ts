@@ -1,10 +1,10 @@
-import { createTurns } from '../../utils/in-turn';
+import pLimit from 'p-limit';
 import { lockScreen } from '../device/lock-screen';
 import type { Notifier } from './notifier';
 import { notifyUser } from './notify-user';
 
 export function createPhoneNotifier(): Notifier {
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   /** Unknown after a restart, when any trip's end clears what is left. */
   let shownTripId: string | undefined;
   return {

@@ -1,7 +1,7 @@
 import { departureReminders, type Trip } from '@carpool/common';
+import pLimit from 'p-limit';
 import { cairoNow, useServerClock } from '../../stores/clock.store';
 import { useSession } from '../../stores/session.store';
-import { createTurns } from '../../utils/in-turn';
 import type { TimedNotification } from '../device/notification-content';
 import { replaceTimedNotifications } from '../device/notifications';
 import { mayNotify } from '../device/permissions';
@@ -10,7 +10,7 @@ import { wordReminder } from './wording';
 /** iOS keeps no more than 64 waiting. */
 const MOST_REMINDERS = 50;
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 function remindersFor(upcoming: Trip[]): TimedNotification[] {
   const { now } = cairoNow();
