@@ -1,5 +1,5 @@
 import type { toast as Toaster } from '@tamagui/toast';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 export interface ToastAction {
   label: string;
@@ -27,6 +27,8 @@ export function showToast(
 ): void {
   // The keyboard would cover it.
   if (isError) Keyboard.dismiss();
+  // A phone's screen reader ignores the role of `alert`.
+  AccessibilityInfo.announceForAccessibility(message);
   void connected.then((toast) => {
     toast.dismiss();
     (isError ? toast.error : toast.success)(message, {

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -17,9 +17,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countOpenSheet } from '../../stores/sheets.store';
+import { TITLE_GROWTH } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
+import { Footer } from '../ui/footer';
 import { IconButton } from '../ui/icon-button';
 import { Column, Row } from '../ui/layout';
 
@@ -27,6 +29,8 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   children: ReactNode;
+  /** Stays in view under content that scrolls: the sheet's main action. */
+  footer?: ReactNode;
 }
 
 // The library's own backdrop, background and handle carry English labels.
@@ -52,10 +56,12 @@ export function OpenSheet({
   onClose,
   title,
   children,
+  footer,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => countOpenSheet(), []);
   // The library moves clear of the keyboard only for the sheet's own fields.
@@ -71,6 +77,7 @@ export function OpenSheet({
 
   return (
     <Animated.View
+      accessibilityViewIsModal
       exiting={FadeOut.duration(150)}
       style={StyleSheet.absoluteFill}
     >
@@ -88,30 +95,57 @@ export function OpenSheet({
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              gap="m"
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + SPACE.l },
-              ]}
-            >
-              <Row gap="none" style={styles.header}>
-                <AppText grow centred role="heading" variant="heading">
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  name={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              {children}
-            </Column>
-          </BottomSheetScrollView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={styles.dialog}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {/* The sheet takes its height from this alone, so it holds the room that the footer covers. */}
+              <Column
+                gap="m"
+                style={[
+                  styles.content,
+                  {
+                    paddingBottom:
+                      SPACE.l + (footer ? footerHeight : insets.bottom),
+                  },
+                ]}
+              >
+                <Row gap="none" style={styles.header}>
+                  <AppText
+                    grow
+                    centred
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={TITLE_GROWTH}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon="close"
+                    name={t('common.close')}
+                    onPress={onClose}
+                  />
+                </Row>
+                {children}
+              </Column>
+            </BottomSheetScrollView>
+            {footer ? (
+              <View
+                onLayout={({ nativeEvent }) =>
+                  setFooterHeight(nativeEvent.layout.height)
+                }
+                style={[
+                  styles.footer,
+                  { marginTop: -footerHeight, paddingBottom: insets.bottom },
+                ]}
+              >
+                <Footer>{footer}</Footer>
+              </View>
+            ) : null}
+          </View>
         </BottomSheet>
       </GestureHandlerRootView>
     </Animated.View>
@@ -124,6 +158,8 @@ const useStyles = themedStyles((colours) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  dialog: { flex: 1 },
+  footer: { backgroundColor: colours.surface },
   content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
   header: { paddingStart: TOUCH_TARGET, marginHorizontal: -SPACE.s },
 }));

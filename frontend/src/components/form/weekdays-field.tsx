@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormat } from '../../hooks/use-format';
+import { useIsLargeText } from '../../styles/text-size';
 import { WEEK, WORK_WEEK } from '../../utils/format';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
@@ -19,7 +20,8 @@ export function WeekdaysField({
   ...frame
 }: Props): ReactElement {
   const format = useFormat();
-  const columns = among ? 3 : 4;
+  const usual = among ? 3 : 4;
+  const columns = useIsLargeText() ? 2 : usual;
   const toggle = (day: number): void =>
     onChange(
       value.includes(day)
@@ -41,6 +43,7 @@ export function WeekdaysField({
         ))}
         {!among && (
           <Chip
+            isShortcut
             columns={columns}
             label={format.weekdays(WORK_WEEK)}
             onPress={() => onChange(WORK_WEEK)}

@@ -86,7 +86,8 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[look.label]} />
       ) : (
-        icon && <Icon name={icon} colour={look.label} />
+        // Beside a label that wraps, it would be stranded at the edge.
+        icon && !isLargeText && <Icon name={icon} colour={look.label} />
       )}
       <AppText bold centred colour={look.label}>
         {label}

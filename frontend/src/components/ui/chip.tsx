@@ -15,6 +15,8 @@ interface Props {
   disabled?: boolean;
   /** In a grid of this many columns, it keeps its place when the tick appears. */
   columns?: number;
+  /** It sets its neighbours, so it must not look like one of them. */
+  isShortcut?: boolean;
 }
 
 export function Chip({
@@ -25,10 +27,12 @@ export function Chip({
   chosen = false,
   disabled,
   columns,
+  isShortcut,
 }: Props): ReactElement {
   const styles = useStyles();
   const shownIcon = chosen ? 'checkmark' : icon;
-  const colour = disabled ? 'placeholder' : 'text';
+  const usual = isShortcut ? 'primary' : 'text';
+  const colour = disabled ? 'placeholder' : usual;
   return (
     <Tappable
       role={role}
@@ -38,14 +42,15 @@ export function Chip({
       style={[
         styles.chip,
         chosen && styles.chosen,
+        isShortcut && styles.shortcut,
         columns !== undefined && [
           styles.cell,
-          { minWidth: `${85 / columns}%` },
+          { flexBasis: `${85 / columns}%`, maxWidth: `${100 / columns}%` },
         ],
       ]}
     >
       {shownIcon && <Icon name={shownIcon} size={18} colour={colour} />}
-      <AppText variant="meta" colour={colour} bold={chosen}>
+      <AppText variant="meta" colour={colour} bold={chosen || isShortcut}>
         {label}
       </AppText>
     </Tappable>
@@ -65,5 +70,6 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.field,
   },
   cell: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
+  shortcut: { backgroundColor: 'transparent' },
   chosen: { backgroundColor: colours.sageSelected },
 }));

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../styles/tokens';
-import { PendingState, type QueryStatus } from './states';
+import { OutdatedNote, PendingState, type QueryStatus } from './states';
 
 interface Props<Item> {
   query: QueryStatus & {
@@ -56,7 +56,14 @@ export function QueryList<Item extends { id: string }>({
       renderItem={({ item }) => renderItem(item)}
       CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {items && query.error && !query.isPaused && (
+            <OutdatedNote query={query} />
+          )}
+          {header}
+        </>
+      }
       ListEmptyComponent={items ? empty : <PendingState query={query} />}
       onEndReached={() =>
         query.hasNextPage && !query.isFetching && query.fetchNextPage?.()

@@ -13,6 +13,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TITLE_GROWTH } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { SPACE, TOUCH_TARGET } from '../../styles/tokens';
 import { AppText } from './app-text';
@@ -81,7 +82,7 @@ export function Screen({
               grow
               role="heading"
               variant="heading"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={TITLE_GROWTH}
               style={!hasBack && styles.rootTitle}
             >
               {title}
@@ -109,6 +110,7 @@ const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, backgroundColor: colours.page },
   header: {
     minHeight: TOUCH_TARGET + SPACE.l,
+    paddingVertical: SPACE.s,
     paddingStart: SPACE.l,
     paddingEnd: SPACE.s,
   },

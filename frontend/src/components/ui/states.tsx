@@ -7,8 +7,9 @@ import { usePalette } from '../../styles/theme';
 import { SPACE } from '../../styles/tokens';
 import { AppText } from './app-text';
 import { Button } from './button';
+import { Fact } from './fact';
 import { Icon, type IconName } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 
 interface EmptyProps {
   icon: IconName;
@@ -44,6 +45,21 @@ export interface QueryStatus {
   error: Error | null;
   isPaused: boolean;
   refetch: () => Promise<unknown>;
+}
+
+/** Over rows that could not be refreshed, which would otherwise pass for fresh ones. */
+export function OutdatedNote({ query }: { query: QueryStatus }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap style={styles.outdated}>
+      <Fact
+        icon="alert-circle-outline"
+        colour="pin"
+        text={t('common.outdated')}
+      />
+      <Button kind="link" label={t('common.retry')} onPress={query.refetch} />
+    </Row>
+  );
 }
 
 /** For a query that has no data yet: it is loading, has failed, or is offline. */
@@ -87,6 +103,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: SPACE.xl,
     paddingHorizontal: SPACE.l,
+  },
+  outdated: {
+    justifyContent: 'space-between',
+    rowGap: 0,
+    marginBottom: SPACE.s,
   },
   next: { maxWidth: '100%', marginTop: SPACE.s },
 });

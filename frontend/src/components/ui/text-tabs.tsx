@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LARGE_TEXT } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { SPACE } from '../../styles/tokens';
 import { AppText } from './app-text';
@@ -31,6 +32,7 @@ export function TextTabs<Value extends string>({
           >
             <AppText
               centred
+              maxFontSizeMultiplier={LARGE_TEXT}
               bold={isSelected}
               colour={isSelected ? 'text' : 'textMuted'}
               style={styles.label}
@@ -45,11 +47,14 @@ export function TextTabs<Value extends string>({
 }
 
 const useStyles = themedStyles((colours) => ({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.l },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.l,
+    paddingHorizontal: SPACE.l,
+  },
   tab: {
-    flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
