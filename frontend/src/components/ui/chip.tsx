@@ -49,8 +49,15 @@ export function Chip({
         ],
       ]}
     >
-      {shownIcon && <Icon name={shownIcon} size={18} colour={colour} />}
-      <AppText variant="meta" colour={colour} bold={chosen || isShortcut}>
+      {shownIcon && (
+        <Icon name={shownIcon} size={columns ? 14 : 18} colour={colour} />
+      )}
+      <AppText
+        variant="meta"
+        centred={isShortcut}
+        colour={colour}
+        bold={chosen || isShortcut}
+      >
         {label}
       </AppText>
     </Tappable>
