@@ -80,6 +80,8 @@ export function needPostgis(): void {
 function findChromium(): string | undefined {
   return [
     process.env.CHROMIUM_PATH,
+    // The shell opens a page in a fraction of the whole browser's time.
+    onPath('chromium-headless-shell'),
     ...['chromium', 'chromium-browser', 'google-chrome'].map(onPath),
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
@@ -88,7 +90,7 @@ function findChromium(): string | undefined {
 
 export function chromiumPath(): string {
   return (
-    findOrInstall(findChromium, 'chromium') ??
+    findOrInstall(findChromium, 'chromium-headless-shell') ??
     missing('Install Chromium or Chrome, or set CHROMIUM_PATH to it.')
   );
 }

@@ -43,6 +43,8 @@ function smallTargets() {
 
 async function audit(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to join their results.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   const serious = violations
@@ -81,6 +83,9 @@ export function tour(title: string, visit) {
           }),
         async stop(page: Page, name: string) {
           await expect(page.getByRole('progressbar')).toHaveCount(0);
+          // A sheet counts as visible while it is still below the screen.
+          for (const risen of await page.getByRole('dialog').all())
+            await expect(risen).toBeInViewport();
           await page.evaluate(() => document.fonts.ready);
           const picture = `${picturesDir}/${name}.${nameOf(look)}`;
           if (process.env.ALL_LOOKS)
