@@ -1,6 +1,6 @@
 import {
+  answersSearch,
   cellPairsNear,
-  findRides,
   gapTo,
   MINUTE,
   type Page,
@@ -12,7 +12,8 @@ import {
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
-import { type Cursor, type PageDto, toPage } from '../core/http/page.dto.ts';
+import type { PageDto } from '../core/http/page.dto.ts';
+import { siftedPage } from '../trips/sifted-page.ts';
 import { toTripSource, type TripRow } from '../trips/trip-source.sql.ts';
 import type { SearchDto } from './dto/search.dto.ts';
 import {
@@ -24,10 +25,6 @@ import {
 const BEFORE_ANY_ROW = { key: -1, id: '00000000-0000-0000-0000-000000000000' };
 
 const LANES = 4;
-
-function cursorAt(search: RideSearch, row: TripRow): Cursor {
-  return { key: gapTo(search, row), id: row.id };
-}
 
 @Injectable()
 export class SearchService implements OnModuleInit {
@@ -50,45 +47,43 @@ export class SearchService implements OnModuleInit {
     const wantedAt = toInstant(input.date);
     const search = { ...input, wantedAt, windowMinutes: input.window };
     const now = this.clock.now();
-    return toPage(
-      await this.findRows(userId, search, input),
-      input,
-      (row) => cursorAt(search, row),
-      (row) => presentTrip(toTripSource(row), now),
-    );
+    const { items, nextCursor } = await this.findRows(userId, search, input);
+    return {
+      items: items.map((row) => presentTrip(toTripSource(row), now)),
+      nextCursor,
+    };
   }
 
-  /** More rows than the page's limit if there is a next page. */
-  async findRows(
+  findRows(
     viewerId: string,
     search: RideSearch,
-    { limit, cursor = BEFORE_ANY_ROW }: PageDto,
-  ): Promise<TripRow[]> {
+    page: PageDto,
+  ): Promise<Page<TripRow>> {
     const { fromLat, fromLng, toLat, toLng, wantedAt } = search;
     const reach = search.windowMinutes * MINUTE;
     const now = this.clock.now();
-    const rides: TripRow[] = [];
-    for (let after = cursor; ;) {
-      const candidates = await this.query({
-        viewerId,
-        fromLat,
-        fromLng,
-        toLat,
-        toLng,
-        wantedAt,
-        cellPairs: cellPairsNear(search),
-        circlesOnly: search.circlesOnly,
-        earliest: Math.max(wantedAt - reach, now),
-        latest: wantedAt + reach,
-        afterGap: after.key,
-        afterId: after.id,
-        rowLimit: limit + 1,
-        now,
-      });
-      rides.push(...findRides(candidates, search, viewerId, now));
-      const last = candidates[limit];
-      if (!last || rides.length > limit) return rides;
-      after = cursorAt(search, last);
-    }
+    return siftedPage(page, {
+      fetch: ({ limit, cursor = BEFORE_ANY_ROW }) =>
+        this.query({
+          viewerId,
+          fromLat,
+          fromLng,
+          toLat,
+          toLng,
+          wantedAt,
+          cellPairs: cellPairsNear(search),
+          circlesOnly: search.circlesOnly,
+          earliest: Math.max(wantedAt - reach, now),
+          latest: wantedAt + reach,
+          afterGap: cursor.key,
+          afterId: cursor.id,
+          rowLimit: limit + 1,
+          now,
+        }),
+      cursorOf: (row) => ({ key: gapTo(search, row), id: row.id }),
+      present: (row) => row,
+      belongs: (row) => answersSearch(row, search, viewerId, now),
+      spareRows: 2,
+    });
   }
 }

@@ -1,9 +1,6 @@
 import type { Page } from '@carpool/common';
 import { type Cursor, type PageDto, toPage } from '../core/http/page.dto.ts';
 
-/** More rows than a rule usually turns down, so that one query fills a page. */
-const SPARE_ROWS = 20;
-
 interface Sieve<Row, Item> {
   /** Up to one row more than the limit, narrowed by an index only. */
   fetch: (page: PageDto) => Promise<Row[]>;
@@ -11,14 +8,16 @@ interface Sieve<Row, Item> {
   present: (row: Row) => Item;
   /** The pure rule, which has the last word. */
   belongs: (item: Item) => boolean;
+  /** More rows than the rule usually turns down, so that one query fills a page. */
+  spareRows?: number;
 }
 
 /** A full page of the items that a rule keeps, so that the rule needs no twin in SQL. */
 export async function siftedPage<Row, Item>(
   page: PageDto,
-  { fetch, cursorOf, present, belongs }: Sieve<Row, Item>,
+  { fetch, cursorOf, present, belongs, spareRows = 20 }: Sieve<Row, Item>,
 ): Promise<Page<Item>> {
-  const limit = page.limit + SPARE_ROWS;
+  const limit = page.limit + spareRows;
   const kept: { row: Row; item: Item }[] = [];
   let { cursor } = page;
   do {

@@ -56,6 +56,18 @@ export function gapTo(search: RideSearch, trip: SearchedTrip): number {
   return Math.abs(trip.departAt - search.wantedAt);
 }
 
+export function answersSearch(
+  trip: SearchedTrip,
+  search: RideSearch,
+  viewerId: string,
+  now: Instant,
+): boolean {
+  return (
+    gapTo(search, trip) <= search.windowMinutes * MINUTE &&
+    isFindable(trip, search, viewerId, now)
+  );
+}
+
 /** Of the trips that may be suggested to the viewer, those that they asked for, closest departure first. */
 export function findRides<Ride extends SearchedTrip & { id: string }>(
   trips: Ride[],
@@ -64,11 +76,7 @@ export function findRides<Ride extends SearchedTrip & { id: string }>(
   now: Instant,
 ): Ride[] {
   return trips
-    .filter(
-      (trip) =>
-        gapTo(search, trip) <= search.windowMinutes * MINUTE &&
-        isFindable(trip, search, viewerId, now),
-    )
+    .filter((trip) => answersSearch(trip, search, viewerId, now))
     .sort(
       (a, b) => gapTo(search, a) - gapTo(search, b) || (a.id < b.id ? -1 : 1),
     );
