@@ -90,6 +90,11 @@ it('carpool demo has rides for the search that it suggests, at every start', asy
   expect(
     (await driver.ok.get('/requests', { status: 'pending' })).items,
   ).toHaveLength(2);
+  const regular = await signIn(demo, /in Arabic as (\d+)/.exec(demo.output)[1]);
+  expect((await regular.ok.get('/standing-seats')).items).toMatchObject([
+    { status: 'accepted' },
+  ]);
+  expect((await regular.ok.get('/circles')).items).toHaveLength(1);
   expect(demo.output).not.toContain('could not');
   await demo.stop();
 });
