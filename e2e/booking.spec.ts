@@ -44,7 +44,7 @@ test('in Arabic, a driver publishes, a passenger finds and asks, and the driver 
   await button(passenger, 'تم').click();
   const ride = byTestId(passenger, 'trip-card');
   await expect(ride).toHaveText([
-    /٧:٣٠.*٦٠ ج\.م.*المعادي.*القرية الذكية.*كريم.*ذكر.*٣ مقاعد فاضية/,
+    /٧:٣٠.*٦٠\sج\.م.*المعادي.*القرية الذكية.*كريم.*ذكر.*٣ مقاعد فاضية/,
   ]);
   await ride.click();
   await button(passenger, 'طلب مقعد').click();

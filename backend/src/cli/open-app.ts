@@ -13,9 +13,15 @@ async function checkDatabase(databaseUrl: string): Promise<void> {
   const client = new pg.Client(connectionOptions(databaseUrl));
   try {
     await client.connect();
-    const { rows } = await client.query('show server_encoding');
-    if (rows[0].server_encoding !== 'UTF8') {
+    const { rows } = await client.query(`
+      select current_setting('server_encoding') as encoding,
+        has_database_privilege(current_database(), 'create')
+          and has_schema_privilege('public', 'create') as "mayMigrate"`);
+    if (rows[0].encoding !== 'UTF8') {
       throw new Error('its encoding must be UTF8, to hold Arabic');
+    }
+    if (!rows[0].mayMigrate) {
+      throw new Error('its user must own it, to create tables');
     }
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;

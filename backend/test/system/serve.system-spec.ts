@@ -34,6 +34,15 @@ describe('carpool serve', () => {
     expect(output).not.toContain('hunter2');
   });
 
+  it('says that its user must own the database', async () => {
+    const env = await carpool.settings();
+    await query(env.DATABASE_URL, 'create role guest login');
+    const DATABASE_URL = env.DATABASE_URL.replace('postgres@', 'guest@');
+    expect((await refusalOf({ ...env, DATABASE_URL })).trim()).toMatch(
+      /^.*DATABASE_URL.*must own it.*$/,
+    );
+  });
+
   it('migrates once when three start together, and refuses a later release’s database', async () => {
     const env = await carpool.settings();
     const servers = await Promise.all(
