@@ -204,15 +204,30 @@ test('a driver’s tile fills a schedule, and the start is moved away from Home'
   await page.reload();
   await byTestId(page, 'route-tile').filter({ hasText: 'Published' }).click();
   await expect(text(page, 'January 2027')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Start trip')).toHaveCount(0);
+  server.clock.set('2027-01-10T07:46');
+  await page.reload();
+  await expect(button(page, 'Start trip')).toBeEnabled();
 });
 
-test('a driver reaches Saved and Settings from Home', async ({
+test('the role switch changes the tabs, and a driver reaches Saved and Settings from Home', async ({
   server,
   open,
 }) => {
   const page = await open(await signUp(server));
+  const tabs = page.getByRole('tab');
+  await expect(tabs).toContainText(['Home', 'My Trips', 'Saved', 'Settings']);
+  await expect(tab(page, 'Find a ride')).toBeVisible();
   await page.getByRole('radio', { name: 'Driver' }).click();
-  await expect(tab(page, 'Saved')).toHaveCount(0);
+  await expect(tabs).toContainText([
+    'Home',
+    'My Trips',
+    'Requests',
+    'Schedules',
+  ]);
+  await expect(tab(page, 'Offer a ride')).toBeVisible();
+  await expect(tabs).toHaveCount(5);
   for (const name of ['Saved', 'Settings']) {
     await button(page, name).click();
     await expect(

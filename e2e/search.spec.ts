@@ -44,7 +44,7 @@ test('acceptance 4: a search within 2 km of both ends finds the trip, with the d
   await expect(text(page, 'No rides on this route yet')).toBeVisible();
   await button(page, /^First ride: Tomorrow, 7:30/).click();
   await expect(byTestId(page, 'trip-card')).toHaveText([
-    /Tomorrow, 7:30.AM.*60 EGP.*Karim.*Male.*3 free seats/,
+    /Tomorrow, 7:30.AM.*60.EGP.*Karim.*Male.*3 free seats/,
   ]);
 
   await button(page, '± 30 min').click();

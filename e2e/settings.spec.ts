@@ -51,14 +51,32 @@ test('acceptance 11: in Arabic the layout runs right to left and every label cha
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
 });
 
-test('the profile, theme and phone sharing are saved, a theme chosen offline too', async ({
+test('the theme and permissions follow the device, and settings are saved, a theme chosen offline too', async ({
   open,
   server,
 }) => {
   const user = await signUp(server);
   const saved = () => expect.poll(() => user.ok.get('/me'));
-  const page = await open(user);
+  const page = await open(user, {
+    permissions: ['notifications', 'geolocation'],
+  });
   await tab(page, 'Settings').click();
+
+  await expect(text(page, /^Allowed$/)).toBeVisible();
+  const notifications = page.getByRole('switch', { name: /^Notifications/ });
+  await expect(notifications).toBeChecked();
+  await notifications.click();
+  await page.reload();
+  await tab(page, 'Settings').click();
+  await expect(notifications).not.toBeChecked();
+
+  for (const [colorScheme, colour] of [
+    ['dark', 'rgb(224, 224, 224)'],
+    ['light', 'rgb(51, 51, 51)'],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await expect(text(page, /^Mona$/)).toHaveCSS('color', colour);
+  }
 
   await button(page, 'Edit profile').click();
   const chooser = page.waitForEvent('filechooser');

@@ -70,7 +70,8 @@ tour(
   'a new user’s Home, Saved and search',
   async ({ server, open, t, stop, language }) => {
     const words = WORDS[language];
-    const page = await open(await signUp(server, { displayName: words.name }));
+    const me = await signUp(server, { displayName: words.name });
+    const page = await open(me);
     await expect(button(page, t('places.add.home'))).toBeVisible();
     await stop(page, 'home-empty');
 
@@ -104,7 +105,24 @@ tour(
     await longPress(page);
     await button(page, t('places.place.save')).click();
     await tab(page, t('common.tabs.Home')).click();
-    await expect(button(page, t('places.add.work'))).toBeVisible();
+    const driver = await signUpDriver(server, { displayName: words.driver });
+    const timetable = {
+      departTime: '07:30',
+      weekdays: [0, 1, 2],
+      endDate: '2027-03-01',
+    };
+    const { id } = await driver.ok.post('/schedules', {
+      ...driver.offer,
+      ...timetable,
+    });
+    await me.ok.post(`/schedules/${id}/standing-seats`, {
+      seats: 1,
+      weekdays: timetable.weekdays,
+    });
+    await page.reload();
+    await expect(
+      text(page, t('home.waitingFor', { name: words.driver })),
+    ).toBeVisible();
     await stop(page, 'home-setting-up');
     await tab(page, t('common.tabs.Saved')).click();
     await tab(page, t('places.tabs.routes')).click();
@@ -181,7 +199,10 @@ tour(
     await stop(page, 'search-circles');
     await back();
 
+    await me.publish({ ...commute, departAt: '2027-01-10T06:20' });
     await page.getByRole('radio').last().click();
+    await page.reload();
+    await expect(button(page, t('live.start'))).toBeVisible();
     await stop(page, 'home-driver');
     await byTestId(page, 'route-tile').last().click();
     await drawnMap(page);

@@ -26,5 +26,7 @@ export const home = {
   },
   nextTrip: 'الرحلة الجاية',
   underWay: 'في الطريق',
+  waitingFor: 'في انتظار رد {{name}}',
+  everyWeek: 'طلب مقعد ثابت: {{days}}',
   noNextTrip: 'لسه مفيش حاجة. رحلتك الجاية هتظهر هنا.',
 };

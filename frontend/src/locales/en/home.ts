@@ -24,5 +24,7 @@ export const home = {
   },
   nextTrip: 'Next trip',
   underWay: 'Under way',
+  waitingFor: 'Waiting for {{name}}',
+  everyWeek: 'You asked for a standing seat: {{days}}',
   noNextTrip: 'Nothing planned yet. Your next trip will show here.',
 };

@@ -11,7 +11,7 @@ import { useMe } from '../../hooks/use-me';
 import { useSavedRoutes } from '../../hooks/use-saved-routes';
 import { useSettings } from '../../stores/settings.store';
 import { CommuteSetup } from './commute-setup';
-import { NextTrip, TripUnderWay, useNextTrip } from './next-trip';
+import { NextTrip, NoNextTrip, TripUnderWay, useNextTrip } from './next-trip';
 import { PlaceChips } from './place-chips';
 import { RoleSwitch } from './role-switch';
 import { RouteRail } from './route-rail';
@@ -28,9 +28,7 @@ export function HomeScreen(): ReactElement {
   const nextTrip = useNextTrip();
   const hasNoRoutes = useSavedRoutes().data?.length === 0;
   // Whoever is on a schedule has a commute already.
-  const setup = hasNoRoutes && !nextTrip?.scheduleId && (
-    <CommuteSetup isDriver={isDriver} />
-  );
+  const needsSetup = hasNoRoutes && !nextTrip?.scheduleId;
 
   const actions = (
     <Row gap="none">
@@ -56,6 +54,8 @@ export function HomeScreen(): ReactElement {
     <Screen title={t('home.greeting', { name })} actions={actions}>
       <RoleSwitch />
       <TripUnderWay />
+      {nextTrip && <NextTrip trip={nextTrip} />}
+      {isDriver && <SkipNextTripButton />}
       <SearchPill
         icon={isDriver ? 'add' : 'search'}
         label={t(isDriver ? 'home.whereDriving' : 'home.fromTo')}
@@ -65,10 +65,8 @@ export function HomeScreen(): ReactElement {
       />
       <PlaceChips isDriver={isDriver} />
       <RouteRail isDriver={isDriver} />
-      {!nextTrip && setup}
-      <NextTrip />
-      {isDriver && <SkipNextTripButton />}
-      {nextTrip && setup}
+      {needsSetup && <CommuteSetup isDriver={isDriver} />}
+      {!nextTrip && <NoNextTrip />}
     </Screen>
   );
 }
