@@ -8,6 +8,7 @@ import {
   tab,
   test,
   text,
+  toast,
 } from './support/app.ts';
 import {
   JUST_BEFORE,
@@ -97,7 +98,7 @@ test('one request and one accept book both legs every week; the rider skips a da
   );
 });
 
-test('a rider sees an unbooked day and confirms a new cost; the driver declines one regular and ends another', async ({
+test('a rider sees an unbooked day and confirms a new cost; the driver undoes a decline and ends a seat', async ({
   server,
   open,
 }) => {
@@ -115,6 +116,7 @@ test('a rider sees an unbooked day and confirms a new cost; the driver declines 
 
   await openStandingSeat(riding);
   await expect(day(riding, 'Tomorrow')).toContainText(/Not booked.*full/);
+  await expect(button(riding, /^Ask for/)).toHaveCount(0);
   await nour.ok.post(`/requests/${inTheWay.id}/cancel`);
   await commute.edit({ fuelCost: 150 });
   await expect(
@@ -134,11 +136,17 @@ test('a rider sees an unbooked day and confirms a new cost; the driver declines 
   ]);
   await button(driving, 'Decline Salma').click();
   await button(sheet(driving), 'Decline').click();
-  await expect(byTestId(driving, 'regular-card')).toHaveCount(1);
+  await expect(byTestId(driving, 'regular-card')).toHaveCount(0);
   expect((await salma.ok.get(`/standing-seats/${declined.id}`)).status).toBe(
     'declined',
   );
+  await button(toast(driving), 'Undo').click();
+  await expect(byTestId(driving, 'regular-card')).toContainText('Salma');
+  expect((await salma.notices()).map(({ kind }) => kind)).toEqual([
+    'standing_seat_needs_confirming',
+  ]);
 
+  await byTestId(driving, 'regular').click();
   await button(driving, 'End standing seat for Mona').click();
   await sheet(driving)
     .getByRole('checkbox', { name: 'I need the seat' })

@@ -187,6 +187,46 @@ it('lets each side make only its own decisions, and repeat them', async () => {
   ]);
 });
 
+it('lets a driver undo a decline within a minute, as if it had never been', async () => {
+  const { driver, rider, edit, askWeekly } = await publishCommute(server);
+  const seat = await askWeekly(rider);
+  await act(driver, seat, 'decline', { message: 'Sorry' });
+  await edit({ fuelCost: 150 });
+  expect((await act(rider, seat, 'reopen')).status).toBe(403);
+  server.clock.set('2027-01-10T06:01');
+  for (let tap = 0; tap < 2; tap++) {
+    const { body } = await act(driver, seat, 'reopen');
+    expect([body.status, body.message, body.needsConfirming]).toEqual([
+      'pending',
+      undefined,
+      true,
+    ]);
+  }
+  expect(await rider.notices()).toEqual([]);
+
+  await act(driver, seat, 'decline');
+  await act(driver, await askWeekly(rider), 'decline');
+  expect(kindsOf(await rider.notices())).toEqual(
+    Array(2).fill('standing_seat_declined'),
+  );
+});
+
+it.each([
+  ['too_late_to_reopen', () => server.clock.set('2027-01-10T06:02')],
+  ['already_requested', ({ rider, askWeekly }) => askWeekly(rider)],
+  ['unavailable', ({ rider, driver }) => rider.ok.put(`/blocks/${driver.id}`)],
+  ['schedule_ended', ({ driver, path }) => driver.ok.delete(path)],
+])('does not undo a decline when that would be %s', async (code, meanwhile) => {
+  const commute = await publishCommute(server);
+  const { driver, rider } = commute;
+  const seat = await commute.askWeekly(rider);
+  await act(driver, seat, 'decline');
+  await meanwhile(commute);
+  expect((await act(driver, seat, 'reopen')).body.code).toBe(code);
+  expect((await read(rider, seat)).status).toBe('declined');
+  expect(kindsOf(await rider.notices())).toEqual(['standing_seat_declined']);
+});
+
 it('never lets regulars exceed the seats on a weekday, even in a race', async () => {
   const { driver, path, askWeekly, seatWeekly } = await publishCommute(server);
   const seats = [];
@@ -211,7 +251,8 @@ it('never lets regulars exceed the seats on a weekday, even in a race', async ()
 });
 
 it('reports the dates that it cannot book, and books them when they come free', async () => {
-  const { driver, rider, tripOn, askWeekly } = await publishCommute(server);
+  const { driver, rider, edit, tripOn, askWeekly } =
+    await publishCommute(server);
   const [family, other] = [await signUp(server), await signUpDriver(server)];
   const filling = await driver.seat(family, await tripOn('2027-01-12'), {
     seats: 3,
@@ -233,6 +274,9 @@ it('reports the dates that it cannot book, and books them when they come free', 
     { state: 'unbooked', reason: 'rider_double_booked' },
     { state: 'booked', requestId: single.id },
   ]);
+  await edit({ fuelCost: 150 });
+  expect((await read(rider, seat)).days[2].reason).toBe('not_enough_seats');
+  await edit({ fuelCost: 120 });
 
   await family.ok.post(`/requests/${filling.id}/cancel`);
   const unbookedAt = async (dateTime) =>
@@ -274,12 +318,18 @@ it('survives a pause, without the day that its rider dropped', async () => {
     align((await edit({ active: false })).effect.kept),
   );
   expect(notices).toMatchObject([
-    { kind: 'schedule_changed', reason: 'schedule_paused' },
+    {
+      kind: 'schedule_changed',
+      reason: 'schedule_paused',
+      keptDates: jan(10, 11, 12, 14, 17, 18, 19, 20, 21),
+    },
     { kind: 'trip_cancelled', dates: jan(10, 11, 12, 14, 17, 18, 19, 20, 21) },
   ]);
   expect(daysIn(await read(rider, seat), 'no_trip')).toHaveLength(9);
 
-  await edit({ active: true });
+  expect(await noticesFrom(rider, () => edit({ active: true }))).toMatchObject([
+    { kind: 'schedule_changed', resumed: true },
+  ]);
   await topUpAt(server, '2027-01-11T00:05');
   const resumed = await read(rider, seat);
   expect(daysIn(resumed, 'skipped')).toEqual(jan(13));
@@ -308,7 +358,12 @@ it('tells its rider once for each edit, and of skips on their own days only', as
     { localTime: '09:00', dates: ['2027-03-01', '2027-03-07'] },
   ]);
   expect(await told(() => edit({ departTime: '07:10' }))).toEqual([]);
+  expect(await told(() => edit({ weekdayTimes: { 4: '06:30' } }))).toEqual([
+    expect.not.objectContaining({ changes: ['time'] }),
+  ]);
   expect(await told(() => skip(onDay('2027-02-02')))).toEqual([]);
+  // Its booked trip still runs.
+  expect(await told(() => skip(onDay('2027-01-11')))).toEqual([]);
   expect(
     await told(() =>
       skip({ from: '2027-02-07', to: '2027-02-11', bothLegs: true }),

@@ -9,6 +9,7 @@ import {
   toast,
 } from '../support/app.ts';
 import {
+  confirm,
   fillCar,
   openAsDriver,
   openVehicles,
@@ -35,13 +36,18 @@ tour('offering a ride', async ({ server, open, t, stop, language }) => {
   await stop(page, 'schedules-empty');
   await startOffer(page, t);
   await stop(page, 'offer-no-car');
+  await button(page, t('offer.publish')).click();
+  await button(toast(page), t('common.dismiss')).click();
+  await stop(page, 'offer-errors');
   await button(page, t('vehicles.add')).click();
   await fillCar(page, 'بطه1234', t);
   await button(page, t('vehicles.showLetters')).click();
   await stop(page, 'vehicle-form');
   await button(page, t('vehicles.save')).click();
   await button(toast(page), t('common.dismiss')).click();
-  await field(page, t('offer.fuelCost')).fill('120');
+  await field(page, t('offer.fuelCost')).fill(
+    language === 'ar' ? '١٢٠' : '120',
+  );
   await text(page, t('offer.more')).click();
   await show(page.getByRole('radio'), 'offer-ride');
 
@@ -62,7 +68,8 @@ tour('offering a ride', async ({ server, open, t, stop, language }) => {
   await openVehicles(page, t);
   await expect(byTestId(page, 'vehicle-card')).toBeVisible();
   await stop(page, 'vehicles');
-  await text(page, t('vehicles.replace')).click();
+  await text(page, t('common.delete')).click();
+  await confirm(page, t('common.delete'));
   await expect(text(page, t('vehicles.schedules', { count: 2 }))).toBeVisible();
   await stop(page, 'replace-vehicle');
 });

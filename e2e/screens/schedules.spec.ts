@@ -7,21 +7,25 @@ import {
   signUp,
   tab,
   text,
+  toast,
 } from '../support/app.ts';
 import {
   confirm,
   jan,
+  NAMED_ENDS,
   onDay,
   openAsDriver,
   publishCommute,
   scheduleInput,
+  topUpAt,
 } from '../support/commutes.ts';
 import { tour } from '../support/tour.ts';
 
 tour('schedules', async ({ server, open, t, stop, language }) => {
-  const { driver, rider, tripOn, skip } = await publishCommute(
+  const { driver, rider, tripOn, skip, edit } = await publishCommute(
     server,
     {
+      ...NAMED_ENDS,
       returnTime: '17:00',
       weekdayTimes: { 4: '06:30' },
       overrides: [{ ...onDay('2027-01-19'), departTime: '09:00' }],
@@ -37,6 +41,7 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
   await driver.ok.post(
     '/schedules',
     scheduleInput(driver, {
+      ...NAMED_ENDS,
       weekdays: [6],
       departTime: '10:00',
       endDate: '2027-01-16',
@@ -54,8 +59,9 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
     await stop(page, name);
   };
   const close = () => confirm(page, t('common.close'));
+  const openSchedules = () => tab(page, t('common.tabs.Schedules')).click();
 
-  await tab(page, t('common.tabs.Schedules')).click();
+  await openSchedules();
   await expect(byTestId(page, 'schedule-card')).toHaveCount(2);
   await stop(page, 'schedules');
   await byTestId(page, 'schedule-card').last().click();
@@ -75,6 +81,9 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
     'schedule-skipped-day',
     button(page, t('schedules.restoreDay')),
   );
+  await close();
+  await dayMarked('later').click();
+  await stopAtSheet('schedule-later-day', button(page, t('schedules.skipDay')));
   await close();
   await dayMarked('booked').click();
   await stopAtSheet('schedule-day', button(page, t('schedules.skipDay')));
@@ -98,6 +107,12 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
     button(page, t('schedules.stop.pause.andTell')),
   );
   await close();
+  await text(page, t('schedules.stop.delete.action')).click();
+  await stopAtSheet(
+    'schedule-delete',
+    button(page, t('schedules.stop.delete.andTell')),
+  );
+  await close();
   await button(page, t('schedules.takeLeave')).click();
   await dayMarked('empty').click();
   await text(page, t('schedules.pickLastDay')).scrollIntoViewIfNeeded();
@@ -112,7 +127,39 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
   await stop(page, 'schedule-times');
   await button(page, t('schedules.review')).click();
   await expect(sheet(page).getByTestId('affected-trip')).toHaveCount(2);
-  await stopAtSheet('schedule-review', button(page, t('offer.save')));
-  await button(page, t('offer.save')).click();
+  await stopAtSheet(
+    'schedule-review',
+    button(page, t('schedules.saveAndKeep')),
+  );
+  await confirm(page, t('schedules.saveAndKeep'));
+  await button(toast(page), t('common.dismiss')).click();
+  await button(page, t('schedules.kept.review')).click();
   await stopAtSheet('schedule-kept', button(page, t('schedules.kept.leave')));
+  await close();
+
+  await edit({ active: false, bothLegs: true });
+  await page.reload();
+  await openSchedules();
+  await byTestId(page, 'schedule-card')
+    .filter({ hasText: t('schedules.idle.paused') })
+    .click();
+  await expect(dayMarked('paused')).toBeVisible();
+  await stop(page, 'schedule-paused');
+
+  await edit({ active: true, overrides: [] });
+  await topUpAt(server, '2027-02-04T06:00');
+  await page.reload();
+  await openSchedules();
+  await expect(text(page, t('schedules.idle.ended'))).toBeVisible();
+  await expect(button(page, t('schedules.setOutbound'))).toBeVisible();
+  await stop(page, 'schedules-before-ramadan');
+  await button(page, t('schedules.setOutbound')).click();
+  await expect(field(page, t('schedules.changedTime'))).toHaveValue('09:00');
+  await stop(page, 'schedule-ramadan');
+  await button(page, t('common.back')).click();
+  await byTestId(page, 'schedule-card').last().click();
+  await expect(
+    button(page, new RegExp(t('schedules.extend', { date: '' }))),
+  ).toBeVisible();
+  await stop(page, 'schedule-ended');
 });

@@ -68,3 +68,9 @@ export function loseReply(page: Page, path: string) {
     await route.abort();
   });
 }
+
+/** As the address search words them, so that they show in the reader's language. */
+export const NAMED_ENDS = {
+  fromAddress: 'Maadi, Cairo',
+  toAddress: 'Smart Village, Giza',
+};

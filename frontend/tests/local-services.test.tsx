@@ -114,7 +114,7 @@ async function publishTripAndSchedule() {
 
   await press('Edit schedule');
   await pick('Departure time', '2000-01-15T16:00');
-  await press('Review changes', 'Save changes');
+  await press('Save changes');
   see(/Sun–Thu at 4:00\sPM/);
   await press('Pause', 'Pause', 'Resume', 'Back');
   see(/^Tomorrow, 4:00\sPM/);

@@ -65,6 +65,24 @@ it('tells a regular of a new last day, and of the days that were not booked', as
   ]);
 });
 
+it('tells a regular which booked days a pause calls off, and which still run', async () => {
+  const pause = {
+    reason: 'schedule_paused',
+    cancelledDates: ['2027-01-12'],
+    keptDates: ['2027-01-11'],
+  };
+  const lines = await inLanguage(
+    'en',
+    noticeOf({ kind: 'schedule_changed', ...pause }),
+  );
+  expect(lines[0]).toMatch(/^Called off by/);
+  expect(lines.slice(-3)).toEqual([
+    'The schedule is paused.',
+    'Called off: Tue 12 Jan.',
+    'Still on, as booked: Mon 11 Jan.',
+  ]);
+});
+
 it('names neither a person nor a cause for what may be a block', async () => {
   const [title] = await inLanguage(
     'en',

@@ -1,11 +1,14 @@
 import {
   type Notice,
+  type NoticeDetails,
   type NoticeDraft,
+  type NoticeKind,
   type NoticeRecord,
   type OutdatedNotices,
   type Page,
   presentNotice,
   type RequestRecord,
+  type StandingSeatRecord,
 } from '@carpool/common';
 import { EntityManager } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
@@ -54,19 +57,17 @@ export class InboxService {
     });
   }
 
-  async withdrawDecline({ id, passengerId }: RequestRecord): Promise<void> {
-    const ids = await this.db.ids(sql`
-      delete from notice
-      where user_id = ${passengerId} and kind = 'request_declined'
-        and details ->> 'requestId' = ${id}
-      returning id`);
-    this.db.afterCommit(() => {
-      for (const noticeId of ids) {
-        this.broadcaster.toUsers([passengerId], 'notice:withdrawn', {
-          id: noticeId,
-        });
-      }
-    });
+  withdrawDecline({ id, passengerId }: RequestRecord): Promise<void> {
+    return this.withdraw(passengerId, 'request_declined', 'requestId', id);
+  }
+
+  withdrawSeatDecline({ id, passengerId }: StandingSeatRecord): Promise<void> {
+    return this.withdraw(
+      passengerId,
+      'standing_seat_declined',
+      'standingSeatId',
+      id,
+    );
   }
 
   async markOutdated(outdated: OutdatedNotices[]): Promise<void> {
@@ -100,6 +101,24 @@ export class InboxService {
       { userId, readAt: null, ...(ids && { id: ids }) },
       { readAt: this.clock.now() },
     );
+  }
+
+  private async withdraw(
+    userId: string,
+    kind: NoticeKind,
+    subject: keyof NoticeDetails,
+    subjectId: string,
+  ): Promise<void> {
+    const ids = await this.db.ids(sql`
+      delete from notice
+      where user_id = ${userId} and kind = ${kind}
+        and details ->> ${subject}::text = ${subjectId}
+      returning id`);
+    this.db.afterCommit(() => {
+      for (const id of ids) {
+        this.broadcaster.toUsers([userId], 'notice:withdrawn', { id });
+      }
+    });
   }
 
   private async presenter(

@@ -8,6 +8,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { Database, type Sql, sqlIds } from '../core/database/database.ts';
+import { InboxService } from '../inbox/inbox.service.ts';
 import { VehiclesService } from '../vehicles/vehicles.service.ts';
 import { hasLegOn } from './book-scope.sql.ts';
 import { ScheduleEntity } from './schedule.entity.ts';
@@ -27,6 +28,7 @@ export class BookStore {
   constructor(
     private readonly db: Database,
     private readonly vehicles: VehiclesService,
+    private readonly inbox: InboxService,
   ) {}
 
   /** `condition` is on a schedule `s`. */
@@ -71,6 +73,9 @@ export class BookStore {
         returnScheduleId: seat.legs[1]?.scheduleId ?? null,
       })),
     );
+    for (const seat of changes.reopenedSeats) {
+      await this.inbox.withdrawSeatDecline(seat);
+    }
     if (changes.removedScheduleIds.length === 0) return;
     await this.db.rows(sql`
       delete from schedule where id = any(${sqlIds(changes.removedScheduleIds)})`);

@@ -44,6 +44,12 @@ export interface NoticeDetails {
   dates?: LocalDate[];
   /** Days that an edit added, on which the reader's standing seat could not be booked. */
   unbookedDates?: LocalDate[];
+  /** A regular's booked days that the change called off. */
+  cancelledDates?: LocalDate[];
+  /** A regular's booked days that still run as they were before the change. */
+  keptDates?: LocalDate[];
+  /** A pause is over, or the skipped `dates` are back. */
+  resumed?: boolean;
   /** A schedule's new last day. */
   endDate?: LocalDate;
   changes?: TripChange[];
@@ -80,6 +86,14 @@ export interface Notice extends NoticeDetails {
   actor?: NamedPerson;
   createdAt: string;
   readAt?: string;
+}
+
+/** A regular's only word that their trips are off, which is to read as a cancellation. */
+export function callsTripsOff({ kind, reason }: Notice): boolean {
+  return (
+    kind === 'schedule_changed' &&
+    (reason === 'day_skipped' || reason === 'schedule_paused')
+  );
 }
 
 export function presentNotice(

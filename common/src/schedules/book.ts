@@ -20,6 +20,8 @@ export interface BookChanges {
   schedules: ScheduleRecord[];
   removedScheduleIds: string[];
   standingSeats: StandingSeatRecord[];
+  /** Declines that were undone, whose notices are to be withdrawn. */
+  reopenedSeats: StandingSeatRecord[];
 }
 
 /**
@@ -37,6 +39,7 @@ export class ScheduleBook {
   private readonly seatIdsBySchedule = new IdIndex();
   private readonly writtenScheduleIds = new Set<string>();
   private readonly writtenSeatIds = new Set<string>();
+  private readonly reopenedSeats: StandingSeatRecord[] = [];
 
   constructor(ledger: Ledger, state: BookState) {
     this.ledger = ledger;
@@ -122,6 +125,8 @@ export class ScheduleBook {
   }
 
   putSeat(seat: StandingSeatRecord): StandingSeatRecord {
+    const wasDeclined = this.seatById.get(seat.id)?.status === 'declined';
+    if (wasDeclined && !seat.reason) this.reopenedSeats.push(seat);
     this.holdSeat(seat);
     this.writtenSeatIds.add(seat.id);
     return seat;
@@ -134,6 +139,7 @@ export class ScheduleBook {
       schedules: ids.flatMap((id) => this.findSchedule(id) ?? []),
       removedScheduleIds: ids.filter((id) => !this.findSchedule(id)),
       standingSeats: [...this.writtenSeatIds].map((id) => this.seat(id)),
+      reopenedSeats: this.reopenedSeats,
     };
   }
 

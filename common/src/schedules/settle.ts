@@ -56,6 +56,7 @@ export function settle(
   tellRegulars(
     book,
     changes,
+    effect.kept,
     misses.filter(
       (miss) => createdIds.includes(miss.trip.id) && !isOnHold(miss),
     ),

@@ -9,6 +9,20 @@ export function unbookedDays({
   );
 }
 
+/** Both legs of one date count once. */
+export function countDates(days: StandingDay[]): number {
+  return new Set(days.map(({ localDate }) => localDate)).size;
+}
+
+/** For an unbooked day: whether a request for that trip alone could get the seat. */
+export function mayAskSingly({ tripId, reason }: StandingDay): boolean {
+  return (
+    tripId !== undefined &&
+    reason !== 'not_enough_seats' &&
+    reason !== 'rider_double_booked'
+  );
+}
+
 export function needsAttention(seat: StandingSeat): boolean {
   return seat.needsConfirming || unbookedDays(seat).length > 0;
 }

@@ -1,6 +1,6 @@
 // What either side can do with a standing seat. Repeating a decision changes nothing.
 import { refuse } from '../problems/refusal.ts';
-import { isPartyTo } from '../requests/decide.ts';
+import { isPartyTo, REOPEN_WITHIN } from '../requests/decide.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
 import { mergeTripNotices } from '../schedules/merge-notices.ts';
 import type { ScheduleRecord } from '../schedules/records.ts';
@@ -11,6 +11,7 @@ import { closeSeat, endSeat, passOnFreedSeats, schedulesOf } from './end.ts';
 import { tellOfSeat } from './notify.ts';
 import { mapLegs, type StandingSeatRecord } from './records.ts';
 import type { StandingSeatAction } from './replies.ts';
+import { reviewedSeat } from './schedule-changes.ts';
 import { needsConfirming, outlineOf, termsKeyOf } from './terms.ts';
 
 export interface SeatDecision {
@@ -80,6 +81,36 @@ const decline: SeatRule = (book, userId, seat, { message }) => {
   return declined;
 };
 
+const reopen: SeatRule = (book, userId, seat) => {
+  if (userId !== seat.driverId) refuse('forbidden');
+  if (seat.status === 'pending') return seat;
+  if (seat.reason !== 'declined') refuse(seat.reason ?? 'already_accepted');
+  if (book.ledger.now - (seat.decidedAt ?? 0) > REOPEN_WITHIN)
+    refuse('too_late_to_reopen');
+
+  // A closed seat is passed over by all that happens to its schedules and its rider.
+  const { passengerId, legs } = seat;
+  for (const { scheduleId } of legs) {
+    if (!book.findSchedule(scheduleId)) refuse('schedule_ended');
+    if (
+      book
+        .openSeatsOn(scheduleId)
+        .some((open) => open.passengerId === passengerId)
+    )
+      refuse('already_requested');
+  }
+  const reopened = reviewedSeat(book, {
+    ...seat,
+    status: 'pending',
+    reason: null,
+    message: '',
+    decidedAt: null,
+  });
+  if (book.ledger.person(passengerId).isClosed) refuse('unavailable');
+  stillOffered(book, reopened);
+  return book.putSeat(reopened);
+};
+
 const cancel: SeatRule = (book, userId, seat, { message }) => {
   const reason = userId === seat.driverId ? 'removed' : 'rider_cancelled';
   if (seat.reason === reason) return seat;
@@ -109,7 +140,7 @@ const confirm: SeatRule = (book, userId, seat, { termsKey }) => {
   return confirmed;
 };
 
-const SEAT_RULES = { accept, decline, cancel, confirm };
+const SEAT_RULES = { accept, decline, reopen, cancel, confirm };
 
 export function actOnStandingSeat(
   book: ScheduleBook,

@@ -18,7 +18,9 @@ import {
   runsOn,
 } from '../schedules/timetable.ts';
 import { costShare } from '../trips/cost-share.ts';
+import { refusalOf } from '../trips/ledger.ts';
 import { holdsSeat, type TripRecord } from '../trips/records.ts';
+import { checkSeatsFit } from '../trips/seats.ts';
 import { isOfferedTo } from '../trust/visibility.ts';
 import {
   type Person,
@@ -123,9 +125,10 @@ function daysOfLeg(
       return [{ ...day, state: 'no_trip', reason }];
     }
     if (!trip) return [];
-    return [
-      { ...day, state: 'unbooked', reason: obstacleTo(book, seat, leg, trip) },
-    ];
+    // Confirming new terms would not help on a day that has no room.
+    const noRoom = isSeen && refusalOf(() => checkSeatsFit(ledger, trip, seat));
+    const reason = noRoom ? noRoom.code : obstacleTo(book, seat, leg, trip);
+    return [{ ...day, state: 'unbooked', reason }];
   }
 
   return datesIn({ from: today, to: horizonEnd(today) })

@@ -17,7 +17,8 @@ export const STANDING_SEAT_ROLES = ['driver', 'rider'] as const;
 
 export type StandingSeatStatus = (typeof STANDING_SEAT_STATUSES)[number];
 export type StandingSeatRole = (typeof STANDING_SEAT_ROLES)[number];
-export type StandingSeatAction = 'accept' | 'decline' | 'cancel' | 'confirm';
+export type StandingSeatAction =
+  'accept' | 'decline' | 'reopen' | 'cancel' | 'confirm';
 
 /** Why it closed. `removed` means that the driver ended it. */
 export type StandingSeatReason =

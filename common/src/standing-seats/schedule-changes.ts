@@ -7,12 +7,7 @@ import type { ScheduleRecord } from '../schedules/records.ts';
 import type { ScheduleEffect } from '../schedules/replies.ts';
 import { isOfferedTo } from '../trust/visibility.ts';
 import { toTripVehicle } from '../vehicles/vehicle.ts';
-import {
-  legOn,
-  type LegRecord,
-  mapLegs,
-  type StandingSeatRecord,
-} from './records.ts';
+import { legOn, mapLegs, type StandingSeatRecord } from './records.ts';
 import { needsConfirming, termsChanges } from './terms.ts';
 
 export interface ScheduleChange {
@@ -64,10 +59,17 @@ export function losesSight(
   );
 }
 
-function reviewedLeg(leg: LegRecord, schedule: ScheduleRecord): LegRecord {
-  const fuelCost = Math.min(leg.agreed.fuelCost, schedule.fuelCost);
-  const agreed = { ...leg.agreed, fuelCost };
-  return { ...leg, agreed, toConfirm: termsChanges(leg, schedule) };
+/** The seat, held to its schedules' terms as they are now. */
+export function reviewedSeat(
+  book: ScheduleBook,
+  seat: StandingSeatRecord,
+): StandingSeatRecord {
+  return mapLegs(seat, (leg) => {
+    const schedule = book.schedule(leg.scheduleId);
+    const fuelCost = Math.min(leg.agreed.fuelCost, schedule.fuelCost);
+    const agreed = { ...leg.agreed, fuelCost };
+    return { ...leg, agreed, toConfirm: termsChanges(leg, schedule) };
+  });
 }
 
 /** Puts standing seats on hold after a rise in cost or a moved end, or takes them off it. */
@@ -80,9 +82,7 @@ export function reviewTerms(
     const rider = riderName(book.ledger, seat.passengerId);
     if (losesSight(book, seat, own)) effect.shutOut.push(rider);
     if (!differs(own, terms)) continue;
-    const reviewed = book.putSeat(
-      mapLegs(seat, (leg) => reviewedLeg(leg, book.schedule(leg.scheduleId))),
-    );
+    const reviewed = book.putSeat(reviewedSeat(book, seat));
     if (needsConfirming(reviewed)) effect.mustConfirm.push(rider);
   }
 }

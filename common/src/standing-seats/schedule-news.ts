@@ -2,15 +2,16 @@
 import { type LocalDate, weekdayOf } from '../core/calendar.ts';
 import type { NoticeDetails, TripChange } from '../inbox/notice.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
+import type { KeptTrip } from '../schedules/replies.ts';
 import {
   datesIn,
   departTimeOn,
-  horizonEnd,
   isScheduleDay,
   isSkipped,
 } from '../schedules/timetable.ts';
 import { isOfferedTo } from '../trust/visibility.ts';
 import { toPlate } from '../vehicles/plate.ts';
+import { type BookedDays, bookedDaysOf } from './booked-days.ts';
 import { datesOfMisses, type Miss } from './booking.ts';
 import { tellOfSeat } from './notify.ts';
 import { legOn, type LegRecord, type StandingSeatRecord } from './records.ts';
@@ -25,14 +26,16 @@ import {
 } from './schedule-changes.ts';
 import { needsConfirming } from './terms.ts';
 
+interface News {
+  details: NoticeDetails;
+  /** Of the leg that it is about. */
+  change?: ScheduleChange;
+}
+
 const settings: Aspect = (s) => [
   Object.values(NAMED).map((aspect) => aspect(s)),
   [s.weekdays, s.startDate, s.endDate, s.active],
   [s.seats, s.fuelCost, s.notes, [...s.circleIds].sort(), s.womenOnly],
-];
-const usualTimes: Aspect = (s) => [
-  s.departTime,
-  Object.entries(s.weekdayTimes),
 ];
 
 /** The rider's own coming days, skipped or not. */
@@ -45,6 +48,11 @@ function ridersDates(
   return datesIn({ from: today, to: after.endDate }).filter(
     (date) => isScheduleDay(after, date) && weekdays.includes(weekdayOf(date)),
   );
+}
+
+function datesOf(days: { localDate: LocalDate }[]): LocalDate[] | undefined {
+  const dates = [...new Set(days.map(({ localDate }) => localDate))].sort();
+  return dates.length ? dates : undefined;
 }
 
 /** Those that were skipped or restored. */
@@ -60,39 +68,56 @@ function toggledDates(
   );
 }
 
+/** A skipped day whose booked trip still runs is no day off for its rider. */
 function newsOfSkips(
-  book: ScheduleBook,
+  today: LocalDate,
   seat: StandingSeatRecord,
   change: ScheduleChange,
-): NoticeDetails | undefined {
-  const dates = toggledDates(book.today, seat, change);
+  { cancelled, kept }: BookedDays,
+): News | undefined {
+  const { after } = change;
+  const isAmong = (days: BookedDays['kept'], date: LocalDate): boolean =>
+    days.some((day) => day.scheduleId === after.id && day.localDate === date);
+  const dates = toggledDates(today, seat, change).filter(
+    (date) => !isAmong(kept, date),
+  );
   if (!dates[0]) return undefined;
-  if (!isSkipped(change.after, dates[0])) return { dates };
-  const heardAlready =
-    dates.every((date) => date <= horizonEnd(book.today)) &&
-    book.ledger.notices.some(
-      ({ userId, kind }) =>
-        userId === seat.passengerId && kind === 'trip_cancelled',
-    );
-  return heardAlready ? undefined : { dates, reason: 'day_skipped' };
+  if (!isSkipped(after, dates[0]))
+    return { change, details: { dates, resumed: true } };
+  // The trips' own notice says all of it.
+  if (dates.every((date) => isAmong(cancelled, date))) return undefined;
+  // The other leg may run on other days.
+  const others = cancelled.filter(
+    ({ localDate }) => !dates.includes(localDate),
+  );
+  return {
+    change,
+    details: {
+      dates,
+      reason: 'day_skipped',
+      cancelledDates: datesOf(others),
+      keptDates: datesOf(kept),
+    },
+  };
 }
 
-/** The new time if the rider's days share one, and for a dated change, those days. */
+/** The new time if the rider's days share one, and those days unless it is the usual time. */
 function newsOfTimes(
   today: LocalDate,
   seat: StandingSeatRecord,
   change: ScheduleChange,
-): NoticeDetails {
+): NoticeDetails | undefined {
   const { before, after } = change;
   const dates = ridersDates(today, seat, change).filter(
     (date) =>
       !isSkipped(after, date) &&
       departTimeOn(before, date) !== departTimeOn(after, date),
   );
+  if (dates.length === 0) return undefined;
   const times = new Set(dates.map((date) => departTimeOn(after, date)));
   return {
     localTime: times.size === 1 ? [...times][0] : undefined,
-    dates: dates.length && !differs([change], usualTimes) ? dates : undefined,
+    dates: before.departTime === after.departTime ? dates : undefined,
   };
 }
 
@@ -100,65 +125,84 @@ function newsOfEdit(
   today: LocalDate,
   seat: StandingSeatRecord,
   changes: ScheduleChange[],
+  { cancelled, kept }: BookedDays,
 ): NoticeDetails {
   const changed = (aspect: Aspect): ScheduleChange | undefined =>
     changes.find((change) => differs([change], aspect));
-  const named = (Object.keys(NAMED) as TripChange[]).filter((name) =>
-    changed(NAMED[name]),
-  );
   const retimed = changed(NAMED.time);
-  const newCar = changed(NAMED.vehicle)?.after.vehicle;
-  const paused = changes.some(
-    ({ before, after }) => before.active && !after.active,
+  const times = retimed && newsOfTimes(today, seat, retimed);
+  const named = (Object.keys(NAMED) as TripChange[]).filter((name) =>
+    name === 'time' ? times : changed(NAMED[name]),
   );
+  const newCar = changed(NAMED.vehicle)?.after.vehicle;
+  const active = changed((schedule) => schedule.active)?.after.active;
   return {
-    ...(retimed && newsOfTimes(today, seat, retimed)),
+    ...times,
     changes: named.length > 0 ? named : undefined,
     plate: newCar && toPlate(newCar),
     endDate: changed(({ endDate }) => endDate)?.after.endDate,
-    reason: paused ? 'schedule_paused' : undefined,
+    reason: active === false ? 'schedule_paused' : undefined,
+    resumed: active || undefined,
+    cancelledDates: datesOf(cancelled),
+    keptDates: datesOf(kept),
   };
 }
 
-function newsFor(
-  book: ScheduleBook,
+/** Takes the notices that the news stands in for out of the ledger. */
+function takeNews(
+  { ledger, today }: ScheduleBook,
   seat: StandingSeatRecord,
   changes: ScheduleChange[],
-): NoticeDetails | undefined {
-  if (losesSight(book, seat, changes)) return { reason: 'unavailable' };
-  const rider = book.ledger.person(seat.passengerId);
+  keptTrips: KeptTrip[],
+): News | undefined {
+  const rider = ledger.person(seat.passengerId);
   const seen = changes.filter(({ after }) => isOfferedTo(after, rider));
-  if (differs(seen, settings)) return newsOfEdit(book.today, seat, seen);
-  return seen.map((change) => newsOfSkips(book, seat, change)).find(Boolean);
+  const booked = bookedDaysOf(ledger, seat, seen, keptTrips);
+  // The leg that the driver edited comes first, and only its times can have changed.
+  const news = differs(seen, settings)
+    ? { change: seen[0], details: newsOfEdit(today, seat, seen, booked) }
+    : seen
+        .map((change) => newsOfSkips(today, seat, change, booked))
+        .find(Boolean);
+  if (!news) return undefined;
+  ledger.notices = ledger.notices.filter(
+    (notice) => !booked.covered.includes(notice),
+  );
+  return news;
 }
 
-/** One notice for each regular, whatever the number of legs, and of new dates among `misses`. */
+/**
+ * One notice for each regular, whatever the number of legs: what changed, which of
+ * their booked days did not simply follow, and the new dates among `misses`.
+ */
 export function tellRegulars(
   book: ScheduleBook,
   changes: ScheduleChange[],
+  keptTrips: KeptTrip[],
   misses: Miss[],
 ): void {
   for (const [seat, own] of affectedSeats(book, changes)) {
-    const news = newsFor(book, seat, own);
+    const isShutOut = losesSight(book, seat, own);
+    const news: News | undefined = isShutOut
+      ? { details: { reason: 'unavailable' } }
+      : takeNews(book, seat, own, keptTrips);
     const missed = misses.filter((miss) => miss.seat.id === seat.id);
     const unbookedDates = missed.length ? datesOfMisses(missed) : undefined;
     if (!news && !unbookedDates) continue;
     const mustConfirm =
-      news?.reason !== 'unavailable' &&
-      needsConfirming(seat) &&
-      differs(own, terms);
+      !isShutOut && needsConfirming(seat) && differs(own, terms);
     const kind = mustConfirm
       ? 'standing_seat_needs_confirming'
       : 'schedule_changed';
-    // The leg that the driver edited comes first, and only its times can have changed.
-    const leg = own.map(({ after }) => legOn(seat, after.id))[0];
+    const { after } = (news?.change ?? own[0]) as ScheduleChange;
+    const details = { ...news?.details, unbookedDates };
     tellOfSeat(
       book.ledger,
       'rider',
       seat,
       kind,
-      { ...news, unbookedDates },
-      leg,
+      details,
+      legOn(seat, after.id),
     );
   }
 }

@@ -19,8 +19,8 @@ interface CalendarPage {
 }
 
 /**
- * The days to draw for a month. Once the published trips run into the next one,
- * this month's page is the four weeks from this week on, so that it shows them all.
+ * The days to draw for a month, without the weeks that are over. Once the published
+ * trips run into the next one, this month's page runs on for four weeks to show them all.
  */
 export function useCalendarPage(
   { id, endDate }: Schedule,
@@ -36,14 +36,12 @@ export function useCalendarPage(
     query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const first = days?.[0]?.localDate;
   const last = days?.at(-1)?.localDate;
-  // Judged by the days themselves, as the last page stays while the next one loads.
-  if (!first || !last || monthOf(first) === monthOf(last))
-    return { query, days };
   const from = addDays(today, -columnOf(today));
+  const coming = days?.filter(({ localDate }) => localDate >= from);
+  // Judged by the days themselves, as the last page stays while the next one loads.
+  const spansMonths = first && last && monthOf(first) !== monthOf(last);
   return {
     query,
-    days: days
-      .filter(({ localDate }) => localDate >= from)
-      .slice(0, DAYS_ACROSS_MONTHS),
+    days: spansMonths ? coming?.slice(0, DAYS_ACROSS_MONTHS) : coming,
   };
 }

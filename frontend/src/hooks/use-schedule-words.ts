@@ -11,6 +11,8 @@ import { useNow } from './use-now';
 
 export interface ScheduleWords {
   range: (range: DateRange) => string;
+  /** Its last day, and its first while that is still to come. */
+  span: (timetable: Pick<Timetable, 'startDate' | 'endDate'>) => string;
   riders: (riders: RiderName[]) => string;
   timeChange: (change: TimeOverride) => string;
   /** "Sun–Thu at 7:30 AM" */
@@ -37,6 +39,10 @@ export function useScheduleWords(): ScheduleWords {
   return {
     range,
     timeChange,
+    span: ({ startDate, endDate }) =>
+      startDate > today
+        ? range({ from: startDate, to: endDate })
+        : t('schedules.until', { date: format.date(endDate) }),
     riders: (riders) => t('common.list', { items: riders.map(format.name) }),
     pattern: ({ weekdays, departTime }) =>
       at(format.weekdays(weekdays), departTime),

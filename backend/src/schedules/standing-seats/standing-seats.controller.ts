@@ -87,6 +87,16 @@ export class StandingSeatsController {
     return this.seats.act(userId, id, 'decline', decision);
   }
 
+  /** Undoes a decline within a minute of it, and withdraws the rider's notice. */
+  @Post('standing-seats/:id/reopen')
+  @HttpCode(200)
+  reopen(
+    @CallerId() userId: string,
+    @IdParam() id: string,
+  ): Promise<StandingSeat> {
+    return this.seats.act(userId, id, 'reopen', {});
+  }
+
   /** Ends it, from either side, and frees its future seats. */
   @Post('standing-seats/:id/cancel')
   @HttpCode(200)

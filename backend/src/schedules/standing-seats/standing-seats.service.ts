@@ -34,8 +34,9 @@ function scopeOf(userId: string, seats: StandingSeatRecord[]): BookScope {
   return {
     userIds: [userId, ...seats.map(({ passengerId }) => passengerId)],
     standingSeatIds: seats.map(({ id }) => id),
+    // A declined seat may be open again by the time that it is read for the rule.
     scheduleIds: seats
-      .filter(({ reason }) => !reason)
+      .filter(({ status }) => status !== 'cancelled')
       .flatMap(({ legs }) => legs.map(({ scheduleId }) => scheduleId)),
   };
 }

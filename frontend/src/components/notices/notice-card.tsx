@@ -1,4 +1,5 @@
 import {
+  callsTripsOff,
   type Notice,
   type NoticeKind,
   wallClockAtOffset,
@@ -90,7 +91,7 @@ export function NoticeCard({
   const openNotice = useOpenNotice();
   const offset = useServerClock(({ offsetMinutes }) => offsetMinutes);
   const { id, kind, readAt, requestId, scheduleId } = notice;
-  const [icon, colour] = LOOKS[kind];
+  const [icon, colour] = callsTripsOff(notice) ? LOST : LOOKS[kind];
   const sentAt = wallClockAtOffset(Date.parse(notice.createdAt), offset);
   const open = (): void =>
     openNotice({

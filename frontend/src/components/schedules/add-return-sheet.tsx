@@ -6,6 +6,7 @@ import { showToast } from '../../services/toasts';
 import { USUAL_RETURN_TIME } from '../../utils/ride-values';
 import { DateTimeField } from '../form/date-time-field';
 import { RouteLine } from '../trips/route-line';
+import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 
@@ -31,6 +32,7 @@ export function AddReturnSheet({
     );
   return (
     <Sheet isOpen onClose={onClose} title={t('schedules.addReturn')}>
+      <AppText centred>{t('schedules.returnCopies')}</AppText>
       <RouteLine
         route={{
           fromAddress: schedule.toAddress,

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
+import { useScheduleWords } from '../../hooks/use-schedule-words';
 import { themedStyles } from '../../styles/theme';
 import { SPACE } from '../../styles/tokens';
 import type { Commute } from '../../utils/commutes';
@@ -12,6 +13,7 @@ import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
 import { Icon } from '../ui/icon';
 import { Column, MainColumn, Row } from '../ui/layout';
+import { RamadanBanner } from './ramadan-banner';
 import { StateBanner } from './state-banner';
 
 function LegFacts({ leg }: { leg: Schedule }): ReactElement {
@@ -62,6 +64,12 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
           />
         </>
       )}
+      {leg.regulars > 0 && (
+        <Fact
+          icon="repeat"
+          text={t('schedules.regulars', { count: leg.regulars })}
+        />
+      )}
     </MainColumn>
   );
 }
@@ -70,9 +78,11 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
 export function CommuteCard({ commute }: { commute: Commute }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const words = useScheduleWords();
   const format = useFormat();
   const navigation = useNavigation();
   const [first] = commute.legs;
+  const kept = commute.legs.reduce((sum, leg) => sum + leg.keptTrips, 0);
   const ending = commute.legs.find(({ endsSoon }) => endsSoon);
   return (
     <Column gap="xs">
@@ -84,9 +94,7 @@ export function CommuteCard({ commute }: { commute: Commute }): ReactElement {
       >
         <Row wrap style={styles.heading}>
           <AppText variant="title">{format.weekdays(first.weekdays)}</AppText>
-          <AppText variant="meta">
-            {t('schedules.until', { date: format.date(first.endDate) })}
-          </AppText>
+          <AppText variant="meta">{words.span(first)}</AppText>
         </Row>
         <RouteLine route={first} />
         <Row wrap style={styles.legs}>
@@ -94,7 +102,15 @@ export function CommuteCard({ commute }: { commute: Commute }): ReactElement {
             <LegFacts key={leg.id} leg={leg} />
           ))}
         </Row>
+        {kept > 0 && (
+          <Fact
+            icon="alert-circle"
+            colour="pin"
+            text={t('schedules.kept.banner', { count: kept })}
+          />
+        )}
       </Card>
+      <RamadanBanner legs={commute.legs} />
       {ending && <StateBanner schedule={ending} />}
     </Column>
   );

@@ -41,7 +41,7 @@ function DayFacts({ day }: { day: CalendarDay }): ReactElement {
       )}
       {trip && (
         <Fact
-          icon="people-outline"
+          icon="checkmark-circle-outline"
           text={t('trips.seatsTaken', {
             taken: trip.seatsTaken,
             seats: trip.seats,
@@ -49,7 +49,7 @@ function DayFacts({ day }: { day: CalendarDay }): ReactElement {
         />
       )}
       {trip?.riders.length ? (
-        <Fact icon="people" colour="primary" text={words.riders(trip.riders)} />
+        <Fact icon="people" text={words.riders(trip.riders)} />
       ) : null}
       {trip?.pendingRequests ? (
         <Fact

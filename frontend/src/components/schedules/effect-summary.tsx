@@ -7,7 +7,6 @@ import { AppText } from '../ui/app-text';
 import { Banner } from '../ui/banner';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
-import { AffectedTrips } from './affected-trips';
 
 const OUTCOMES = [
   { name: 'updated', icon: 'create-outline', colour: 'primary' },
@@ -15,7 +14,7 @@ const OUTCOMES = [
   { name: 'cancelled', icon: 'close-circle-outline', colour: 'danger' },
 ] as const;
 
-/** Exactly what an edit would do to the published trips, and to whom. */
+/** What an edit would do by itself: to the trips with no riders, and to the regulars' new days. */
 export function EffectSummary({
   effect,
 }: {
@@ -50,14 +49,6 @@ export function EffectSummary({
           </Row>
         );
       })}
-      {effect.kept.length > 0 && (
-        <Banner
-          icon="lock-closed-outline"
-          text={t('schedules.effect.kept', { count: effect.kept.length })}
-        >
-          <AffectedTrips trips={effect.kept} />
-        </Banner>
-      )}
       {(['mustConfirm', 'shutOut'] as const)
         .filter((name) => effect[name].length > 0)
         .map((name) => (

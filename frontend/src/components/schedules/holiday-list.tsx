@@ -6,7 +6,7 @@ import { useLanguage } from '../../stores/settings.store';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
-import { Column, Row } from '../ui/layout';
+import { Column, MainColumn, Row } from '../ui/layout';
 
 interface Props {
   offers: HolidayOffer[];
@@ -31,7 +31,7 @@ export function HolidayList({
 
   return (
     <Column>
-      <AppText role="heading" bold colour="heading">
+      <AppText role="heading" variant="title">
         {t('schedules.holidays')}
       </AppText>
       {shown.map((offer) => {
@@ -39,8 +39,8 @@ export function HolidayList({
         const what = holiday.name[language];
         const dates = words.range(range);
         return (
-          <Row key={holiday.id} testID="holiday">
-            <Column grow gap="none">
+          <Row wrap key={holiday.id} testID="holiday">
+            <MainColumn gap="none">
               <AppText>{what}</AppText>
               <AppText variant="meta">
                 {holiday.estimated ? t('schedules.expected', { dates }) : dates}
@@ -52,7 +52,7 @@ export function HolidayList({
                   text={t('schedules.marks.skipped')}
                 />
               )}
-            </Column>
+            </MainColumn>
             <Button
               kind={skipped ? 'link' : 'outline'}
               label={t(skipped ? 'schedules.restore' : 'schedules.skip')}

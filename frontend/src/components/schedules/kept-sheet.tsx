@@ -1,112 +1,13 @@
-import { awaitsDecision, type KeptTrip } from '@carpool/common';
-import { type ReactElement, useState } from 'react';
+import type { KeptTrip } from '@carpool/common';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useFormat } from '../../hooks/use-format';
+import { useKeptChoice } from '../../hooks/use-kept-choice';
 import { useAlignTrips } from '../../hooks/use-schedules';
-import { describeProblem } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
-import { SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
-import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { Fact } from '../ui/fact';
-import { Icon } from '../ui/icon';
-import { Column } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
-import { Tappable } from '../ui/tappable';
-import {
-  AffectedLine,
-  AffectedTrips,
-  LISTED_ONE_BY_ONE,
-} from './affected-trips';
-
-function Outcome({ trip }: { trip: KeptTrip }): ReactElement | null {
-  const { t } = useTranslation();
-  const { align, refusal } = trip;
-  if (align === 'none') {
-    return refusal ? (
-      <Fact icon="lock-closed-outline" text={describeProblem(refusal)} />
-    ) : null;
-  }
-  if (align === 'cancel') {
-    return (
-      <Fact
-        icon="close-circle-outline"
-        colour="danger"
-        text={t('schedules.kept.cancel')}
-      />
-    );
-  }
-  return <Changes trips={[trip]} />;
-}
-
-/** What following the schedule would do to these trips. */
-function Changes({ trips }: { trips: KeptTrip[] }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const times = new Set(
-    trips.flatMap(({ toLocalTime, differences }) =>
-      toLocalTime && differences.includes('time') ? [toLocalTime] : [],
-    ),
-  );
-  const others = [
-    ...new Set(trips.flatMap(({ differences }) => differences)),
-  ].filter((name) => name !== 'time' && name !== 'date');
-  return (
-    <>
-      {times.size > 0 && (
-        <Fact
-          icon="time-outline"
-          colour="primary"
-          text={t('schedules.kept.move', { time: [...times].map(format.time) })}
-        />
-      )}
-      {others.length > 0 && (
-        <Fact
-          icon="create-outline"
-          colour="primary"
-          text={t('schedules.kept.update', {
-            what: others.map((name) => t(`schedules.differences.${name}`)),
-          })}
-        />
-      )}
-    </>
-  );
-}
-
-const TOTALS = [
-  {
-    align: 'move',
-    icon: 'create-outline',
-    colour: 'primary',
-    words: 'updated',
-  },
-  {
-    align: 'cancel',
-    icon: 'close-circle-outline',
-    colour: 'danger',
-    words: 'cancelled',
-  },
-] as const;
-
-function Totals({ trips }: { trips: KeptTrip[] }): ReactElement[] {
-  const { t } = useTranslation();
-  return TOTALS.flatMap(({ align, words, ...look }) => {
-    const those = trips.filter((trip) => trip.align === align);
-    if (those.length === 0) return [];
-    return (
-      <Banner
-        key={align}
-        {...look}
-        text={t(`schedules.effect.${words}`, { count: those.length })}
-      >
-        {align === 'move' && <Changes trips={those} />}
-        <AffectedTrips trips={those} />
-      </Banner>
-    );
-  });
-}
+import { KeptTrips } from './kept-trips';
 
 interface Props {
   scheduleId: string;
@@ -114,18 +15,12 @@ interface Props {
   onClose: () => void;
 }
 
-/** The second step of an edit: choose which booked trips follow it too. */
+/** Makes trips that were left as they were follow their schedule after all. */
 export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const align = useAlignTrips();
-  // A trip that the driver changed alone is meant to differ, so it starts unticked.
-  const [ticked, setTicked] = useState(() =>
-    trips.filter(awaitsDecision).map(({ tripId }) => tripId),
-  );
-  const [showsEach, setShowsEach] = useState(trips.length <= LISTED_ONE_BY_ONE);
-  const tripIds = trips
-    .filter((trip) => trip.align !== 'none' && ticked.includes(trip.tripId))
-    .map(({ tripId }) => tripId);
+  const choice = useKeptChoice(trips);
+  const { tripIds } = choice;
   const apply = (): void =>
     align.run(
       { id: scheduleId, tripIds },
@@ -140,51 +35,7 @@ export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
   return (
     <Sheet isOpen onClose={onClose} title={t('schedules.kept.title')}>
       <AppText centred>{t('schedules.kept.message')}</AppText>
-      {!showsEach && (
-        <>
-          <Totals
-            trips={trips.filter(({ tripId }) => tripIds.includes(tripId))}
-          />
-          <Button
-            kind="link"
-            label={t('schedules.kept.chooseEach')}
-            onPress={() => setShowsEach(true)}
-          />
-        </>
-      )}
-      {showsEach &&
-        trips.map((trip) => {
-          const { tripId } = trip;
-          const isTicked = tripIds.includes(tripId);
-          const isFixed = trip.align === 'none';
-          return (
-            <Tappable
-              key={tripId}
-              role="checkbox"
-              aria-checked={isTicked}
-              disabled={isFixed}
-              onPress={() =>
-                setTicked(
-                  isTicked
-                    ? ticked.filter((id) => id !== tripId)
-                    : [...ticked, tripId],
-                )
-              }
-              style={styles.row}
-            >
-              <Icon
-                name={isTicked ? 'checkbox' : 'square-outline'}
-                size={24}
-                colour={isFixed ? 'divider' : 'primary'}
-              />
-              <Column grow>
-                <AffectedLine trips={[trip]} riders={trip.riders}>
-                  <Outcome trip={trip} />
-                </AffectedLine>
-              </Column>
-            </Tappable>
-          );
-        })}
+      <KeptTrips choice={choice} />
       <Button
         label={t('schedules.kept.apply')}
         onPress={apply}
@@ -196,7 +47,3 @@ export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-});

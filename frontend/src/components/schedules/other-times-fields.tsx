@@ -8,8 +8,14 @@ import { AppText } from '../ui/app-text';
 import { TimeChangesField } from './time-changes-field';
 import { WeekdayTimesField } from './weekday-times-field';
 
+interface Props {
+  form: RideForm;
+  /** The last dated change was put in for the driver to check, so it is all that shows open. */
+  hasPreset?: boolean;
+}
+
 /** The exceptions to a schedule's usual time. */
-export function OtherTimesFields({ form }: { form: RideForm }): ReactElement {
+export function OtherTimesFields({ form, hasPreset }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useNow().localDate;
   const [date, time, weekdays, returnTime] = useWatch({
@@ -20,12 +26,15 @@ export function OtherTimesFields({ form }: { form: RideForm }): ReactElement {
   const overrides = useRideField(form, 'overrides');
   return (
     <>
-      <WeekdayTimesField
-        {...weekdayTimes}
-        weekdays={weekdays}
-        usualTime={time}
-      />
+      {!hasPreset && (
+        <WeekdayTimesField
+          {...weekdayTimes}
+          weekdays={weekdays}
+          usualTime={time}
+        />
+      )}
       <TimeChangesField
+        opensLast={hasPreset}
         {...overrides}
         firstDate={date < today ? today : date}
         usualTime={time}

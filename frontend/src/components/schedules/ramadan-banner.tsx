@@ -1,4 +1,8 @@
-import { isTimeToSetRamadanHours, type Schedule } from '@carpool/common';
+import {
+  isTimeToSetRamadanHours,
+  ramadanHours,
+  type Schedule,
+} from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +36,7 @@ export function RamadanBanner({
       text={t('schedules.ramadanSoon', { date: format.date(ramadan.from) })}
     >
       <Row wrap gap="l" style={{ rowGap: 0 }}>
-        {unset.map(({ id, isReturn }) => (
+        {unset.map(({ id, isReturn, departTime }) => (
           <Button
             key={id}
             kind="link"
@@ -43,6 +47,7 @@ export function RamadanBanner({
               navigation.navigate('EditSchedule', {
                 scheduleId: id,
                 timesOnly: true,
+                preset: ramadanHours(ramadan, departTime),
               })
             }
             writes

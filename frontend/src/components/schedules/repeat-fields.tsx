@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/use-now';
 import { useRideField } from '../../hooks/use-ride-field';
 import type { RideForm } from '../../hooks/use-ride-form';
+import { useScheduleWords } from '../../hooks/use-schedule-words';
 import { HAS_SERVER } from '../../services/backend';
 import { USUAL_RETURN_TIME } from '../../utils/ride-values';
 import { DateTimeField } from '../form/date-time-field';
@@ -32,6 +33,11 @@ export function RepeatFields({ form, offersReturn }: Props): ReactElement {
   const back = useRideField(form, 'returnTime');
   const weekdayTimes = useRideField(form, 'weekdayTimes');
   const overrides = useRideField(form, 'overrides');
+  const otherTimes = useScheduleWords().otherTimes({
+    weekdays: weekdays.value,
+    weekdayTimes: weekdayTimes.value,
+    overrides: overrides.value,
+  });
   const firstDate = date < today ? today : date;
 
   return (
@@ -68,9 +74,10 @@ export function RepeatFields({ form, offersReturn }: Props): ReactElement {
       <Disclosure
         icon="time-outline"
         label={t('schedules.otherTimes')}
-        detail={t('schedules.otherTimesHint')}
-        startsOpen={
-          Object.keys(weekdayTimes.value).length + overrides.value.length > 0
+        detail={
+          otherTimes.length
+            ? otherTimes.join('\n')
+            : t('schedules.otherTimesHint')
         }
         hasError={Boolean(weekdayTimes.error ?? overrides.error)}
       >

@@ -7,30 +7,36 @@ import {
 } from '@carpool/common';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeptChoice } from '../../hooks/use-kept-choice';
 import { useChangeSchedule, usePreview } from '../../hooks/use-schedules';
-import { HAS_SERVER } from '../../services/backend';
+import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { PendingState } from '../ui/states';
 import { BothLegsSwitch } from './both-legs-switch';
 import { EffectSummary } from './effect-summary';
+import { KeptTrips } from './kept-trips';
 
 interface Props {
   schedule: Schedule;
   patch: SchedulePatch;
+  /** The trips that already differed from the schedule. */
+  leftBefore?: KeptTrip[];
   onClose: () => void;
   /** Returns whether the form shows the refusal. */
   onRefused: (refusal: ErrorBody) => boolean;
+  /** Gets the trips that were booked after the preview, and so have not been decided. */
   onSaved: (kept: KeptTrip[]) => void;
 }
 
 /** Each leg has its own, so a change of these alone has nothing to share. */
 const TIMES = ['departTime', 'weekdayTimes', 'overrides'];
 
-/** Shows what an edit would do, and saves it once the driver agrees. */
+/** Shows what an edit would do. It is saved in one step with the booked trips that the driver chooses, so riders hear of it once. */
 export function ReviewSheet({
   schedule,
   patch,
+  leftBefore,
   onClose,
   onRefused,
   onSaved,
@@ -51,11 +57,23 @@ export function ReviewSheet({
     if (preview.error instanceof Refusal) onPreviewRefused(preview.error.body);
   }, [preview.error]);
 
-  const save = (): void =>
-    change.run(input, {
-      onRefused: handBack,
-      onDone: ({ effect }) => onSaved(effect.kept),
-    });
+  const choice = useKeptChoice(preview.data?.kept ?? [], leftBefore);
+  const isReady = preview.isSuccess && !preview.isPlaceholderData;
+  const tellsRiders = choice.trips.some(
+    ({ tripId, riders }) =>
+      riders.length > 0 && choice.tripIds.includes(tripId),
+  );
+  const wasShown = ({ tripId }: KeptTrip): boolean =>
+    choice.trips.some((trip) => trip.tripId === tripId);
+  const save = (alignTripIds: string[]): void =>
+    change.run(
+      { ...input, alignTripIds },
+      {
+        onRefused: handBack,
+        onDone: ({ effect }) =>
+          onSaved(effect.kept.filter((trip) => !wasShown(trip))),
+      },
+    );
 
   return (
     <Sheet isOpen onClose={onClose} title={t('schedules.reviewTitle')}>
@@ -69,18 +87,33 @@ export function ReviewSheet({
       {preview.isSuccess ? (
         <EffectSummary effect={preview.data} />
       ) : (
-        HAS_SERVER && <PendingState query={preview} />
+        <PendingState query={preview} />
+      )}
+      {choice.trips.length > 0 && (
+        <>
+          <AppText role="heading" bold colour="heading">
+            {t('schedules.kept.title')}
+          </AppText>
+          <KeptTrips choice={choice} />
+        </>
       )}
       <Button
         kind="submit"
-        label={t('offer.save')}
-        onPress={save}
-        disabled={
-          HAS_SERVER && (!preview.isSuccess || preview.isPlaceholderData)
-        }
+        label={t(tellsRiders ? 'schedules.saveAndTell' : 'offer.save')}
+        onPress={() => save(choice.tripIds)}
+        disabled={!isReady}
         busy={change.isPending}
         writes
       />
+      {tellsRiders && (
+        <Button
+          kind="link"
+          label={t('schedules.saveAndKeep')}
+          onPress={() => save([])}
+          disabled={!isReady || change.isPending}
+          writes
+        />
+      )}
     </Sheet>
   );
 }

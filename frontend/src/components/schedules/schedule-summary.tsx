@@ -25,15 +25,15 @@ export function ScheduleSummary({
         {words.otherTimes(schedule).map((line) => (
           <Fact key={line} icon="time-outline" text={line} />
         ))}
-        <Fact
-          icon="calendar-outline"
-          text={t('schedules.until', { date: format.date(schedule.endDate) })}
-        />
+        <Fact icon="calendar-outline" text={words.span(schedule)} />
         <Fact
           icon="people-outline"
           text={t('common.seats', { count: schedule.seats })}
         />
-        <Fact icon="cash-outline" text={format.money(schedule.fuelCost)} />
+        <Fact
+          icon="cash-outline"
+          text={t('schedules.fuel', { cost: format.money(schedule.fuelCost) })}
+        />
         {schedule.womenOnly && (
           <Fact icon="female" text={t('trips.womenOnly')} />
         )}

@@ -1,4 +1,5 @@
 import {
+  countDates,
   type StandingLeg,
   type StandingSeat,
   type TermsChange,
@@ -32,7 +33,7 @@ export function ChangedTerms({
       before: format.money(agreed.fuelCost),
       after: format.money(schedule.fuelCost),
       route: format.route(schedule),
-      address: schedule.fromAddress,
+      address: format.address(schedule.fromAddress),
     });
   const changes = new Set(
     seat.legs.flatMap((leg) =>
@@ -46,7 +47,7 @@ export function ChangedTerms({
       text={
         seat.needsConfirming
           ? t('standingSeats.needsConfirming')
-          : t('standingSeats.unbooked', { count: freed.length })
+          : t('standingSeats.unbooked', { count: countDates(freed) })
       }
     >
       {[...changes].map((change) => (

@@ -23,6 +23,7 @@ import { SeatStatusFact, SeatTerms } from './seat-facts';
 const DONE = {
   accept: 'standingSeats.accepted',
   decline: 'requests.declined',
+  reopen: 'requests.reopened',
   cancel: 'standingSeats.ended',
 } as const;
 
@@ -42,10 +43,17 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
   function act(action: keyof typeof DONE, message?: string): void {
     setAsking(undefined);
     setSent(action);
+    const undo =
+      action === 'decline'
+        ? { label: t('common.undo'), onPress: () => act('reopen') }
+        : undefined;
     write.run(
       { id: seat.id, action, message },
       {
-        onDone: () => showToast(t(DONE[action], { name, ...about(passenger) })),
+        onDone: () =>
+          showToast(t(DONE[action], { name, ...about(passenger) }), {
+            action: undo,
+          }),
       },
     );
   }
@@ -55,7 +63,6 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
       act('accept');
   }
 
-  // Neither a decline nor an ending can be undone here, so both ask first.
   const ask = (): void => setAsking(status);
 
   const card = (
@@ -104,7 +111,10 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
   return (
     <>
       {isPending ? (
-        <SwipeToDecide onAccept={() => void accept()} onDecline={ask}>
+        <SwipeToDecide
+          onAccept={() => void accept()}
+          onDecline={() => act('decline')}
+        >
           {card}
         </SwipeToDecide>
       ) : (

@@ -1,16 +1,22 @@
-import type { ScheduleRegulars } from '@carpool/common';
+import type {
+  ScheduleRegulars,
+  StandingSeat,
+  StandingSeatStatus,
+} from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { useRegulars } from '../../hooks/use-standing-seats';
 import { HAS_SERVER } from '../../services/backend';
+import { useIsLargeText } from '../../styles/text-size';
 import { WEEK } from '../../utils/format';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { Column, Row } from '../ui/layout';
 import { PendingState } from '../ui/states';
 import { RegularCard } from './regular-card';
+import { RegularRow } from './regular-row';
 
 function Week({
   regulars: { seats, weekdays },
@@ -19,11 +25,12 @@ function Week({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useIsLargeText();
   const days = WEEK.flatMap((day) =>
     weekdays.filter(({ weekday }) => weekday === day),
   );
   return (
-    <Card>
+    <Column gap="xs">
       {days.map(({ weekday, seatsTaken, regulars }) => {
         const names = regulars.map(({ passenger, seats: held }) => {
           const name = format.name(passenger);
@@ -31,32 +38,38 @@ function Week({
             ? t('standingSeats.withSeats', { name, seats: held })
             : name;
         });
+        const who = (
+          <AppText
+            grow={!isLarge}
+            variant="meta"
+            colour={names.length ? 'text' : 'textMuted'}
+          >
+            {names.length
+              ? t('common.list', { items: names })
+              : t('standingSeats.nobody')}
+          </AppText>
+        );
         return (
-          <Row key={weekday} testID="regulars-day" style={styles.day}>
-            <AppText
-              bold
-              variant="meta"
-              colour="heading"
-              style={styles.weekday}
-            >
-              {format.weekday(weekday)}
-            </AppText>
-            <AppText
-              grow
-              variant="meta"
-              colour={names.length ? 'text' : 'textMuted'}
-            >
-              {names.length
-                ? t('common.list', { items: names })
-                : t('standingSeats.nobody')}
-            </AppText>
-            <AppText variant="meta" bold={seatsTaken === seats}>
-              {t('standingSeats.taken', { taken: seatsTaken, seats })}
-            </AppText>
-          </Row>
+          <Column key={weekday} gap="none" testID="regulars-day">
+            <Row style={styles.day}>
+              <AppText
+                bold
+                variant="meta"
+                colour="heading"
+                style={styles.weekday}
+              >
+                {format.weekday(weekday)}
+              </AppText>
+              {!isLarge && who}
+              <AppText variant="meta" bold={seatsTaken === seats}>
+                {t('standingSeats.taken', { taken: seatsTaken, seats })}
+              </AppText>
+            </Row>
+            {isLarge && who}
+          </Column>
         );
       })}
-    </Card>
+    </Column>
   );
 }
 
@@ -64,31 +77,39 @@ function RegularsOf({ scheduleId }: { scheduleId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useRegulars(scheduleId);
   const { data } = query;
+  const seatsThatAre = (status: StandingSeatStatus): StandingSeat[] =>
+    data?.items.filter((seat) => seat.status === status) ?? [];
+  const regulars = seatsThatAre('accepted');
   return (
-    <Column gap="m">
-      <AppText role="heading" variant="title">
-        {t('standingSeats.regulars')}
-      </AppText>
-      {!data ? (
-        <PendingState query={query} />
-      ) : data.items.some(({ status }) => status === 'accepted') ? (
-        <Week regulars={data} />
-      ) : (
-        <AppText variant="meta">{t('standingSeats.noRegulars')}</AppText>
-      )}
-      {data?.items.map((seat) => (
+    <>
+      <Card testID="regulars">
+        <AppText role="heading" variant="title">
+          {t('standingSeats.regulars')}
+        </AppText>
+        {!data ? (
+          <PendingState query={query} />
+        ) : regulars.length > 0 ? (
+          <Week regulars={data} />
+        ) : (
+          <AppText variant="meta">{t('standingSeats.noRegulars')}</AppText>
+        )}
+        {regulars.map((seat) => (
+          <RegularRow key={seat.id} seat={seat} />
+        ))}
+      </Card>
+      {seatsThatAre('pending').map((seat) => (
         <RegularCard key={seat.id} seat={seat} />
       ))}
-    </Column>
+    </>
   );
 }
 
-/** Who rides a schedule on each weekday, then each of them with their terms. */
+/** Who rides a schedule on each weekday, then each of them, then those who are asking to. */
 export function Regulars(props: { scheduleId: string }): ReactElement | null {
   return HAS_SERVER ? <RegularsOf {...props} /> : null;
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'flex-start' },
+  day: { alignItems: 'flex-start', justifyContent: 'space-between' },
   weekday: { minWidth: 55, flexShrink: 0 },
 });

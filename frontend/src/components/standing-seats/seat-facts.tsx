@@ -20,11 +20,15 @@ const LOOKS: Record<StandingSeatStatus, Omit<FactProps, 'text'>> = {
 };
 
 export function SeatStatusFact({
-  seat: { status, reason },
+  seat: { status, reason, needsConfirming },
 }: {
-  seat: Pick<StandingSeat, 'status' | 'reason'>;
+  seat: Pick<StandingSeat, 'status' | 'reason'> &
+    Partial<Pick<StandingSeat, 'needsConfirming'>>;
 }): ReactElement {
   const { t } = useTranslation();
+  if (status === 'accepted' && needsConfirming) {
+    return <Fact {...LOOKS.pending} text={t('standingSeats.onHold')} />;
+  }
   const word = t(`standingSeats.status.${status}`);
   const text =
     reason && reason !== 'declined'
@@ -45,16 +49,32 @@ function LegTimes({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { schedule, weekdays } = leg;
+  const { schedule } = leg;
+  const weekdays = leg.weekdays.filter((day) =>
+    schedule.weekdays.includes(day),
+  );
+  const dropped = leg.weekdays.filter((day) => !weekdays.includes(day));
   const others = useScheduleWords().otherTimes({ ...schedule, weekdays });
   return (
     <Column gap="none">
-      <AppText bold colour="heading">
-        {t(isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes', {
-          days: format.weekdays(weekdays),
-          time: format.time(schedule.departTime),
-        })}
-      </AppText>
+      {weekdays.length > 0 && (
+        <AppText bold colour="heading">
+          {t(isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes', {
+            days: format.weekdays(weekdays),
+            time: format.time(schedule.departTime),
+          })}
+        </AppText>
+      )}
+      {dropped.length > 0 && (
+        <Fact
+          icon="close-circle-outline"
+          colour="pin"
+          text={t(
+            isReturn ? 'standingSeats.noReturnOn' : 'standingSeats.noTripOn',
+            { days: format.weekdays(dropped) },
+          )}
+        />
+      )}
       {others.map((line) => (
         <Fact key={line} icon="time-outline" text={line} />
       ))}

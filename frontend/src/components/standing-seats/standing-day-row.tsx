@@ -1,5 +1,6 @@
 import {
   type LocalDate,
+  mayAskSingly,
   type StandingDay,
   unbookedDays,
 } from '@carpool/common';
@@ -83,7 +84,7 @@ function Unbooked({ leg }: { leg: StandingDay }): ReactElement {
       <AppText grow variant="meta">
         {code ? describeProblem({ code }) : t('tripDetail.seatFreed')}
       </AppText>
-      {tripId && (
+      {tripId && mayAskSingly(leg) && (
         <Button
           kind="link"
           label={t('standingSeats.ask')}

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   half: {
     minWidth: 58,
     minHeight: 30,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 7,
     fontSize: 16,
     lineHeight: 30,
     fontWeight: 'bold',

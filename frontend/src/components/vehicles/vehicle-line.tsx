@@ -1,6 +1,7 @@
-import type { TripVehicle } from '@carpool/common';
+import { colourIn, type TripVehicle } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../stores/settings.store';
 import { carName } from '../../utils/format';
 import { AppText } from '../ui/app-text';
 import { MainColumn, Row } from '../ui/layout';
@@ -13,6 +14,7 @@ export function VehicleLine({
   vehicle: TripVehicle;
 }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   return (
     <Row wrap>
       <MainColumn gap="none">
@@ -21,7 +23,7 @@ export function VehicleLine({
         </AppText>
         <AppText variant="meta">
           {t('vehicles.details', {
-            colour: vehicle.colour,
+            colour: colourIn(language, vehicle.colour),
             seats: t('common.seats', { count: vehicle.seats }),
           })}
         </AppText>

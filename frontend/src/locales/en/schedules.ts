@@ -9,6 +9,9 @@ export const schedules = {
   pattern: '{{days}} at {{time}}',
   range: '{{from}} – {{to}}',
   until: 'Until {{date}}',
+  fuel: 'Fuel {{cost}}',
+  regulars_one: '{{count}} regular',
+  regulars_other: '{{count}} regulars',
   next: 'Next: {{day}}',
   idle: {
     noTripSoon: 'No trip in the next 14 days',
@@ -21,6 +24,7 @@ export const schedules = {
   weekdays: 'Days',
   addReturn: 'Add the return trip',
   addReturnHint: 'The same route, the other way',
+  returnCopies: 'It gets the same days, car, seats and cost.',
   returnTime: 'Return time',
   nextDay: 'On the next day.',
   backAt: 'Back at {{time}}',
@@ -149,6 +153,8 @@ export const schedules = {
   editReturn: 'Edit the return',
   review: 'Review changes',
   reviewTitle: 'What will happen',
+  saveAndTell: 'Save and tell riders',
+  saveAndKeep: 'Save, but leave booked trips alone',
   saved: 'Schedule saved',
   effect: {
     none: 'No published trip changes. Later trips follow the new schedule.',
@@ -158,10 +164,8 @@ export const schedules = {
     created_other: '{{count}} trips will be added',
     cancelled_one: '{{count}} trip will be cancelled',
     cancelled_other: '{{count}} trips will be cancelled',
-    kept_one:
-      '{{count}} trip stays as it is. You can decide about it after saving.',
-    kept_other:
-      '{{count}} trips stay as they are. You can decide about them after saving.',
+    kept_one: '{{count}} trip stays as it is.',
+    kept_other: '{{count}} trips stay as they are.',
     mustConfirm:
       'These regulars get no new days until they agree to the change: {{names}}.',
     shutOut:
@@ -173,7 +177,7 @@ export const schedules = {
   kept: {
     title: 'Change these trips too?',
     message:
-      'The schedule is saved. These stay as they were unless you say so.',
+      'They differ from the schedule, and stay as they are unless you say so.',
     banner_one: '{{count}} booked trip doesn’t match the schedule.',
     banner_other: '{{count}} booked trips don’t match the schedule.',
     review: 'Review',

@@ -3,6 +3,7 @@ import {
   type KeptTrip,
   type Schedule,
   type SchedulePatch,
+  type TimeOverride,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -20,7 +21,11 @@ import { RouteLine } from '../../components/trips/route-line';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
 import { useRideForm } from '../../hooks/use-ride-form';
-import { useSchedules } from '../../hooks/use-schedules';
+import {
+  useChangeSchedule,
+  useKeptTrips,
+  useSchedules,
+} from '../../hooks/use-schedules';
 import { HAS_SERVER } from '../../services/backend';
 import { showToast } from '../../services/toasts';
 import { cairoNow } from '../../stores/clock.store';
@@ -37,17 +42,20 @@ import type { ScreenProps } from '../../utils/routes';
 interface Props {
   schedule: Schedule;
   timesOnly?: boolean;
+  preset?: TimeOverride;
 }
 
-/** Three steps: the form, what it would do, and then the booked trips that it left alone. */
-function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
+/** The form, then what it would do. A trip that is booked in between is asked about last. */
+function ScheduleForm({ schedule, timesOnly, preset }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
   const [opened] = useState(() => {
     const values = rideOfSchedule(schedule, cairoNow(), language);
     return {
-      values,
+      values: preset
+        ? { ...values, overrides: [...values.overrides, preset] }
+        : values,
       settings: toScheduleSettings(savedRide(values, schedule)),
     };
   });
@@ -55,23 +63,32 @@ function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
   const [patch, setPatch] = useState<SchedulePatch>();
   const [kept, setKept] = useState<KeptTrip[]>();
 
+  const leftBefore = useKeptTrips(schedule.id).data?.filter(awaitsDecision);
+  const change = useChangeSchedule();
+  const onRefused = timesOnly ? () => false : form.showRefusal;
+
   function leave(): void {
     setKept(undefined);
     form.markSaved();
     navigation.goBack();
   }
 
-  function review(ride: Ride): void {
-    const changes = changedFields(opened.settings, toScheduleSettings(ride));
-    if (Object.keys(changes).length) setPatch(changes);
-    else leave();
-  }
-
-  function afterSaving(left: KeptTrip[]): void {
+  function afterSaving(undecided: KeptTrip[] = []): void {
     setPatch(undefined);
-    if (HAS_SERVER && left.some(awaitsDecision)) return setKept(left);
+    if (undecided.some(awaitsDecision)) return setKept(undecided);
     showToast(t('schedules.saved'));
     leave();
+  }
+
+  function submit(ride: Ride): void {
+    const changes = changedFields(opened.settings, toScheduleSettings(ride));
+    if (Object.keys(changes).length === 0) return leave();
+    if (HAS_SERVER) return setPatch(changes);
+    // The stand-in has no previews.
+    change.run(
+      { ...changes, id: schedule.id },
+      { onRefused, onDone: () => afterSaving() },
+    );
   }
 
   return (
@@ -86,8 +103,9 @@ function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
       footer={
         <Button
           kind="submit"
-          label={t('schedules.review')}
-          onPress={form.submit(review)}
+          label={t(HAS_SERVER ? 'schedules.review' : 'offer.save')}
+          onPress={form.submit(submit)}
+          busy={change.isPending}
           writes
         />
       }
@@ -95,8 +113,8 @@ function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
       {timesOnly ? (
         <>
           <RouteLine route={schedule} />
-          <WhenFields form={form} />
-          <OtherTimesFields form={form} />
+          {!preset && <WhenFields form={form} />}
+          <OtherTimesFields form={form} hasPreset={preset !== undefined} />
         </>
       ) : (
         <>
@@ -111,8 +129,9 @@ function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
         <ReviewSheet
           schedule={schedule}
           patch={patch}
+          leftBefore={leftBefore}
           onClose={() => setPatch(undefined)}
-          onRefused={timesOnly ? () => false : form.showRefusal}
+          onRefused={onRefused}
           onSaved={afterSaving}
         />
       )}
@@ -127,11 +146,11 @@ export function EditScheduleScreen({
   route,
 }: ScreenProps<'EditSchedule'>): ReactElement {
   const { t } = useTranslation();
-  const { scheduleId, timesOnly } = route.params;
+  const { scheduleId, ...options } = route.params;
   const list = useSchedules();
   const schedule = list.data?.find(({ id }) => id === scheduleId);
   return schedule ? (
-    <ScheduleForm schedule={schedule} timesOnly={timesOnly} />
+    <ScheduleForm schedule={schedule} {...options} />
   ) : (
     <Screen title={t('schedules.edit')}>
       <MissingSchedule list={list} />

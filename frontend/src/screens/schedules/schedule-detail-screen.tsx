@@ -44,8 +44,8 @@ function Leg({
             skipping={stop?.range}
             onSkip={skip}
           />
-          <HolidaysCard schedule={schedule} onBooked={skip} />
           <Regulars scheduleId={schedule.id} />
+          <HolidaysCard schedule={schedule} onBooked={skip} />
         </>
       )}
       <ScheduleActions schedule={schedule} other={other} onStop={setStop} />

@@ -1,3 +1,4 @@
+import type { TimeOverride } from '@carpool/common';
 import { Stack } from '../stack';
 import { EditScheduleScreen } from './edit-schedule-screen';
 import { ScheduleDetailScreen } from './schedule-detail-screen';
@@ -6,8 +7,12 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       ScheduleDetail: { scheduleId: string };
-      /** `timesOnly` shows just the weekday times and dated changes. */
-      EditSchedule: { scheduleId: string; timesOnly?: boolean };
+      /** `timesOnly` shows just the weekday times and dated changes. A `preset` is a dated change to start with. */
+      EditSchedule: {
+        scheduleId: string;
+        timesOnly?: boolean;
+        preset?: TimeOverride;
+      };
     }
   }
 }

@@ -1,4 +1,5 @@
 import type { StandingSeat } from '@carpool/common';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '../../components/requests/call-button';
@@ -58,6 +59,7 @@ function EndButton({ seat }: { seat: StandingSeat }): ReactElement {
 
 function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dates = [...new Set(seat.days.map(({ localDate }) => localDate))];
   return (
     <>
@@ -92,7 +94,15 @@ function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
           ))}
         </Card>
       )}
-      {!seat.reason && <EndButton seat={seat} />}
+      {seat.reason ? (
+        <Button
+          icon="search"
+          label={t('trips.findRide')}
+          onPress={() => navigation.navigate('RouteSearch')}
+        />
+      ) : (
+        <EndButton seat={seat} />
+      )}
     </>
   );
 }

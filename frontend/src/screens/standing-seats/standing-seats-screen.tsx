@@ -1,4 +1,5 @@
 import {
+  countDates,
   needsAttention,
   type StandingSeat,
   unbookedDays,
@@ -42,7 +43,7 @@ function SeatCard({ seat }: { seat: StandingSeat }): ReactElement {
             seat.needsConfirming
               ? t('standingSeats.needsAttention')
               : t('standingSeats.unbooked', {
-                  count: unbookedDays(seat).length,
+                  count: countDates(unbookedDays(seat)),
                 })
           }
         />

@@ -68,7 +68,7 @@ export function ReplaceVehicleScreen({
         <Card>
           <VehicleLine vehicle={current} />
           {usage && (
-            <Row wrap gap="m">
+            <Row wrap gap="m" style={{ rowGap: 5 }}>
               <Fact
                 icon="car-outline"
                 text={t('vehicles.trips', { count: usage.trips })}

@@ -1,5 +1,6 @@
 // Notices and reminders in the user's language. Dates are written out, as the words may be read days later.
 import {
+  callsTripsOff,
   formatPlate,
   type LocalDate,
   type Notice,
@@ -78,9 +79,12 @@ function endLine({ endDate }: NoticeDetails): string | undefined {
   return endDate && i18n.t('notices.runsUntil', { day: day(endDate) });
 }
 
-function unbookedLine({ unbookedDates }: NoticeDetails): string | undefined {
-  return unbookedDates?.length
-    ? i18n.t('notices.unbooked', { days: dayList(unbookedDates) })
+function daysLine(
+  key: 'cancelled' | 'kept' | 'unbooked',
+  dates: LocalDate[] = [],
+): string | undefined {
+  return dates.length
+    ? i18n.t(`notices.${key}`, { days: dayList(dates) })
     : undefined;
 }
 
@@ -109,12 +113,15 @@ function titleOf(notice: Notice): string {
     return i18n.t('notices.unavailable');
   }
   if (reason === 'not_started') return i18n.t('notices.neverStarted');
-  return i18n.t(`notices.title.${kind}`, {
-    ...about(actor),
-    name: actor?.displayName || i18n.t('common.deletedAccount'),
-    day: localDate && day(localDate),
-    circleName,
-  });
+  return i18n.t(
+    `notices.title.${callsTripsOff(notice) ? 'trip_cancelled' : kind}`,
+    {
+      ...about(actor),
+      name: actor?.displayName || i18n.t('common.deletedAccount'),
+      day: localDate && day(localDate),
+      circleName,
+    },
+  );
 }
 
 function hintLine({ kind }: Notice): string | undefined {
@@ -144,7 +151,10 @@ export function wordNotice(notice: Notice): Wording {
       changesLine(notice),
       endLine(notice),
       reasonLine(notice),
-      unbookedLine(notice),
+      notice.resumed ? i18n.t('notices.resumed') : undefined,
+      daysLine('cancelled', notice.cancelledDates),
+      daysLine('kept', notice.keptDates),
+      daysLine('unbooked', notice.unbookedDates),
       hintLine(notice),
       message &&
         i18n.t('notices.quote', { message: inReadersLanguage(message) }),

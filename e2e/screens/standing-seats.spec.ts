@@ -1,0 +1,131 @@
+import {
+  button,
+  byTestId,
+  expect,
+  field,
+  MAADI,
+  sheet,
+  signUp,
+  tab,
+  text,
+} from '../support/app.ts';
+import {
+  confirm,
+  NAMED_ENDS,
+  onDay,
+  openAsDriver,
+  openSchedule,
+  publishCommute,
+} from '../support/commutes.ts';
+import { tour } from '../support/tour.ts';
+
+const WORDS = {
+  en: {
+    names: [
+      'Karim Mansour',
+      'Mona Adel',
+      'Abdelrahman Mohamed El-Shennawy',
+      'Salma Nabil',
+    ],
+    gate: 'Road 9, by the metro',
+    note: 'I have one small bag',
+  },
+  ar: {
+    names: [
+      'كريم منصور',
+      'منى عادل',
+      'عبد الرحمن محمد عبد العزيز الشناوي',
+      'سلمى نبيل',
+    ],
+    gate: 'شارع ٩، جنب المترو',
+    note: 'معايا شنطة صغيرة',
+  },
+};
+
+tour('standing seats', async ({ server, open, t, stop, language }) => {
+  const { names, gate, note } = WORDS[language];
+  const { driver, ...commute } = await publishCommute(
+    server,
+    {
+      ...NAMED_ENDS,
+      returnTime: '17:00',
+      weekdayTimes: { 4: '06:30' },
+      skips: [onDay('2027-01-13')],
+    },
+    { displayName: names[0], sharePhone: true },
+  );
+  const [mona, abdo, salma] = await Promise.all(
+    names
+      .slice(1)
+      .map((displayName, index) =>
+        signUp(server, {
+          displayName,
+          gender: index === 1 ? 'male' : 'female',
+          sharePhone: true,
+        }),
+      ),
+  );
+  await driver.seat(salma, await commute.tripOn('2027-01-11'), { seats: 3 });
+  const declined = await commute.askWeekly(mona, { weekdays: [0] });
+  await driver.ok.post(`/standing-seats/${declined.id}/decline`, {
+    message: t('requests.quickReasons.seatsHeld'),
+  });
+  server.clock.set('2027-01-10T06:05');
+  const seat = await commute.seatWeekly(mona, {
+    note,
+    pickup: { ...MAADI, lat: 29.966, address: gate },
+    withReturn: true,
+  });
+  await commute.askWeekly(salma, { weekdays: [0, 1] });
+  await commute.seatWeekly(abdo, { seats: 2, weekdays: [0, 2] });
+  const tuesday = seat.days.find(({ localDate }) => localDate === '2027-01-12');
+  await mona.ok.post(`/requests/${tuesday.requestId}/cancel`);
+  const show = async (locator, name) => {
+    await locator.evaluate((element) => element.scrollIntoView());
+    await stop(locator.page(), name);
+  };
+
+  const driving = await openAsDriver(open, driver);
+  await openSchedule(driving, t);
+  await expect(byTestId(driving, 'regular')).toHaveCount(2);
+  await show(byTestId(driving, 'regulars'), 'regulars');
+  await byTestId(driving, 'regular').first().click();
+  await button(
+    driving,
+    t('standingSeats.endNamed', { name: names[1] }),
+  ).hover();
+  await stop(driving, 'regular');
+  await button(
+    driving,
+    t('standingSeats.endNamed', { name: names[1] }),
+  ).click();
+  await expect(button(sheet(driving), t('standingSeats.end'))).toBeInViewport({
+    ratio: 1,
+  });
+  await stop(driving, 'regular-end');
+  await confirm(driving, t('common.close'));
+  await button(driving, t('common.back')).click();
+  await button(driving, t('schedules.edit')).click();
+  await field(driving, t('offer.time')).fill('07:15');
+  await driving.getByRole('checkbox', { checked: true }).last().click();
+  await field(driving, t('offer.fuelCost')).fill('150');
+  await button(driving, t('schedules.review')).click();
+  await expect(button(driving, t('schedules.kept.chooseEach'))).toBeAttached();
+  await sheet(driving).hover();
+  await stop(driving, 'regulars-review');
+  await confirm(driving, t('schedules.saveAndTell'));
+
+  const riding = await open(mona);
+  await tab(riding, t('common.tabs.MyTrips')).click();
+  await button(riding, new RegExp(`^${t('standingSeats.title')}`)).click();
+  await expect(byTestId(riding, 'standing-seat-card')).toHaveCount(2);
+  await stop(riding, 'standing-seats');
+  await byTestId(riding, 'standing-seat-card').last().click();
+  await button(riding, t('trips.findRide')).hover();
+  await stop(riding, 'standing-seat-declined');
+  await button(riding, t('common.back')).click();
+  await byTestId(riding, 'standing-seat-card').first().click();
+  await button(riding, t('standingSeats.confirm')).hover();
+  await stop(riding, 'standing-seat');
+  await show(text(riding, t('standingSeats.comingDays')), 'standing-seat-days');
+});
