@@ -3,6 +3,7 @@ import {
   byTestId,
   expect,
   field,
+  sheet,
   signUpDriver,
   tab,
   test,
@@ -11,6 +12,7 @@ import {
 } from './support/app.ts';
 import {
   actionsOn,
+  confirm,
   datesOf,
   day,
   jan,
@@ -97,6 +99,13 @@ test('a Sun–Thu commute with its return takes no more than 10 taps, and shows 
     /7:00\sAM.*Next: Today.*3 free seats/,
     /4:00\sPM/,
   ]);
+
+  await startOffer(page);
+  await expect(field(page, FUEL)).toHaveValue('120');
+  await field(page, 'Departure time').fill('07:15');
+  await button(page, 'Publish trip').click();
+  await confirm(page, 'Open that schedule');
+  await expect(byTestId(page, 'schedule-summary')).toBeVisible();
 });
 
 test('a duplicate gets an early Thursday, corrected Ramadan hours, a later start and a holiday off', async ({
@@ -105,6 +114,7 @@ test('a duplicate gets an early Thursday, corrected Ramadan hours, a later start
 }) => {
   const { driver, schedule } = await publishCommute(server, {
     notes: 'No smoking',
+    returnTime: '17:00',
   });
   const page = await openAsDriver(open, driver);
   await openSchedule(page);
@@ -131,16 +141,32 @@ test('a duplicate gets an early Thursday, corrected Ramadan hours, a later start
   await button(other, 'Delete').click();
 
   await button(byTestId(page, 'holiday').first(), /^Skip/).click();
+  await text(page, 'Different times').click();
+  await text(page, 'Different return times').click();
+  await button(page, 'Ramadan hours').click();
   await button(page, 'Publish schedule').click();
+  await expect(sheet(page)).toContainText(
+    /You already drive then.*Sun 17 Jan, 7:00/,
+  );
+  expect(await schedulesOf(driver)).toHaveLength(2);
+  await confirm(page, 'Publish anyway');
   await expect(toast(page)).toContainText('published');
-  const copy = (await schedulesOf(driver)).find(({ id }) => id !== schedule.id);
+  const copy = (await schedulesOf(driver)).find(
+    ({ id, isReturn }) => id !== schedule.id && !isReturn,
+  );
+  expect(
+    await driver.ok.get(`/schedules/${copy.pairedScheduleId}`),
+  ).toMatchObject({
+    departTime: '17:00',
+    overrides: [{ from: '2027-02-08', to: '2027-03-08', departTime: '15:00' }],
+  });
   expect(copy).toMatchObject({
     notes: 'No smoking',
     fuelCost: 120,
     startDate: '2027-01-17',
     weekdayTimes: { 4: '06:30' },
     overrides: [{ from: '2027-02-09', to: '2027-03-09', departTime: '09:00' }],
-    skips: [{ from: '2027-01-25', to: '2027-01-25' }],
+    skips: [{ from: '2027-01-28', to: '2027-01-28' }],
   });
   const trips = await actionsOn(driver, copy.id).trips();
   expect(trips.map(({ localTime }) => localTime)).toEqual([

@@ -64,7 +64,7 @@ test('on the calendar a day is skipped, restored, and changed alone', async ({
   const page = await openAsDriver(open, driver);
   await openSchedule(page);
   await expect(day(page, 'Mon 11 Jan')).toHaveAccessibleName(/Booked/);
-  await expect(day(page, 'Mon 25 Jan')).toHaveAccessibleName(
+  await expect(day(page, 'Thu 28 Jan')).toHaveAccessibleName(
     /Beyond 14 days, Holiday/,
   );
 
@@ -111,11 +111,11 @@ test('leave names its riders, even one who books meanwhile, and a holiday is one
   await openSchedule(page);
 
   await button(byTestId(page, 'holiday').first(), /^Skip/).click();
-  await expect(day(page, 'Mon 25 Jan')).toHaveAccessibleName(
+  await expect(day(page, 'Thu 28 Jan')).toHaveAccessibleName(
     /Skipped, Holiday/,
   );
   expect((await driver.ok.get(back.path)).skips).toEqual([
-    { from: '2027-01-25', to: '2027-01-25' },
+    { from: '2027-01-28', to: '2027-01-28' },
   ]);
 
   await button(page, 'Take days off').click();

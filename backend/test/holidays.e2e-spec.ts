@@ -28,7 +28,7 @@ it('offers drivers what the operator has moved, added and removed, with no resta
   const offered = async () => (await driver.ok.get('/holidays')).items;
   const builtIn = await offered();
   expect(builtIn.slice(0, 3)).toMatchObject([
-    { id: 'january-25-2027', estimated: false },
+    { id: 'january-25-2027', from: '2027-01-28', estimated: true },
     { kind: 'ramadan', from: '2027-02-08', to: '2027-03-08', estimated: true },
     { id: 'eid-al-fitr-1448', name: { ar: 'عيد الفطر' } },
   ]);

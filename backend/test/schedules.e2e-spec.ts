@@ -33,7 +33,7 @@ describe('the embedded database', () => {
     expect(
       (await driver.notices()).filter(({ kind }) => kind === 'schedule_ending'),
     ).toHaveLength(1);
-    expect((await driver.ok.get(`${path}/calendar`)).days[24].holiday.id).toBe(
+    expect((await driver.ok.get(`${path}/calendar`)).days[27].holiday.id).toBe(
       'january-25-2027',
     );
     expect((await driver.ok.get('/schedules')).items).toHaveLength(2);
@@ -424,7 +424,7 @@ describe('schedules', () => {
       { state: 'off' },
       { state: 'empty', changed: true, localTime: '06:00' },
       { state: 'empty', changed: true, localTime: '09:00' },
-      { state: 'later', changed: true, holiday: { id: 'january-25-2027' } },
+      { state: 'later', changed: true },
       { state: 'later', changed: false, localTime: '07:00' },
     ]);
     expect(

@@ -446,6 +446,11 @@ it('frees only its own coming seats when it ends, and shows nothing new after th
     ),
   ).toEqual([]);
   expect(JSON.stringify(await read(rider, seat))).not.toMatch(/Secret|09:00/);
+  expect((await read(rider, seat)).driver).toEqual({
+    id: driver.id,
+    displayName: 'Karim',
+    gender: 'male',
+  });
 });
 
 it('keeps a hidden schedule or leg hidden, from regulars too', async () => {

@@ -113,6 +113,16 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
     button(page, t('schedules.stop.delete.andTell')),
   );
   await close();
+  await text(page, t('schedules.duplicate')).click();
+  await text(page, t('schedules.otherReturnTimes')).click();
+  await text(page, t('schedules.returnTime')).evaluate((label) =>
+    label.scrollIntoView(),
+  );
+  await stop(page, 'offer-return-times');
+  await button(page, t('schedules.publish')).click();
+  await stopAtSheet('offer-clash', button(page, t('offer.clash.publish')));
+  await close();
+  await button(page, t('common.back')).click();
   await button(page, t('schedules.takeLeave')).click();
   await dayMarked('empty').click();
   await text(page, t('schedules.pickLastDay')).scrollIntoViewIfNeeded();

@@ -55,15 +55,13 @@ tour('standing seats', async ({ server, open, t, stop, language }) => {
     { displayName: names[0], sharePhone: true },
   );
   const [mona, abdo, salma] = await Promise.all(
-    names
-      .slice(1)
-      .map((displayName, index) =>
-        signUp(server, {
-          displayName,
-          gender: index === 1 ? 'male' : 'female',
-          sharePhone: true,
-        }),
-      ),
+    names.slice(1).map((displayName, index) =>
+      signUp(server, {
+        displayName,
+        gender: index === 1 ? 'male' : 'female',
+        sharePhone: true,
+      }),
+    ),
   );
   await driver.seat(salma, await commute.tripOn('2027-01-11'), { seats: 3 });
   const declined = await commute.askWeekly(mona, { weekdays: [0] });

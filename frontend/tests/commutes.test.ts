@@ -114,5 +114,8 @@ describe('commutes', () => {
 it('starts a new ride on the next day that its time is still ahead', () => {
   const now = { localDate: '2027-01-10', localTime: '08:00' };
   expect(newRide(now, { time: '07:30' }).date).toBe('2027-01-11');
+  expect(newRide(now, { time: '07:30', weekdays: [0, 3] }).date).toBe(
+    '2027-01-13',
+  );
   expect(newRide(now, { time: '17:00' }).date).toBe('2027-01-10');
 });

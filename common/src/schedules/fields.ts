@@ -39,6 +39,9 @@ export interface ScheduleSettings extends OfferInput {
 export interface ScheduleInput extends ScheduleSettings {
   /** Adds a linked schedule the other way. */
   returnTime?: LocalTime;
+  /** By the return's own weekdays and dates. Both are passed over without `returnTime`. */
+  returnWeekdayTimes?: WeekdayTimes;
+  returnOverrides?: TimeOverride[];
   skips?: DateRange[];
 }
 

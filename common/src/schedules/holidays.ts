@@ -16,7 +16,7 @@ export interface Holiday extends DateRange {
   /** Ramadan is no holiday: it is the preset for a dated time change. */
   kind: 'holiday' | 'ramadan';
   name: Record<Language, string>;
-  /** It follows the moon, and the operator has not fixed its dates. */
+  /** It follows the moon or awaits a decree, and the operator has not fixed its dates. */
   estimated: boolean;
 }
 

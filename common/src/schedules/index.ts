@@ -1,5 +1,6 @@
 export * from './book.ts';
 export * from './calendar.ts';
+export * from './clash.ts';
 export * from './edit.ts';
 export { asPreview } from './effect.ts';
 export * from './emptied.ts';

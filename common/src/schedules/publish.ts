@@ -13,6 +13,10 @@ function pairUp(
   book: ScheduleBook,
   outbound: ScheduleRecord,
   returnTime: LocalTime,
+  {
+    returnWeekdayTimes = {},
+    returnOverrides = [],
+  }: Partial<ScheduleInput> = {},
 ): [ScheduleRecord, ScheduleRecord] {
   if (returnTime === outbound.departTime) {
     refuseField('returnTime', 'return_at_departure');
@@ -30,8 +34,8 @@ function pairUp(
       pairedDayShift: isOvernight ? -1 : 0,
       isReturn: true,
       departTime: returnTime,
-      weekdayTimes: {},
-      overrides: [],
+      weekdayTimes: returnWeekdayTimes,
+      overrides: returnOverrides,
       weekdays: shiftWeekdays(outbound.weekdays, days),
       startDate: addDays(outbound.startDate, days),
       endDate: addDays(outbound.endDate, days),
@@ -74,7 +78,7 @@ export function publishSchedule(
   const { returnTime } = input;
   return settle(
     book,
-    returnTime ? pairUp(book, schedule, returnTime) : [schedule],
+    returnTime ? pairUp(book, schedule, returnTime, input) : [schedule],
   );
 }
 

@@ -25,6 +25,7 @@ import { isOfferedTo } from '../trust/visibility.ts';
 import {
   type Person,
   type PersonRecord,
+  presentName,
   presentPerson,
 } from '../users/user.ts';
 import { offeredReturn, offeredSchedule } from './ask.ts';
@@ -154,6 +155,7 @@ export function presentStandingSeat(
       ? seat.legs.flatMap((leg) => daysOfLeg(book, seat, leg)).sort(byDeparture)
       : [];
   const ridingTogether = days.some(({ state }) => state === 'booked');
+  const driver = personOf(people, seat.driverId, ridingTogether);
   return {
     id: seat.id,
     scheduleId: first.schedule.id,
@@ -161,7 +163,7 @@ export function presentStandingSeat(
     withReturn: legs.length > 1,
     passengerId: seat.passengerId,
     passenger: personOf(people, seat.passengerId, ridingTogether),
-    driver: personOf(people, seat.driverId, ridingTogether),
+    driver: seat.reason ? presentName(driver) : driver,
     seats: seat.seats,
     weekdays: first.weekdays,
     note: seat.note,

@@ -5,7 +5,7 @@ import type { Point, RoutePoints } from '../core/point.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
 import type { RiderTies } from '../requests/incoming.ts';
 import type { DepartureTimes, ScheduleState } from '../schedules/timetable.ts';
-import type { Person } from '../users/user.ts';
+import type { NamedPerson, Person } from '../users/user.ts';
 
 export const STANDING_SEAT_STATUSES = [
   'pending',
@@ -106,7 +106,8 @@ export interface StandingSeat {
   passenger: Person;
   /** For the driver only. */
   ties?: RiderTies;
-  driver: Person;
+  /** Only the name once it is closed, as a rising trip count would tell when they drive. */
+  driver: Person | NamedPerson;
   seats: number;
   /** Those of the first leg. */
   weekdays: number[];

@@ -20,6 +20,7 @@ const SCHEDULE_PARSERS = {
   ...TRIP_PARSERS,
   weekdays: scheduleFields.weekdays,
   overrides: scheduleFields.overrides,
+  returnOverrides: scheduleFields.overrides,
 };
 
 const INPUT_FOR = {
@@ -37,6 +38,9 @@ const INPUT_FOR = {
 export interface RideForm {
   control: Control<RideValues, unknown, Ride>;
   setValue: FieldsForm<RideValues, typeof TRIP_PARSERS>['setValue'];
+  getValues: FieldsForm<RideValues, typeof TRIP_PARSERS>['getValues'];
+  /** By the driver, and not by a suggestion. */
+  isEdited: (name: keyof RideValues) => boolean;
   /** A press handler that calls `send` once every field passes. */
   submit: (send: (ride: Ride) => void) => () => void;
   showRefusal: (refusal: ErrorBody) => boolean;
@@ -55,11 +59,13 @@ export function useRideForm(values: RideValues, repeats: boolean): RideForm {
   // The form is long, so the field at fault may be out of sight.
   const pointAtErrors = (): void =>
     showToast(t('problems.invalid_input'), { isError: true });
-  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
+  const edited = Object.keys(form.formState.dirtyFields);
 
   return {
     control: form.control,
     setValue: form.setValue,
+    getValues: form.getValues,
+    isEdited: (name) => edited.includes(name),
     submit: (send) =>
       form.handleSubmit((ride) => {
         dismissToasts();
@@ -70,6 +76,6 @@ export function useRideForm(values: RideValues, repeats: boolean): RideForm {
       if (isShown) pointAtErrors();
       return isShown;
     },
-    markSaved: useDiscardGuard(isEdited),
+    markSaved: useDiscardGuard(edited.length > 0),
   };
 }

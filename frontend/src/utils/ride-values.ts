@@ -2,18 +2,22 @@
 import {
   addDays,
   type DateRange,
+  departuresOf,
   endOf,
   extendedEndDate,
   type Language,
   type LocalDate,
   type LocalTime,
+  nextUsualDeparture,
   type OfferInput,
   type Point,
+  returnsNextDay,
   routeBetween,
   type RoutePoints,
   type Schedule,
   type ScheduleInput,
   type ScheduleSettings,
+  shiftWeekdays,
   startOf,
   type TimeOverride,
   type Timetable,
@@ -22,6 +26,7 @@ import {
   type WallClock,
   type WeekdayTimes,
 } from '@carpool/common';
+import type { Commute } from './commutes';
 import { localDigits, WORK_WEEK } from './format';
 
 export interface RideValues {
@@ -41,6 +46,8 @@ export interface RideValues {
   returnTime: LocalTime | null;
   weekdayTimes: WeekdayTimes;
   overrides: TimeOverride[];
+  returnWeekdayTimes: WeekdayTimes;
+  returnOverrides: TimeOverride[];
   skips: DateRange[];
 }
 
@@ -58,6 +65,7 @@ export interface RideSeed {
   date?: LocalDate;
   time?: LocalTime;
   weekdays?: number[];
+  circleIds?: string[];
 }
 
 const USUAL_TIME = '07:30';
@@ -65,9 +73,11 @@ export const USUAL_RETURN_TIME = '17:00';
 
 export function newRide(now: WallClock, seed: RideSeed = {}): RideValues {
   const { route, time = USUAL_TIME, weekdays } = seed;
-  // A schedule may start today even so: its return can still be ahead.
-  const isStillToday = weekdays !== undefined || time > now.localTime;
-  const date = seed.date ?? addDays(now.localDate, isStillToday ? 0 : 1);
+  const next = nextUsualDeparture(
+    { usualTime: time, weekdays: weekdays ?? [] },
+    now,
+  );
+  const date = seed.date ?? (next ?? now).localDate;
   return {
     from: route ? startOf(route) : null,
     to: route ? endOf(route) : null,
@@ -77,13 +87,15 @@ export function newRide(now: WallClock, seed: RideSeed = {}): RideValues {
     seats: '',
     fuelCost: '',
     notes: '',
-    circleIds: [],
+    circleIds: seed.circleIds ?? [],
     womenOnly: false,
     weekdays: weekdays ?? WORK_WEEK,
     endDate: extendedEndDate(date, now.localDate),
     returnTime: null,
     weekdayTimes: {},
     overrides: [],
+    returnWeekdayTimes: {},
+    returnOverrides: [],
     skips: [],
   };
 }
@@ -126,14 +138,26 @@ export function rideOfSchedule(
   };
 }
 
-/** A duplicate runs from today, for the usual length. */
-export function copyOfSchedule(
-  schedule: Schedule,
+/** A duplicate runs from its next day, for the usual length. */
+export function copyOfCommute(
+  [outbound, back]: Commute['legs'],
   now: WallClock,
   language: Language,
 ): RideValues {
-  const { date, endDate } = newRide(now, { weekdays: schedule.weekdays });
-  return { ...rideOfSchedule(schedule, now, language), date, endDate };
+  const values = rideOfSchedule(outbound, now, language);
+  const { date, endDate } = newRide(now, {
+    time: values.time,
+    weekdays: values.weekdays,
+  });
+  const returning = back && rideOfSchedule(back, now, language);
+  return {
+    ...values,
+    date,
+    endDate,
+    returnTime: returning?.time ?? null,
+    returnWeekdayTimes: returning?.weekdayTimes ?? {},
+    returnOverrides: returning?.overrides ?? [],
+  };
 }
 
 function toOfferInput(ride: Ride): OfferInput {
@@ -165,16 +189,44 @@ export function toTimetable(
   };
 }
 
+/** The way back, if the ride has one. */
+export function toReturnTimetable(
+  ride: RideValues | Ride,
+): ReturnType<typeof toTimetable> | undefined {
+  if (ride.returnTime === null) return undefined;
+  const days = returnsNextDay(ride.time, ride.returnTime) ? 1 : 0;
+  return toTimetable({
+    ...ride,
+    date: addDays(ride.date, days),
+    endDate: addDays(ride.endDate, days),
+    weekdays: shiftWeekdays(ride.weekdays, days),
+    time: ride.returnTime,
+    weekdayTimes: ride.returnWeekdayTimes,
+    overrides: ride.returnOverrides,
+  });
+}
+
+/** Every departure of a schedule that is not published yet, both ways. */
+export function toDepartures(ride: Ride): WallClock[] {
+  return [toTimetable(ride), toReturnTimetable(ride) ?? []]
+    .flat()
+    .flatMap((leg) =>
+      departuresOf({ ...leg, skips: ride.skips, active: true }),
+    );
+}
+
 export function toScheduleSettings(ride: Ride): ScheduleSettings {
   return { ...toOfferInput(ride), ...toTimetable(ride) };
 }
 
 export function toScheduleInput(ride: Ride): ScheduleInput {
-  const { returnTime, skips } = ride;
+  const back = toReturnTimetable(ride);
   return {
     ...toScheduleSettings(ride),
-    returnTime: returnTime ?? undefined,
-    skips,
+    returnTime: back?.departTime,
+    returnWeekdayTimes: back?.weekdayTimes,
+    returnOverrides: back?.overrides,
+    skips: ride.skips,
   };
 }
 

@@ -35,6 +35,10 @@ class ScheduleSettingsDto extends OfferDto implements ScheduleSettings {
 export class ScheduleDto extends ScheduleSettingsDto implements ScheduleInput {
   /** Adds a linked schedule the other way. Earlier than `departTime` means the next day. */
   @Parse(fields.returnTime, optional) returnTime?: string;
+  /** The return's `weekdayTimes`. */
+  @Parse(fields.weekdayTimes, optional) returnWeekdayTimes?: WeekdayTimes;
+  /** The return's `overrides`. */
+  @Parse(fields.overrides, optional) returnOverrides?: TimeOverride[];
   /** Dates with no trip. */
   @Parse(fields.skips, optional) skips?: DateRange[];
 }

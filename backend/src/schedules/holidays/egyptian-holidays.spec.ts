@@ -37,3 +37,21 @@ it('has both Ramadans of 2030', () => {
     'ramadan-1452',
   ]);
 });
+
+it('expects a national day on the Thursday of its week, unless it falls on a weekend', () => {
+  const days = egyptianHolidays(2027)
+    .filter(({ id }) =>
+      /^(jan|sinai|labour|july|islamic|mawlid|coptic|sham)/.test(id),
+    )
+    .map(({ id, from, estimated }) => [id, from, estimated]);
+  expect(days).toEqual([
+    ['coptic-christmas-2027', '2027-01-07', false],
+    ['january-25-2027', '2027-01-28', true],
+    ['sinai-liberation-2027', '2027-04-29', true],
+    ['labour-day-2027', '2027-05-01', false],
+    ['july-23-2027', '2027-07-23', false],
+    ['sham-el-nessim-2027', '2027-05-03', false],
+    ['islamic-new-year-1449', '2027-06-10', true],
+    ['mawlid-1449', '2027-08-14', true],
+  ]);
+});

@@ -4,6 +4,8 @@ import {
   datesIn,
   type Holiday,
   type LocalDate,
+  shiftRange,
+  weekdayOf,
 } from '@carpool/common';
 
 type Named = [slug: string, en: string, ar: string];
@@ -36,6 +38,11 @@ const LUNAR: Record<string, [Named, days: number]> = {
     4,
   ],
 };
+
+/** Since 2020, a decree has nearly always moved these from the middle of a week to its Thursday. */
+const MOVABLE =
+  /^(january-25|sinai-liberation|labour-day|june-30|july-23|armed-forces-day|islamic-new-year)-/;
+const THURSDAY = 4;
 
 const HIJRI = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', {
   timeZone: 'UTC',
@@ -89,6 +96,13 @@ function lunarFrom(from: LocalDate): Holiday[] {
   ];
 }
 
+function onExpectedDay(holiday: Holiday): Holiday {
+  const days = THURSDAY - weekdayOf(holiday.from);
+  return MOVABLE.test(holiday.id) && days > 0
+    ? { ...holiday, ...shiftRange(holiday, days), estimated: true }
+    : holiday;
+}
+
 /** Those that start in a Gregorian year. */
 export function egyptianHolidays(year: number): Holiday[] {
   const days = datesIn({ from: `${year}-01-01`, to: `${year}-12-31` });
@@ -98,5 +112,5 @@ export function egyptianHolidays(year: number): Holiday[] {
     ),
     solar(SHAM_EL_NESSIM, addDays(copticEaster(year), 1)),
     ...days.flatMap(lunarFrom),
-  ];
+  ].map(onExpectedDay);
 }

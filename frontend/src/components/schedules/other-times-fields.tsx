@@ -4,44 +4,84 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/use-now';
 import { useRideField } from '../../hooks/use-ride-field';
 import type { RideForm } from '../../hooks/use-ride-form';
-import { AppText } from '../ui/app-text';
+import { useScheduleWords } from '../../hooks/use-schedule-words';
+import {
+  type RideValues,
+  toReturnTimetable,
+  toTimetable,
+} from '../../utils/ride-values';
+import { Disclosure } from '../offer/disclosure';
 import { TimeChangesField } from './time-changes-field';
 import { WeekdayTimesField } from './weekday-times-field';
 
 interface Props {
   form: RideForm;
+  /** Those of the return that a new schedule is published with. It shows nothing while there is none. */
+  ofReturn?: boolean;
+  folded?: boolean;
   /** The last dated change was put in for the driver to check, so it is all that shows open. */
   hasPreset?: boolean;
 }
 
 /** The exceptions to a schedule's usual time. */
-export function OtherTimesFields({ form, hasPreset }: Props): ReactElement {
+export function OtherTimesFields({
+  form,
+  ofReturn,
+  folded,
+  hasPreset,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
+  const words = useScheduleWords();
   const today = useNow().localDate;
-  const [date, time, weekdays, returnTime] = useWatch({
-    control: form.control,
-    name: ['date', 'time', 'weekdays', 'returnTime'],
-  });
-  const weekdayTimes = useRideField(form, 'weekdayTimes');
-  const overrides = useRideField(form, 'overrides');
-  return (
+  const values = useWatch({ control: form.control }) as RideValues;
+  const weekdayTimes = useRideField(
+    form,
+    ofReturn ? 'returnWeekdayTimes' : 'weekdayTimes',
+  );
+  const overrides = useRideField(
+    form,
+    ofReturn ? 'returnOverrides' : 'overrides',
+  );
+  const timetable = ofReturn ? toReturnTimetable(values) : toTimetable(values);
+  if (!timetable) return null;
+
+  const { weekdays, departTime, startDate } = timetable;
+  const fields = (
     <>
       {!hasPreset && (
         <WeekdayTimesField
           {...weekdayTimes}
           weekdays={weekdays}
-          usualTime={time}
+          usualTime={departTime}
         />
       )}
       <TimeChangesField
-        opensLast={hasPreset}
         {...overrides}
-        firstDate={date < today ? today : date}
-        usualTime={time}
+        firstDate={startDate < today ? today : startDate}
+        usualTime={departTime}
+        opensLast={hasPreset}
       />
-      {returnTime !== null && (
-        <AppText variant="meta">{t('schedules.returnHasOwnTimes')}</AppText>
-      )}
     </>
+  );
+  return folded ? (
+    <Disclosure
+      icon={ofReturn ? 'return-down-back' : 'time-outline'}
+      label={t(
+        ofReturn ? 'schedules.otherReturnTimes' : 'schedules.otherTimes',
+      )}
+      detail={
+        words.otherTimes(timetable).join('\n') ||
+        t(
+          ofReturn
+            ? 'schedules.otherReturnTimesHint'
+            : 'schedules.otherTimesHint',
+        )
+      }
+      hasError={Boolean(weekdayTimes.error ?? overrides.error)}
+    >
+      {fields}
+    </Disclosure>
+  ) : (
+    fields
   );
 }

@@ -21,6 +21,7 @@ import {
 import { firstWeeks } from '../../utils/commutes';
 import {
   type RideValues,
+  toReturnTimetable,
   toScheduleInput,
   toTimetable,
 } from '../../utils/ride-values';
@@ -69,6 +70,7 @@ export function PublishPreview({
     skips: skips.value,
     active: true,
   };
+  const back = toReturnTimetable(values);
   const toggle = ({ range, skipped }: HolidayOffer): void =>
     skips.onChange(
       skipped
@@ -82,6 +84,9 @@ export function PublishPreview({
         {words.pattern(timetable)}
       </AppText>
       <Column gap="xs">
+        {words.otherTimes(timetable).map((line) => (
+          <Fact key={line} icon="time-outline" text={line} />
+        ))}
         {values.returnTime && (
           <Fact
             icon="return-down-back"
@@ -95,9 +100,12 @@ export function PublishPreview({
             )}
           />
         )}
-        {words.otherTimes(timetable).map((line) => (
-          <Fact key={line} icon="time-outline" text={line} />
-        ))}
+        {back &&
+          words
+            .otherTimes(back)
+            .map((line) => (
+              <Fact key={line} icon="return-down-back" text={line} />
+            ))}
         <Fact
           icon="calendar-outline"
           text={words.range({ from: values.date, to: values.endDate })}

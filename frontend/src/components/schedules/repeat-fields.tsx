@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/use-now';
 import { useRideField } from '../../hooks/use-ride-field';
 import type { RideForm } from '../../hooks/use-ride-form';
-import { useScheduleWords } from '../../hooks/use-schedule-words';
 import { HAS_SERVER } from '../../services/backend';
 import { USUAL_RETURN_TIME } from '../../utils/ride-values';
 import { DateTimeField } from '../form/date-time-field';
 import { SwitchField } from '../form/switch-field';
 import { WeekdaysField } from '../form/weekdays-field';
-import { Disclosure } from '../offer/disclosure';
 import { OtherTimesFields } from './other-times-fields';
 
 interface Props {
@@ -31,13 +29,6 @@ export function RepeatFields({ form, offersReturn }: Props): ReactElement {
   const weekdays = useRideField(form, 'weekdays');
   const endDate = useRideField(form, 'endDate');
   const back = useRideField(form, 'returnTime');
-  const weekdayTimes = useRideField(form, 'weekdayTimes');
-  const overrides = useRideField(form, 'overrides');
-  const otherTimes = useScheduleWords().otherTimes({
-    weekdays: weekdays.value,
-    weekdayTimes: weekdayTimes.value,
-    overrides: overrides.value,
-  });
   const firstDate = date < today ? today : date;
 
   return (
@@ -55,7 +46,11 @@ export function RepeatFields({ form, offersReturn }: Props): ReactElement {
           label={t('schedules.addReturn')}
           hint={t('schedules.addReturnHint')}
           value={back.value !== null}
-          onChange={(isOn) => back.onChange(isOn ? USUAL_RETURN_TIME : null)}
+          onChange={(isOn) => {
+            back.onChange(isOn ? USUAL_RETURN_TIME : null);
+            // Left in, a fault in them would hold the form up unseen.
+            if (!isOn) form.setValue('returnOverrides', []);
+          }}
         />
       )}
       {back.value !== null && (
@@ -71,18 +66,8 @@ export function RepeatFields({ form, offersReturn }: Props): ReactElement {
           value={back.value}
         />
       )}
-      <Disclosure
-        icon="time-outline"
-        label={t('schedules.otherTimes')}
-        detail={
-          otherTimes.length
-            ? otherTimes.join('\n')
-            : t('schedules.otherTimesHint')
-        }
-        hasError={Boolean(weekdayTimes.error ?? overrides.error)}
-      >
-        <OtherTimesFields form={form} />
-      </Disclosure>
+      <OtherTimesFields folded form={form} />
+      <OtherTimesFields folded ofReturn form={form} />
     </>
   );
 }

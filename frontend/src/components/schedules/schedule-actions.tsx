@@ -31,13 +31,10 @@ export function ScheduleActions({
   const isRunning = state === 'running';
 
   function duplicate(): void {
-    const [outbound, back] =
-      other && schedule.isReturn ? [other, schedule] : [schedule, other];
+    const legs =
+      other && (schedule.isReturn ? [other, schedule] : [schedule, other]);
     navigation.dispatch(
-      StackActions.push('OfferRide', {
-        copyOf: outbound,
-        returnTime: back?.departTime,
-      }),
+      StackActions.push('OfferRide', { copyOf: legs ?? [schedule] }),
     );
   }
 

@@ -18,6 +18,13 @@ export const offer = {
   notesExample: 'ممنوع التدخين، والانتظار خمس دقايق',
   publish: 'نشر الرحلة',
   published: 'رحلتك اتنشرت',
+  clash: {
+    title: 'عندك رحلة في نفس الميعاد',
+    message: 'رحلة تانية معناها إن نفس المقاعد تتعرض مرتين.',
+    openSchedule: 'فتح الجدول ده',
+    openTrip: 'فتح الرحلة دي',
+    publish: 'النشر برضه',
+  },
   editTitle: 'تعديل الرحلة',
   onlyThisDay: 'التعديل ده ليوم {{date}} بس، وباقي الجدول زي ما هو.',
   booked:

@@ -34,7 +34,7 @@ export const schedules = {
   backAt: 'العودة الساعة {{time}}',
   backNextDayAt: 'العودة تاني يوم الساعة {{time}}',
   otherTimes: 'مواعيد مختلفة',
-  otherTimesHint: 'خميس بدري، أو مواعيد رمضان',
+  otherTimesHint: 'ليوم معين، أو لرمضان',
   weekdayTimes: 'في يوم معين من الأسبوع',
   timeOn: 'ميعاد {{day}}',
   timeChanges: 'في فترة معينة',
@@ -50,7 +50,8 @@ export const schedules = {
   firstDay: 'أول يوم',
   lastDay: 'آخر يوم',
   remove: 'حذف {{what}}',
-  returnHasOwnTimes: 'المواعيد دي للذهاب. مواعيد العودة بتتظبط بعد النشر.',
+  otherReturnTimes: 'مواعيد تانية للعودة',
+  otherReturnTimesHint: 'مرواح بدري الخميس، أو قبل الفطار',
   horizon: 'الرحلات بتتنشر قبلها بأسبوعين، وكل يوم بيتضاف يوم جديد.',
   willPublish_zero:
     'مفيش رحلات في الأسبوعين الجايين. كل رحلة بتتنشر قبلها بأسبوعين.',

@@ -19,6 +19,13 @@ export const offer = {
   notesExample: 'No smoking. I wait five minutes.',
   publish: 'Publish trip',
   published: 'Your trip is published',
+  clash: {
+    title: 'You already drive then',
+    message: 'A second ride would offer the same seats twice.',
+    openSchedule: 'Open that schedule',
+    openTrip: 'Open that trip',
+    publish: 'Publish anyway',
+  },
   editTitle: 'Edit trip',
   onlyThisDay:
     'This changes only {{date}}. The rest of the schedule stays as it is.',

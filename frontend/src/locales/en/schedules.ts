@@ -30,7 +30,7 @@ export const schedules = {
   backAt: 'Back at {{time}}',
   backNextDayAt: 'Back at {{time}} the next day',
   otherTimes: 'Different times',
-  otherTimesHint: 'An early Thursday, Ramadan hours',
+  otherTimesHint: 'One weekday, or Ramadan hours',
   weekdayTimes: 'On one day of the week',
   timeOn: '{{day}} time',
   timeChanges: 'Between two dates',
@@ -46,8 +46,8 @@ export const schedules = {
   firstDay: 'First day',
   lastDay: 'Last day',
   remove: 'Remove {{what}}',
-  returnHasOwnTimes:
-    'These are for the way there. Set the return’s after publishing.',
+  otherReturnTimes: 'Different return times',
+  otherReturnTimesHint: 'Home early on Thursday, or before iftar',
   horizon:
     'Trips are published 14 days ahead, and a new day is added every day.',
   willPublish_zero:

@@ -1,7 +1,14 @@
+import {
+  type Clash,
+  firstClash,
+  type Schedule,
+  type Trip,
+} from '@carpool/common';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../components/form/switch-field';
+import { ClashSheet } from '../../components/offer/clash-sheet';
 import { ExtraFields } from '../../components/offer/extra-fields';
 import { RouteFields } from '../../components/offer/route-fields';
 import { SeatFields } from '../../components/offer/seat-fields';
@@ -10,16 +17,19 @@ import { PublishPreview } from '../../components/schedules/publish-preview';
 import { RepeatFields } from '../../components/schedules/repeat-fields';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
+import { useOwnRides } from '../../hooks/use-own-rides';
 import { useRideForm } from '../../hooks/use-ride-form';
 import { usePublishSchedule } from '../../hooks/use-schedules';
 import { usePublishTrip } from '../../hooks/use-trips';
+import { useUsualOffer } from '../../hooks/use-usual-offer';
 import { showToast } from '../../services/toasts';
 import { cairoNow } from '../../stores/clock.store';
 import { useLanguage } from '../../stores/settings.store';
 import {
-  copyOfSchedule,
+  copyOfCommute,
   newRide,
   type Ride,
+  toDepartures,
   toScheduleInput,
   toTripInput,
 } from '../../utils/ride-values';
@@ -31,14 +41,20 @@ export function OfferRideScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const { copyOf, returnTime = null, ...seed } = route.params ?? {};
+  const { copyOf, ...seed } = route.params ?? {};
   const [repeats, setRepeats] = useState(Boolean(copyOf ?? seed.weekdays));
   const [values] = useState(() =>
     copyOf
-      ? { ...copyOfSchedule(copyOf, cairoNow(), language), returnTime }
+      ? copyOfCommute(copyOf, cairoNow(), language)
       : newRide(cairoNow(), seed),
   );
   const form = useRideForm(values, repeats);
+  const own = useOwnRides();
+  useUsualOffer(form, own);
+  const [held, setHeld] = useState<{
+    ride: Ride;
+    clash: Clash<Trip | Schedule>;
+  }>();
   const trip = usePublishTrip();
   const schedule = usePublishSchedule();
 
@@ -62,6 +78,16 @@ export function OfferRideScreen({
         );
       },
     });
+  const publish = repeats ? publishSchedule : publishTrip;
+
+  function submit(ride: Ride): void {
+    const wanted = repeats
+      ? toDepartures(ride)
+      : [{ localDate: ride.date, localTime: ride.time }];
+    const clash = firstClash(wanted, own.trips, own.schedules);
+    if (clash) setHeld({ ride, clash });
+    else publish(ride);
+  }
 
   return (
     <Screen
@@ -70,7 +96,7 @@ export function OfferRideScreen({
         <Button
           kind="submit"
           label={t(repeats ? 'schedules.publish' : 'offer.publish')}
-          onPress={form.submit(repeats ? publishSchedule : publishTrip)}
+          onPress={form.submit(submit)}
           busy={trip.isPending || schedule.isPending}
           writes
         />
@@ -91,6 +117,13 @@ export function OfferRideScreen({
       <SeatFields form={form} />
       <ExtraFields form={form} />
       {repeats && <PublishPreview form={form} />}
+      {held && (
+        <ClashSheet
+          clash={held.clash}
+          onPublish={() => publish(held.ride)}
+          onClose={() => setHeld(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { LocalTime, Schedule } from '@carpool/common';
+import type { Commute } from '../../utils/commutes';
 import type { RideSeed } from '../../utils/ride-values';
 import { Stack } from '../stack';
 import { EditTripScreen } from './edit-trip-screen';
@@ -8,8 +8,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       /** A `route` fills the form; with `weekdays` or `copyOf` it starts as a schedule. */
-      OfferRide:
-        (RideSeed & { copyOf?: Schedule; returnTime?: LocalTime }) | undefined;
+      OfferRide: (RideSeed & { copyOf?: Commute['legs'] }) | undefined;
       EditTrip: { tripId: string };
     }
   }

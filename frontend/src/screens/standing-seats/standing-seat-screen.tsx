@@ -74,7 +74,9 @@ function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
         <SeatTerms seat={seat} />
         <SeatStatusFact seat={seat} />
         <Words text={seat.message} />
-        <CallButton kind="outline" person={seat.driver} />
+        {'tripsCompleted' in seat.driver && (
+          <CallButton kind="outline" person={seat.driver} />
+        )}
       </Card>
       {seat.status === 'accepted' && (
         <Card>
