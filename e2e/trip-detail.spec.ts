@@ -51,14 +51,19 @@ test('acceptance 5: a request is accepted, and the share drops to 60 EGP with no
   await field(riding, 'Note for the driver (optional)').fill(
     'By the metro gate',
   );
+  // The reply alone must show it, however long the trip takes to reload.
+  await riding.route(`**/trips/${trip.id}`, () => undefined);
   await button(riding, 'Send request').click();
-  await expect(myRequest(riding)).toContainText('Waiting');
+  await expect(myRequest(riding)).toContainText(
+    /Waiting.*You: .?By the metro gate/,
+  );
+  await riding.unroute(`**/trips/${trip.id}`);
 
   await expect(driving.getByRole('tab', { name: 'Requests' })).toContainText(
     '1',
   );
   await expect(requestCard(driving, 'Mona')).toContainText(
-    /Female.*1 seat.*Share becomes 60 EGP.*By the metro gate/,
+    /Female.*1 seat.*Share becomes 60\sEGP.*By the metro gate/,
   );
   await button(driving, 'Accept Mona').click();
 
@@ -173,7 +178,7 @@ test('a rider gives up a seat, then the driver edits the trip and calls it off',
 
   await button(riding, 'Cancel my seat').click();
   await button(sheet(riding), 'Cancel my seat').click();
-  await expect(myRequest(riding)).toContainText('Request cancelled');
+  await expect(myRequest(riding)).toContainText('Request cancelled · by you');
   await expect(byTestId(driving, 'riders-card')).not.toContainText('Mona');
   await expect(byTestId(driving, 'share')).toHaveText('60 EGP');
 

@@ -53,6 +53,23 @@ describe('a circle', () => {
     expect(first.items[0]).not.toHaveProperty('phone');
   });
 
+  it('is named on a member’s rides, to its other members only', async () => {
+    const driver = await signUpDriver(server);
+    const [colleague, stranger] = [await signUp(server), await signUp(server)];
+    const { id, name } = await circleOf(driver, colleague);
+    await Promise.all(
+      [driver, colleague, stranger].map((each) => circleOf(each)),
+    );
+    const trip = await driver.publish();
+    const found = async (person) =>
+      (await person.search()).find((each) => each.id === trip.id).sharedCircles;
+    expect([
+      await found(colleague),
+      await found(stranger),
+      trip.sharedCircles,
+    ]).toEqual([[{ id, name }], undefined, undefined]);
+  });
+
   it('is changed by its owner alone, and is absent to outsiders', async () => {
     const [owner, member, outsider] = await Promise.all(
       [1, 2, 3].map(() => signUp(server)),

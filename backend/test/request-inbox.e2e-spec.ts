@@ -97,6 +97,9 @@ describe.each([
       { id: first, status: 'accepted', code: 'already_accepted' },
     ]);
     expect((await decide()).body).toEqual(body);
+    expect(
+      (await driver.notices()).filter(({ readAt }) => !readAt),
+    ).toMatchObject([{ kind: 'request_cancelled', requestId: gone }]);
     expect((await driver.ok.get(`/trips/${trip.id}`)).seatsTaken).toBe(2);
     expect(await riders[4].notices()).toMatchObject([
       { kind: 'request_declined', message: 'Not this week' },

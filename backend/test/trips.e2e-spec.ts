@@ -2,6 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { HOUR, TRIP_SCOPES } from '@carpool/common';
 import { CAR, MAADI, signUp, signUpDriver } from './support/people.ts';
 import { circleOf } from './support/circles.ts';
+import { idsAt, weekly } from './support/ties.ts';
 import { useServer } from './support/use-server.ts';
 
 const server = useServer();
@@ -314,6 +315,18 @@ describe('My Trips', () => {
     expect(await tabs()).toEqual([[], [], [trip.id]]);
     await driver.accept(request);
     expect(await tabs()).toEqual([[], [trip.id], []]);
+  });
+
+  it('leaves out, if asked, the days that the driver took off their schedule', async () => {
+    const driver = await signUpDriver(server);
+    const { id } = await weekly(driver);
+    const single = await driver.publish({ departAt: '2027-01-15T10:00' });
+    await driver.ok.post(`/trips/${single.id}/cancel`);
+    await driver.ok.patch(`/schedules/${id}`, { active: false });
+    expect(await idsAt(driver, '/trips')).toHaveLength(11);
+    expect(await idsAt(driver, '/trips', { hideDaysOff: true })).toEqual([
+      single.id,
+    ]);
   });
 
   it('fills each page, however many trips of another tab lie between', async () => {

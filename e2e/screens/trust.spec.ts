@@ -1,5 +1,13 @@
 import { circleOf } from '../../backend/test/support/circles.ts';
-import { button, expect, sheet, signUp, tab, text } from '../support/app.ts';
+import {
+  button,
+  expect,
+  field,
+  sheet,
+  signUp,
+  tab,
+  text,
+} from '../support/app.ts';
 import { tour } from '../support/tour.ts';
 
 tour('circles and people', async ({ server, open, t, stop }) => {
@@ -27,6 +35,9 @@ tour('circles and people', async ({ server, open, t, stop }) => {
   await expect(button(page, t('trust.join.action'))).toBeVisible();
   await stop(page, 'join-circle');
   await button(page, t('trust.join.otherCode')).click();
+  await field(page, t('trust.invite.code')).fill('0000 1111 2222');
+  await button(page, t('trust.join.find')).click();
+  await expect(text(page, t('problems.unknown_invite_code'))).toBeVisible();
   await stop(page, 'join-circle-code');
   await back();
 
@@ -41,10 +52,18 @@ tour('circles and people', async ({ server, open, t, stop }) => {
 
   await user.ok.post('/circles/join', { inviteCode });
   await circleOf(user, colleague, salma);
-  await user.ok.put(`/trusted/${colleague.id}`);
   await button(page, t('trust.circles.title')).click();
   await expect(button(page, /Smart Village B12/)).toBeVisible();
   await stop(page, 'circles');
+  await button(page, /ماونتن فيو/).click();
+  await expect(text(page, 'Salma Hany')).toBeVisible();
+  await stop(page, 'circle-member');
+  await button(page, t('trust.circles.options')).click();
+  await button(page, t('trust.circles.leave')).click();
+  await button(page, t('common.notNow')).hover();
+  await stop(page, 'circle-leave');
+  await closeSheet();
+  await back();
   await button(page, /Smart Village B12/).click();
   await expect(text(page, 'Salma Hany')).toBeVisible();
   await stop(page, 'circle');
@@ -56,11 +75,29 @@ tour('circles and people', async ({ server, open, t, stop }) => {
   await button(page, t('trust.report.open')).click();
   await stopAtSheet(t('trust.report.title', { name: 'Salma Hany' }), 'report');
   await closeSheet();
+  await button(page, t('trust.actionsFor', { name: 'Salma Hany' })).click();
+  await button(page, t('trust.blocks.add')).click();
+  await button(page, t('common.notNow')).hover();
+  await stop(page, 'block-question');
+  await closeSheet();
   await back();
   await back();
 
   await button(page, t('trust.peopleTitle')).click();
+  await expect(text(page, t('trust.trusted.none'))).toBeVisible();
+  await stop(page, 'trusted-empty');
+  await tab(page, t('trust.blocks.tab')).click();
+  await expect(text(page, t('trust.blocks.none'))).toBeVisible();
+  await stop(page, 'blocked-empty');
+
+  await user.ok.put(`/trusted/${colleague.id}`);
+  await user.ok.put(`/blocks/${salma.id}`);
+  await page.reload();
+  await tab(page, t('common.tabs.Settings')).click();
+  await button(page, t('trust.peopleTitle')).click();
+  await expect(text(page, t('trust.trusted.hint'))).toBeVisible();
   await stop(page, 'trusted');
   await tab(page, t('trust.blocks.tab')).click();
-  await stop(page, 'blocked-empty');
+  await expect(text(page, t('trust.blocks.hint'))).toBeVisible();
+  await stop(page, 'blocked');
 });

@@ -90,7 +90,7 @@ function actOnAccount(
 function addReportCommands(reports: Command): void {
   reports
     .command('list')
-    .description('Lists the open reports, oldest first.')
+    .description('list the open reports, oldest first')
     .option('--all', 'include the closed ones', false)
     .action(async ({ all }: { all: boolean }) => {
       const cases = await withReports((service) =>
@@ -100,7 +100,7 @@ function addReportCommands(reports: Command): void {
     });
   reports
     .command('close')
-    .description('Closes a report without acting on it.')
+    .description('close a report without acting on it')
     .argument('<id>')
     .action(async (typed: string) => {
       const id = idField.parse(typed).value;
@@ -116,7 +116,7 @@ function addAccountCommands(accounts: Command): void {
   accounts
     .command('suspend')
     .description(
-      'Signs an account out, bars it, withdraws its rides and closes its reports.',
+      'sign an account out, bar it, withdraw its rides and close its reports',
     )
     .argument(...ACCOUNT)
     .action(
@@ -124,14 +124,12 @@ function addAccountCommands(accounts: Command): void {
     );
   accounts
     .command('reinstate')
-    .description('Lets a suspended account sign in again.')
+    .description('let a suspended account sign in again')
     .argument(...ACCOUNT)
     .action(actOnAccount('reinstate', 'can sign in again.'));
   accounts
     .command('delete')
-    .description(
-      'Deletes an account for good, for an owner who cannot sign in.',
-    )
+    .description('delete an account for good, for an owner who cannot sign in')
     .argument(...ACCOUNT)
     .requiredOption('--yes', 'confirm that this cannot be undone')
     .action(actOnAccount('delete', 'is deleted.'));
@@ -139,11 +137,11 @@ function addAccountCommands(accounts: Command): void {
 
 export function addModerationCommands(program: Command): void {
   addReportCommands(
-    program.command('reports').description('Reads what users reported.'),
+    program.command('reports').description('what users reported'),
   );
   addAccountCommands(
     program
       .command('accounts')
-      .description('Suspends, reinstates or deletes an account.'),
+      .description('suspend, reinstate or delete an account'),
   );
 }

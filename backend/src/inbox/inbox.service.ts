@@ -75,9 +75,9 @@ export class InboxService {
     await this.db.rows(sql`
       update notice n set read_at = ${sqlInstant(this.clock.now())}
       from json_to_recordset(${JSON.stringify(outdated)}::text::json)
-        gone ("userId" uuid, "tripId" uuid, kind text, since float8)
+        gone ("userId" uuid, kind text, about jsonb, since float8)
       where n.user_id = gone."userId" and n.created_at >= to_timestamp(gone.since / 1000)
-        and n.trip_id = gone."tripId" and n.kind = gone.kind and n.read_at is null`);
+        and n.kind = gone.kind and n.details @> gone.about and n.read_at is null`);
   }
 
   async list(userId: string, page: PageDto): Promise<Page<Notice>> {

@@ -1,6 +1,7 @@
 import type { RiderTies } from '@carpool/common';
 import { sql } from 'kysely';
 import { type Database, type Sql, sqlIds } from '../core/database/database.ts';
+import { sharedCirclesSql } from '../trust/shared-circles.sql.ts';
 
 /** What each rider has in common with the driver, in one query. */
 export async function loadRiderTies(
@@ -15,11 +16,7 @@ export async function loadRiderTies(
   const rows = await db.rows<RiderTies & { id: string }>(sql`
     select rider.id,
       (${rides(rider, driver)} + ${rides(driver, rider)})::int as "ridesTogether",
-      (select coalesce(json_agg(json_build_object('id', c.id, 'name', c.name) order by c.name), '[]')
-        from circle_member theirs
-        join circle_member mine on mine.circle_id = theirs.circle_id and mine.user_id = ${driver}
-        join circle c on c.id = theirs.circle_id
-        where theirs.user_id = rider.id) as "sharedCircles",
+      coalesce(${sharedCirclesSql(driver, rider)}, '[]') as "sharedCircles",
       exists (select from trusted_rider
         where driver_id = ${driver} and rider_id = rider.id) as "isTrusted"
     from unnest(${sqlIds(new Set(riderIds))}) as rider(id)`);

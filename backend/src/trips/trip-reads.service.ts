@@ -1,5 +1,6 @@
 import {
   type Instant,
+  isOwnDayOff,
   mayReadTrip,
   type Page,
   presentMyTrip,
@@ -63,7 +64,7 @@ export class TripReadsService {
 
   listMine(userId: string, query: MyTripsDto): Promise<Page<Trip>> {
     const now = this.clock.now();
-    const { scope } = query;
+    const { scope, hideDaysOff } = query;
     return siftedPage(query, {
       fetch: (page) => this.drivenOrAskedFor(userId, scope, page, now),
       cursorOf: (row) => ({
@@ -71,7 +72,9 @@ export class TripReadsService {
         id: row.id,
       }),
       present: (row) => presentMyTrip(toTripSource(row), now),
-      belongs: (trip) => scopeOf(trip, now) === scope,
+      belongs: (trip) =>
+        scopeOf(trip, now) === scope &&
+        !(hideDaysOff && isOwnDayOff(trip, userId)),
     });
   }
 

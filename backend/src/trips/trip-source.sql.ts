@@ -1,4 +1,5 @@
 import type {
+  CircleName,
   PersonRecord,
   RequestRecord,
   TripRecord,
@@ -6,12 +7,14 @@ import type {
 } from '@carpool/common';
 import { sql } from 'kysely';
 import type { Database, Sql } from '../core/database/database.ts';
+import { sharedCirclesSql } from '../trust/shared-circles.sql.ts';
 import { personSql } from '../users/person.sql.ts';
 import { SeatRequestEntity } from './seat-request.entity.ts';
 import { TripEntity } from './trip.entity.ts';
 
 export type TripRow = TripRecord & {
   driver: PersonRecord;
+  sharedCircles: CircleName[] | null;
   /** Oldest first. */
   myRequests: RequestRecord[] | null;
 };
@@ -24,6 +27,7 @@ export function tripRowColumns(
 ): Sql {
   return sql`${db.columns(TripEntity, 't')},
     (select ${personSql('u', now)} from app_user u where u.id = t.driver_id) as driver,
+    ${sharedCirclesSql(sql`${readerId}`, sql`t.driver_id`)} as "sharedCircles",
     (select json_agg(${db.object(SeatRequestEntity, 'mine')} order by mine.created_at, mine.id)
       from seat_request mine
       where mine.trip_id = t.id and mine.passenger_id = ${readerId}) as "myRequests"`;
@@ -33,6 +37,7 @@ export function toTripSource(row: TripRow): TripSource {
   return {
     trip: row,
     driver: row.driver,
+    sharedCircles: row.sharedCircles ?? undefined,
     myRequest: row.myRequests?.at(-1),
     earlierRequests: row.myRequests?.slice(0, -1),
   };

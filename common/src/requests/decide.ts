@@ -1,5 +1,5 @@
 // What a driver or a rider can do with a request. Repeating a decision changes nothing.
-import { MINUTE } from '../core/calendar.ts';
+import { type Instant, MINUTE } from '../core/calendar.ts';
 import { refuse } from '../problems/refusal.ts';
 import type { Ledger } from '../trips/ledger.ts';
 import { tell } from '../trips/notify.ts';
@@ -13,6 +13,10 @@ import {
 } from '../trips/seats.ts';
 
 export const REOPEN_WITHIN = MINUTE;
+
+export function isTooLateToReopen(decidedAt: Instant, now: Instant): boolean {
+  return now - decidedAt > REOPEN_WITHIN;
+}
 
 type RequestRule = (
   ledger: Ledger,
@@ -78,7 +82,7 @@ const reopen: RequestRule = (ledger, userId, requestId) => {
   if (request.status === 'pending') return request;
   if (holdsSeat(request)) refuse('already_accepted');
   if (request.status !== 'declined') checkOpen(request);
-  if (ledger.now - (request.decidedAt ?? 0) > REOPEN_WITHIN) {
+  if (isTooLateToReopen(request.decidedAt ?? 0, ledger.now)) {
     refuse('too_late_to_reopen');
   }
 

@@ -1,6 +1,7 @@
 // A driver's Requests inbox.
 import type { SeatRequest } from '../trips/present.ts';
 import { holdsSeat, isOver } from '../trips/records.ts';
+import type { CircleName } from '../trust/circle.ts';
 
 export const REQUEST_TABS = ['pending', 'accepted', 'history'] as const;
 
@@ -10,7 +11,7 @@ export type RequestTab = (typeof REQUEST_TABS)[number];
 export interface RiderTies {
   /** Trips on which either picked the other up. */
   ridesTogether: number;
-  sharedCircles: { id: string; name: string }[];
+  sharedCircles: CircleName[];
   isTrusted: boolean;
 }
 

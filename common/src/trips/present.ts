@@ -6,6 +6,7 @@ import {
   type WallClock,
 } from '../core/calendar.ts';
 import { type Point, startOf } from '../core/point.ts';
+import type { CircleName } from '../trust/circle.ts';
 import { isDeleted } from '../users/account.ts';
 import {
   type Person,
@@ -64,6 +65,8 @@ export interface TripSummary extends Offer, WallClock {
 
 export interface Trip extends TripSummary {
   driver: Person;
+  /** Those that the reader and its driver are both in, if any. */
+  sharedCircles?: CircleName[];
   /** The reader's latest request on this trip. */
   myRequest?: RequestSummary;
   /** Once that has closed: false after a removal, or a second try that followed a decline. */
@@ -123,6 +126,7 @@ function ridingTogether(trip: TripRecord, request?: RequestRecord): boolean {
 export interface TripSource {
   trip: TripRecord;
   driver: PersonRecord;
+  sharedCircles?: CircleName[];
   myRequest?: RequestRecord;
   /** The reader's requests before that one, oldest first. */
   earlierRequests?: RequestRecord[];
@@ -137,7 +141,7 @@ function myRequestAsOf(
 
 function presentAs(
   trip: TripRecord,
-  { driver, earlierRequests = [] }: TripSource,
+  { driver, sharedCircles, earlierRequests = [] }: TripSource,
   request?: RequestRecord,
 ): Trip {
   return {
@@ -145,6 +149,7 @@ function presentAs(
     driver: presentPerson(driver, {
       ridingTogether: ridingTogether(trip, request),
     }),
+    sharedCircles,
     myRequest: request && summariseRequest(request, trip),
     mayAskAgain: request?.reason
       ? !barToAsking([...earlierRequests, request])
@@ -176,7 +181,11 @@ export function presentMyTrip(source: TripSource, now: Instant): Trip {
   const closed = request?.tripAtClose;
   if (!closed) return presentTrip(source, now);
   const driver = driverAtClose(source.driver, closed);
-  return presentAs(closed, { ...source, driver }, request);
+  return presentAs(
+    closed,
+    { ...source, driver, sharedCircles: undefined },
+    request,
+  );
 }
 
 export interface RequestSource {

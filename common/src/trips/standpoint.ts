@@ -35,3 +35,8 @@ export function scopeOf(trip: Trip, now: Instant): TripScope {
       return 'past';
   }
 }
+
+/** The reader's own skip, pause or edit of a schedule called it off, so it is no news to them. */
+export function isOwnDayOff(trip: Trip, readerId: string): boolean {
+  return trip.driverId === readerId && trip.reason === 'schedule_changed';
+}

@@ -57,7 +57,7 @@ it('shows the share with the reader in the car, unless there is no room for them
   ]).toEqual([60, 60, 40, 60]);
 });
 
-describe('the notice that a trip has started', () => {
+describe('outdated notices', () => {
   /** Two riders are seated, and a third waits. */
   function startedTrip() {
     const world = new CommuteWorld(NOW);
@@ -82,32 +82,49 @@ describe('the notice that a trip has started', () => {
       rule(ledger);
       return outdatedNotices(ledger);
     };
-    const of = (userId) => ({
-      userId,
-      tripId: result.id,
+    const startOf = (index) => ({
+      userId: RIDERS[index],
       kind: 'trip_started',
+      about: { requestId: result.requests[index] },
       since: NOW,
     });
-    return { ...result, outdatedBy, of };
+    const asking = {
+      userId: DRIVER,
+      kind: 'request_received',
+      about: { requestId: result.requests[2] },
+      since: NOW,
+    };
+    return { ...result, outdatedBy, startOf, asking };
   }
 
-  it('is outdated by its end, whether the driver or the deadline ends it', () => {
-    const { id, outdatedBy, of } = startedTrip();
-    const seated = RIDERS.slice(0, 2).map(of);
-    expect(outdatedBy((ledger) => endTrip(ledger, DRIVER, id))).toEqual(seated);
+  it('include a trip’s start once the driver or the deadline ends it', () => {
+    const { id, outdatedBy, startOf, asking } = startedTrip();
+    const all = [asking, startOf(0), startOf(1)];
+    expect(outdatedBy((ledger) => endTrip(ledger, DRIVER, id))).toEqual(all);
     expect(
       outdatedBy((ledger) => recordDeadlines(ledger, id), 6 * HOUR),
-    ).toEqual(seated);
+    ).toEqual(all);
   });
 
-  it('is outdated for a rider who loses their seat, but not by a pickup', () => {
-    const { requests, outdatedBy, of } = startedTrip();
+  it('include it for a rider who loses their seat, but not for one picked up', () => {
+    const { requests, outdatedBy, startOf } = startedTrip();
     const { cancel, pickup } = REQUEST_RULES;
     expect(outdatedBy((ledger) => cancel(ledger, DRIVER, requests[1]))).toEqual(
-      [of(RIDERS[1])],
+      [startOf(1)],
     );
     expect(outdatedBy((ledger) => pickup(ledger, DRIVER, requests[0]))).toEqual(
       [],
     );
+  });
+
+  it.each([
+    ['accept', DRIVER],
+    ['decline', DRIVER],
+    ['cancel', RIDERS[2]],
+  ])('include a request’s arrival after its %s', (action, by) => {
+    const { requests, outdatedBy, asking } = startedTrip();
+    expect(
+      outdatedBy((ledger) => REQUEST_RULES[action](ledger, by, requests[2])),
+    ).toEqual([asking]);
   });
 });

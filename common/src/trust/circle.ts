@@ -15,6 +15,8 @@ export interface CircleRecord {
   createdAt: Instant;
 }
 
+export type CircleName = Pick<CircleRecord, 'id' | 'name'>;
+
 /** What a code shows before its holder joins. */
 export interface Invitation {
   id: string;

@@ -45,7 +45,9 @@ it('reads back any number that it shows, in either digits', async () => {
 });
 
 it('shows a number as one left-to-right run', () => {
-  expect(formatPhone('+201012345678')).toBe('\u2066+20 10 1234 5678\u2069');
+  expect(formatPhone('+201012345678')).toBe(
+    '\u2066+20\u00a010\u00a01234\u00a05678\u2069',
+  );
 });
 
 it('takes a code in Arabic digits and with a space', () => {

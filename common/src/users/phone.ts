@@ -26,8 +26,11 @@ export const signInCodeField: Field<string> = numericField(
   },
 );
 
-/** Grouped, and isolated so that it reads left to right inside Arabic too. */
+/** Grouped on one line, and isolated so that it reads left to right inside Arabic too. */
 export function formatPhone(phone: string): string {
-  const grouped = phone.replace(/^(\+20)(\d\d)(\d{4})(\d{4})$/, '$1 $2 $3 $4');
+  const grouped = phone.replace(
+    /^(\+20)(\d\d)(\d{4})(\d{4})$/,
+    '$1\u00a0$2\u00a0$3\u00a0$4',
+  );
   return `\u2066${grouped}\u2069`;
 }

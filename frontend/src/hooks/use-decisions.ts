@@ -2,6 +2,7 @@ import {
   type BulkResult,
   expiredByAccepting,
   type IncomingRequest,
+  type SeatRequest,
 } from '@carpool/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +16,20 @@ export interface Outcome extends BulkResult {
   request: IncomingRequest;
 }
 
+export type HeldSeat = Pick<SeatRequest, 'id' | 'passenger' | 'trip'>;
+
 export interface Decisions {
   /** Asks first if that would make other requests expire. */
   accept: (requests: IncomingRequest[]) => Promise<void>;
   decline: (requests: IncomingRequest[], message?: string) => void;
   reopen: (requests: IncomingRequest[]) => void;
+  remove: (seat: HeldSeat, message: string) => void;
   /** What is being done to this request, while the server has yet to answer. */
   inFlight: (request: IncomingRequest) => Action | undefined;
   /** The requests whose decline is being given a reason. */
   declining: SheetSubject<IncomingRequest[]>;
+  /** The seat whose removal is being given one. */
+  removing: SheetSubject<HeldSeat>;
   /** The result for each of several. */
   outcomes: SheetSubject<Outcome[]>;
 }
@@ -47,6 +53,7 @@ export function useDecisions(
   const single = useRequestAction();
   const bulk = useBulkDecision();
   const declining = useSheetSubject<IncomingRequest[]>();
+  const removing = useSheetSubject<HeldSeat>();
   const outcomes = useSheetSubject<Outcome[]>();
   const [latest, setLatest] = useState<{ action: Action; ids: string[] }>();
 
@@ -101,11 +108,23 @@ export function useDecisions(
       decide('decline', requests, message);
     },
     reopen: (requests) => decide('reopen', requests),
+    remove({ id, passenger }, message) {
+      removing.close();
+      setLatest(undefined);
+      single.run(
+        { id, action: 'cancel', message },
+        {
+          onDone: () =>
+            showToast(t('requests.removed', { name: format.name(passenger) })),
+        },
+      );
+    },
     inFlight: ({ id }) =>
       (single.isPending || bulk.isPending) && latest?.ids.includes(id)
         ? latest.action
         : undefined,
     declining,
+    removing,
     outcomes,
   };
 }

@@ -1,11 +1,11 @@
 import { useSettings } from '../stores/settings.store';
-import { useOpenRequests } from './use-requests';
+import { usePendingRequests } from './use-requests';
 import { useStandingSeats } from './use-standing-seats';
 
 /** How many requests wait for the driver. Counting them also readies the inbox. */
 export function usePendingCount(): number {
   const isDriver = useSettings((settings) => settings.role === 'driver');
-  const requests = useOpenRequests('pending', isDriver);
+  const requests = usePendingRequests(isDriver);
   const weekly = useStandingSeats(
     { role: 'driver', status: 'pending' },
     isDriver,

@@ -8,7 +8,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { HAS_SERVER } from '../services/backend';
 import { useNow } from './use-now';
-import { useOpenRequests, useRequestHistory } from './use-requests';
+import { useDecidedRequests, usePendingRequests } from './use-requests';
 import { useStandingSeats } from './use-standing-seats';
 
 interface RequestInbox {
@@ -27,9 +27,9 @@ export function useRequestInbox(tab: RequestTab): RequestInbox {
   const isHistory = tab === 'history';
   const today = useNow().localDate;
   const queries = {
-    pending: useOpenRequests('pending'),
-    accepted: useOpenRequests('accepted', tab === 'accepted'),
-    history: useRequestHistory(isHistory),
+    pending: usePendingRequests(),
+    accepted: useDecidedRequests('accepted', tab === 'accepted'),
+    history: useDecidedRequests('history', isHistory),
   };
   const weekly = useStandingSeats({
     role: 'driver',

@@ -2,7 +2,9 @@ import type {
   BulkResult,
   IncomingRequest,
   RequestInput,
+  RequestTab,
   SeatRequest,
+  Trip,
   TripRider,
 } from '@carpool/common';
 import {
@@ -17,8 +19,8 @@ import {
   actOnRequests,
   type BulkDecision,
   cancelRequests,
-  fetchOpenRequests,
-  fetchRequestHistory,
+  fetchPendingRequests,
+  fetchRequestPage,
   fetchRiders,
   type PickupOrder,
   postRequest,
@@ -26,23 +28,37 @@ import {
   repeatRequest,
   type RequestDecision,
 } from '../services/requests-service';
+import { useSession } from '../stores/session.store';
+import { inAskingOrder } from '../utils/request-rows';
 import { type Paged, usePaged } from './use-paged';
 import { useWrite, type Write } from './use-write';
 
-/** Loaded whole, as grouping, counting and selecting all need every one. */
-export function useOpenRequests(
-  tab: 'pending' | 'accepted',
+/** Loaded whole: the count, Select all and the warning of who would lose out need every one. */
+export function usePendingRequests(
   enabled = true,
 ): UseQueryResult<IncomingRequest[]> {
   return useQuery({
-    queryKey: ['requests', tab],
-    queryFn: () => fetchOpenRequests(tab),
+    queryKey: ['requests', 'pending'],
+    queryFn: fetchPendingRequests,
     enabled,
   });
 }
 
-export function useRequestHistory(enabled: boolean): Paged<IncomingRequest> {
-  return usePaged(['requests', 'history'], fetchRequestHistory, { enabled });
+/** The pending requests on one of the reader's own trips, whoever asked first leading. */
+export function useWaitingFor(tripId: string): IncomingRequest[] {
+  const { data = [] } = usePendingRequests();
+  return inAskingOrder(data.filter((request) => request.tripId === tripId));
+}
+
+export function useDecidedRequests(
+  tab: Exclude<RequestTab, 'pending'>,
+  enabled: boolean,
+): Paged<IncomingRequest> {
+  return usePaged(
+    ['requests', tab],
+    (cursor) => fetchRequestPage(tab, cursor),
+    { enabled },
+  );
 }
 
 /** Confirmed riders in pickup order. Only the driver and those riders may ask. */
@@ -58,16 +74,36 @@ export function useTripRiders(
   });
 }
 
+/** A rider's trip shows their request at once, without waiting to reload. */
+function showOnTrip(queries: QueryClient, request: SeatRequest): void {
+  if (request.passengerId !== useSession.getState().user?.id) return;
+  queries.setQueryData<Trip>(
+    ['trips', 'one', request.tripId],
+    (trip) => trip && { ...trip, ...request.trip, myRequest: request },
+  );
+}
+
+function useAsking<Input>(
+  send: (input: Input, key: string) => Promise<SeatRequest>,
+): Write<Input, SeatRequest> {
+  const queries = useQueryClient();
+  return useWrite(async (input: Input, key) => {
+    const request = await send(input, key);
+    showOnTrip(queries, request);
+    return request;
+  }, RIDE_GROUPS);
+}
+
 export function useAskForSeats(): Write<
   RequestInput & { tripId: string },
   SeatRequest
 > {
-  return useWrite(postRequest, RIDE_GROUPS);
+  return useAsking(postRequest);
 }
 
 /** Takes the id of the earlier request. */
 export function useAskAgain(): Write<string, SeatRequest> {
-  return useWrite(repeatRequest, RIDE_GROUPS);
+  return useAsking(repeatRequest);
 }
 
 /** A decided card leaves at once, without waiting for the list to reload. */
@@ -85,6 +121,7 @@ export function useRequestAction(): Write<RequestDecision, SeatRequest> {
   return useWrite(async (decision: RequestDecision) => {
     const request = await actOnRequest(decision);
     dropDecided(queries, [request]);
+    showOnTrip(queries, request);
     return request;
   }, RIDE_GROUPS);
 }

@@ -7,6 +7,7 @@ import {
   type Page,
   type RequestAction,
   type RequestInput,
+  type RequestTab,
   type SeatRequest,
   type TripRider,
 } from '@carpool/common';
@@ -29,16 +30,15 @@ export interface PickupOrder {
   requestIds: string[];
 }
 
-export function fetchOpenRequests(
-  tab: 'pending' | 'accepted',
-): Promise<IncomingRequest[]> {
-  return api.getAll('/requests', { tab });
+export function fetchPendingRequests(): Promise<IncomingRequest[]> {
+  return api.getAll('/requests', { tab: 'pending' });
 }
 
-export function fetchRequestHistory(
+export function fetchRequestPage(
+  tab: RequestTab,
   cursor?: string,
 ): Promise<Page<IncomingRequest>> {
-  return api.get('/requests', { tab: 'history', cursor });
+  return api.get('/requests', { tab, cursor });
 }
 
 export function postRequest(

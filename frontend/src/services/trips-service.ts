@@ -13,7 +13,7 @@ export function fetchMyTrips(
   scope: TripScope,
   cursor?: string,
 ): Promise<Page<Trip>> {
-  return api.get('/trips', { scope, cursor });
+  return api.get('/trips', { scope, cursor, hideDaysOff: true });
 }
 
 export function fetchTrip(id: string): Promise<Trip> {

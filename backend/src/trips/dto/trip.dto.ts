@@ -1,5 +1,6 @@
 import {
   dateTimeField,
+  flagField,
   offerFields,
   type OfferInput,
   oneOf,
@@ -32,4 +33,6 @@ export class TripPatchDto extends PartialType(TripDto) {}
 
 export class MyTripsDto extends PageDto {
   @Parse(oneOf(TRIP_SCOPES), { optional: true }) scope: TripScope = 'upcoming';
+  /** Leaves out the trips that your own change to a schedule cancelled. */
+  @Parse(flagField, { optional: true }) hideDaysOff?: boolean;
 }

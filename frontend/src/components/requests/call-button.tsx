@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { showToast } from '../../services/toasts';
 import { Button } from '../ui/button';
+import { IconButton } from '../ui/icon-button';
 
 /** Shows only for someone who shares their number with the reader. */
 export function CallButton({
@@ -12,7 +13,7 @@ export function CallButton({
   kind = 'link',
 }: {
   person: Person;
-  kind?: 'link' | 'outline';
+  kind?: 'link' | 'outline' | 'icon';
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -22,13 +23,14 @@ export function CallButton({
     showToast(t('requests.cannotCall', { phone: `\u2066${phone}\u2069` }), {
       isError: true,
     });
-  return (
-    <Button
-      kind={kind}
-      icon="call-outline"
-      label={t('requests.call')}
-      name={t('requests.callNamed', { name: format.name(person) })}
-      onPress={() => void Linking.openURL(`tel:${phone}`).catch(showNumber)}
-    />
+  const button = {
+    icon: 'call-outline',
+    name: t('requests.callNamed', { name: format.name(person) }),
+    onPress: () => void Linking.openURL(`tel:${phone}`).catch(showNumber),
+  } as const;
+  return kind === 'icon' ? (
+    <IconButton {...button} colour="primary" />
+  ) : (
+    <Button {...button} kind={kind} label={t('requests.call')} />
   );
 }

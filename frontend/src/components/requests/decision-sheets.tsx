@@ -2,14 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Decisions, Outcome } from '../../hooks/use-decisions';
 import { useFormat } from '../../hooks/use-format';
-import { describeProblem } from '../../services/i18n';
+import { about, describeProblem } from '../../services/i18n';
+import {
+  DECLINE_REASONS,
+  removalReasonsOn,
+} from '../../services/quick-reasons';
 import { RequestStatusFact } from '../trips/statuses';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
 import { Column } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
-import { DECLINE_REASONS } from '../../services/quick-reasons';
 import { ReasonSheet } from './reason-sheet';
 import { Facts } from './request-facts';
 
@@ -76,6 +79,7 @@ function OutcomesSheet({ decisions }: { decisions: Decisions }): ReactElement {
         done: done.length,
         total: outcomes.length,
       })}
+      footer={<Button label={t('common.done')} onPress={close} />}
     >
       {declined.length > 0 && (
         <Button
@@ -87,9 +91,32 @@ function OutcomesSheet({ decisions }: { decisions: Decisions }): ReactElement {
         />
       )}
       <OutcomeRows outcomes={[...refused, ...done]} />
-      <Button label={t('common.done')} onPress={close} />
     </Sheet>
   );
+}
+
+function RemovalSheet({
+  decisions,
+}: {
+  decisions: Decisions;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const seat = decisions.removing.subject;
+  return seat ? (
+    <ReasonSheet
+      key={seat.id}
+      sheet={decisions.removing}
+      title={t('requests.removeNamed', { name: format.name(seat.passenger) })}
+      warning={t('requests.removeWarning', {
+        ...about(seat.passenger),
+        when: format.departure(seat.trip),
+      })}
+      reasons={removalReasonsOn(seat.trip)}
+      action={t('requests.remove')}
+      onSubmit={(message) => decisions.remove(seat, message)}
+    />
+  ) : null;
 }
 
 /** The sheets that `useDecisions` opens. */
@@ -116,6 +143,7 @@ export function DecisionSheets({
         action={t('requests.decline')}
         onSubmit={(message) => decisions.decline(requests, message)}
       />
+      <RemovalSheet decisions={decisions} />
       <OutcomesSheet decisions={decisions} />
     </>
   );

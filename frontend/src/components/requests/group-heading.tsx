@@ -32,7 +32,7 @@ export function GroupHeading({
     <Column gap="xs" testID="request-group" style={styles.heading}>
       <Row gap="none">
         {isByTrip ? (
-          <TripButton trip={trip} />
+          <TripButton trip={trip} isAwaited={first.status === 'pending'} />
         ) : (
           <RiderLine rider={passenger} />
         )}

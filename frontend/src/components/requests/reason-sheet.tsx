@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFieldsForm } from '../../hooks/use-fields-form';
+import type { QuickReason } from '../../services/quick-reasons';
 import { FormTextField } from '../form/text-field';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
 import { Sheet } from '../ui/sheet';
-import type { QuickReason } from '../../services/quick-reasons';
 
 interface Props {
   sheet: { isOpen: boolean; close: () => void };
@@ -36,7 +36,19 @@ export function ReasonSheet({
   );
   const message = useWatch({ control, name: 'message' });
   return (
-    <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={title}>
+    <Sheet
+      isOpen={sheet.isOpen}
+      onClose={sheet.close}
+      title={title}
+      footer={
+        <Button
+          writes
+          kind="danger"
+          label={action}
+          onPress={handleSubmit((values) => onSubmit(values.message))}
+        />
+      }
+    >
       {warning ? <AppText centred>{warning}</AppText> : null}
       <Row wrap>
         {reasons
@@ -61,12 +73,6 @@ export function ReasonSheet({
         name="message"
         label={t('requests.reason')}
         hint={t('requests.reasonHint')}
-      />
-      <Button
-        writes
-        kind="danger"
-        label={action}
-        onPress={handleSubmit((values) => onSubmit(values.message))}
       />
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import {
-  costShare,
-  DAY,
   freeSeats,
   type IncomingRequest,
-  MINUTE,
+  isStillAhead,
+  isTooLateToReopen,
+  shareWith,
 } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { useNow } from '../../hooks/use-now';
 import type { Selection } from '../../hooks/use-selection';
 import type { Grouping } from '../../utils/request-rows';
 import { RequestStatusFact } from '../trips/statuses';
+import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
 import { Column, Row } from '../ui/layout';
@@ -32,21 +33,24 @@ interface Props {
   selection?: Selection<IncomingRequest>;
 }
 
-const URGENT_WITHIN = 60 * MINUTE;
-
-function TimeLeftFact({ until }: { until: string }): ReactElement {
+/** It outlasts the toast's Undo, for as long as a decline can be taken back. */
+function UndoButton({
+  request,
+  decisions,
+}: Pick<Props, 'request' | 'decisions'>): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const left = Date.parse(until) - useNow().now;
-  const time =
-    left < DAY
-      ? format.duration(left / MINUTE)
-      : t('requests.days', { count: Math.floor(left / DAY) });
-  return (
-    <Fact
-      icon="hourglass-outline"
-      colour={left < URGENT_WITHIN ? 'pin' : undefined}
-      text={t('requests.timeLeft', { time })}
+  const { now } = useNow();
+  return isTooLateToReopen(
+    Date.parse(request.decidedAt as string),
+    now,
+  ) ? null : (
+    <Button
+      writes
+      kind="link"
+      icon="arrow-undo"
+      label={t('requests.undoDecline')}
+      busy={decisions.inFlight(request) === 'reopen'}
+      onPress={() => decisions.reopen([request])}
     />
   );
 }
@@ -64,17 +68,25 @@ export function RequestCard({
   const name = format.name(passenger);
   const isPending = request.status === 'pending';
   const fits = seats <= freeSeats(trip);
-  const share = format.money(costShare(trip.fuelCost, trip.seatsTaken + seats));
+  const share = format.money(shareWith(trip, seats));
   const accept = (): void => void decisions.accept([request]);
 
   const card = (
     <Card testID="request-card">
       <Row gap="none">
         {grouping === 'trip' ? (
-          <RiderLine rider={passenger} />
+          <RiderLine
+            rider={passenger}
+            onRemove={
+              !isPending && isStillAhead(request, trip)
+                ? () => decisions.removing.open(request)
+                : undefined
+            }
+          />
         ) : (
-          <TripButton trip={trip} />
+          <TripButton trip={trip} isAwaited={isPending} />
         )}
+        <CallButton kind="icon" person={passenger} />
         {isPending && selection && (
           <SelectBox
             name={grouping === 'trip' ? name : format.departure(trip)}
@@ -94,10 +106,8 @@ export function RequestCard({
           {request.standingSeatId && (
             <Fact icon="repeat" text={t('requests.regular')} />
           )}
-          {isPending ? (
-            <TimeLeftFact until={trip.departAt} />
-          ) : (
-            <RequestStatusFact request={request} />
+          {!isPending && (
+            <RequestStatusFact request={request} reader="driver" />
           )}
           {isPending &&
             (fits ? (
@@ -116,8 +126,13 @@ export function RequestCard({
         </Facts>
       </Column>
       <Words text={request.note} />
-      <Words text={request.message} />
-      <CallButton kind="outline" person={passenger} />
+      <Words
+        text={request.message}
+        isMine={request.reason !== 'rider_cancelled'}
+      />
+      {request.status === 'declined' && (
+        <UndoButton request={request} decisions={decisions} />
+      )}
       {isPending && (
         <DecisionButtons
           of={name}

@@ -1,6 +1,7 @@
 // The details that requests and standing seats show alike.
 import {
   chosenPickup,
+  type CircleName,
   distanceM,
   type Gender,
   type Point,
@@ -12,13 +13,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { about } from '../../services/i18n';
+import { inReadersLanguage } from '../../services/quick-reasons';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
 import { Fact } from '../ui/fact';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
-import { inReadersLanguage } from '../../services/quick-reasons';
 
 export function Facts({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -26,6 +27,22 @@ export function Facts({ children }: { children: ReactNode }): ReactElement {
       {children}
     </Row>
   );
+}
+
+/** What makes someone a colleague or a neighbour, not a stranger. */
+export function SharedCirclesFact({
+  circles = [],
+}: {
+  circles?: CircleName[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  return circles.length > 0 ? (
+    <Fact
+      icon="people-circle"
+      colour="success"
+      text={t('common.list', { items: circles.map(({ name }) => name) })}
+    />
+  ) : null;
 }
 
 export function TiesFacts({
@@ -36,19 +53,13 @@ export function TiesFacts({
   rider: { gender: Gender };
 }): ReactElement {
   const { t } = useTranslation();
-  const circles = sharedCircles.map(({ name }) => name);
   return (
     <Facts>
       <Fact
         icon="car-outline"
         text={t('requests.ridesTogether', { count: ridesTogether })}
       />
-      {circles.length > 0 && (
-        <Fact
-          icon="people-circle-outline"
-          text={t('common.list', { items: circles })}
-        />
-      )}
+      <SharedCirclesFact circles={sharedCircles} />
       {isTrusted && (
         <Fact
           icon="shield-checkmark"
@@ -72,7 +83,7 @@ export function PickupFact({
   const point = chosenPickup({ pickup }, route);
   const text = point
     ? t('requests.pickupAway', {
-        address: point.address,
+        address: format.address(point.address),
         distance: format.distance(distanceM(point, startOf(route))),
       })
     : t('requests.pickupAtStart');
@@ -80,13 +91,22 @@ export function PickupFact({
 }
 
 /** A person's own words, if there are any. */
-export function Words({ text }: { text?: string }): ReactElement | null {
+export function Words({
+  text,
+  isMine,
+}: {
+  text?: string;
+  isMine?: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
   const styles = useStyles();
   return text ? (
     <Row gap="xs" style={styles.bubble}>
       <Icon name="chatbubble-outline" size={16} colour="textSecondary" />
       <AppText variant="meta" colour="text">
-        {inReadersLanguage(text)}
+        {isMine
+          ? t('requests.youWrote', { words: inReadersLanguage(text) })
+          : inReadersLanguage(text)}
       </AppText>
     </Row>
   ) : null;

@@ -1,6 +1,8 @@
 import {
   costShare,
+  freeSeats,
   type ScheduleOffer,
+  shareWith,
   startOf,
   type Trip,
 } from '@carpool/common';
@@ -91,17 +93,30 @@ export function RequestSheet({
         ),
         date: format.date(weekly.endDate),
       })
-    : t('tripDetail.sheet.youPay', {
-        total: format.money(
-          seats * costShare(trip.fuelCost, trip.seatsTaken + seats),
-        ),
-      });
+    : t(
+        `tripDetail.sheet.${seats < freeSeats(trip) ? 'youPay' : 'youPayLast'}`,
+        {
+          total: format.money(seats * shareWith(trip, seats)),
+        },
+      );
 
   return (
     <Sheet
       isOpen={sheet.isOpen}
       onClose={sheet.close}
       title={t('tripDetail.requestSeat')}
+      footer={
+        <>
+          {' '}
+          <Fact icon="cash-outline" text={price} />
+          <Button
+            writes
+            label={t('tripDetail.sheet.send')}
+            busy={request.isSending}
+            onPress={request.send}
+          />
+        </>
+      }
     >
       {offer && (
         <ChoiceField<HowOften>
@@ -123,16 +138,18 @@ export function RequestSheet({
         />
       )}
       {weekly && <WeeklyFields offer={weekly} request={request} />}
-      <ChoiceField
-        label={t('tripDetail.sheet.seats')}
-        options={Array.from({ length: request.mostSeats }, (_, index) => ({
-          value: index + 1,
-          label: format.number(index + 1),
-        }))}
-        value={seats}
-        error={errors.seats?.message}
-        onChange={(count) => form.setValue('seats', count)}
-      />
+      {request.mostSeats > 1 && (
+        <ChoiceField
+          label={t('tripDetail.sheet.seats')}
+          options={Array.from({ length: request.mostSeats }, (_, index) => ({
+            value: index + 1,
+            label: format.number(index + 1),
+          }))}
+          value={seats}
+          error={errors.seats?.message}
+          onChange={(count) => form.setValue('seats', count)}
+        />
+      )}
       <PlaceField
         label={t('tripDetail.sheet.pickup')}
         hint={t('tripDetail.sheet.pickupHint')}
@@ -148,13 +165,6 @@ export function RequestSheet({
         control={form.control}
         name="note"
         label={t('tripDetail.sheet.note')}
-      />
-      <Fact icon="cash-outline" text={price} />
-      <Button
-        writes
-        label={t('tripDetail.sheet.send')}
-        busy={request.isSending}
-        onPress={request.send}
       />
     </Sheet>
   );

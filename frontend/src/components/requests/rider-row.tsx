@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { RequestStatusFact } from '../trips/statuses';
-import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
@@ -45,10 +44,9 @@ export function RiderRow({
   return (
     <>
       <Row gap="none">
-        <RiderLine rider={rider.passenger} />
+        <RiderLine rider={rider.passenger} onRemove={onRemove} />
       </Row>
       <PickupFact pickup={rider.pickup} route={trip} />
-      <Words text={rider.note} />
       <Facts>
         <Fact
           icon="person-outline"
@@ -59,17 +57,9 @@ export function RiderRow({
         )}
         {rider.status === 'pickedUp' && <RequestStatusFact request={rider} />}
       </Facts>
-      <Row wrap gap="s" style={{ rowGap: 0 }}>
+      <Words text={rider.note} />
+      <Row wrap gap="none">
         <CallButton person={rider.passenger} />
-        {onRemove && (
-          <Button
-            writes
-            kind="dangerLink"
-            label={t('requests.remove')}
-            name={t('requests.removeNamed', { name })}
-            onPress={onRemove}
-          />
-        )}
         {moves && (
           <Row gap="none" style={styles.arrows}>
             {arrow(

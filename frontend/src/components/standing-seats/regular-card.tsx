@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExpiryWarning } from '../../hooks/use-expiry-warning';
 import { useFormat } from '../../hooks/use-format';
-import { useOpenRequests } from '../../hooks/use-requests';
+import { usePendingRequests } from '../../hooks/use-requests';
 import { useStandingSeatAction } from '../../hooks/use-standing-seats';
 import { about } from '../../services/i18n';
 import { showToast } from '../../services/toasts';
@@ -37,7 +37,7 @@ export function RegularCard({ seat }: { seat: StandingSeat }): ReactElement {
   const { passenger, status, fullWeekdays } = seat;
   const name = format.name(passenger);
   const isPending = status === 'pending';
-  const waiting = useOpenRequests('pending', isPending).data ?? [];
+  const waiting = usePendingRequests(isPending).data ?? [];
   const confirmExpiry = useExpiryWarning();
 
   function act(action: keyof typeof DONE, message?: string): void {

@@ -1,6 +1,7 @@
-import { isOver, type RequestSummary, type Trip } from '@carpool/common';
+import { isStillAhead, type RequestSummary, type Trip } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
 import { useGiveUpSeat } from '../../hooks/use-give-up-seat';
 import { Facts, PickupFact, Words } from '../requests/request-facts';
 import { AppText } from '../ui/app-text';
@@ -24,10 +25,9 @@ export function MyRequestCard({
   isSeatFreed,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { giveUp, isPending } = useGiveUpSeat();
   const { status, standingSeatId } = request;
-  const mayCancel =
-    (status === 'pending' || status === 'accepted') && !isOver(trip);
   const cancelling =
     status === 'pending'
       ? 'cancelRequest'
@@ -41,15 +41,21 @@ export function MyRequestCard({
           {t('tripDetail.yourRequest')}
         </AppText>
         <Facts>
-          <RequestStatusFact request={request} />
+          <RequestStatusFact request={request} reader="rider" />
           <Fact
             icon="person-outline"
             text={t('common.seats', { count: request.seats })}
           />
         </Facts>
-        <Words text={request.message} />
         {status === 'pending' && (
-          <AppText variant="meta">{t('tripDetail.answerBy')}</AppText>
+          <AppText variant="meta">
+            {t(
+              trip.status === 'active'
+                ? 'tripDetail.answerByThoughStarted'
+                : 'tripDetail.answerBy',
+              { time: format.time(trip.localTime) },
+            )}
+          </AppText>
         )}
         {isSeatFreed && (
           <Fact
@@ -59,8 +65,13 @@ export function MyRequestCard({
           />
         )}
         {!request.reason && <PickupFact pickup={request.pickup} route={trip} />}
+        <Words isMine text={request.note} />
+        <Words
+          isMine={request.reason === 'rider_cancelled'}
+          text={request.message}
+        />
       </Column>
-      {mayCancel && (
+      {isStillAhead(request, trip) && (
         <Row>
           <Button
             writes

@@ -2,23 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { useMe } from '../../hooks/use-me';
 import { useTripRiders } from '../../hooks/use-requests';
 import { PersonActions } from '../trust/person-actions';
-import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { Column, Row } from '../ui/layout';
 import { PersonLine } from './person-line';
 
 interface Props {
   tripId: string;
-  title: string;
   isDriving?: boolean;
-  /** Keeps the card in view when no one else is aboard. */
-  children?: ReactNode;
+  /** What heads the list. */
+  children: ReactNode;
 }
 
 /** The other people in the car, for someone who is aboard. */
 export function RidersCard({
   tripId,
-  title,
   isDriving,
   children,
 }: Props): ReactElement | null {
@@ -26,14 +23,10 @@ export function RidersCard({
   const others = (useTripRiders(tripId).data ?? []).filter(
     ({ passenger }) => passenger.id !== myId,
   );
-  if (others.length === 0 && !children) return null;
+  if (others.length === 0 && !isDriving) return null;
   return (
     <Card testID="riders-card">
-      {others.length > 0 && (
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-      )}
+      {children}
       {others.map(({ id, passenger }) => (
         <Row key={id} gap="none">
           <Column grow>
@@ -42,7 +35,6 @@ export function RidersCard({
           <PersonActions person={passenger} canTrust={isDriving} />
         </Row>
       ))}
-      {children}
     </Card>
   );
 }

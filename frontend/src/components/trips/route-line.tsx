@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormat } from '../../hooks/use-format';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
@@ -9,15 +10,16 @@ export function RouteLine({
 }: {
   route: { fromAddress: string; toAddress: string };
 }): ReactElement {
+  const format = useFormat();
   return (
     <Column gap="xs">
       <Row>
         <Icon name="ellipse-outline" size={16} colour="route" />
-        <AppText grow>{route.fromAddress}</AppText>
+        <AppText grow>{format.address(route.fromAddress)}</AppText>
       </Row>
       <Row>
         <Icon name="location" size={16} colour="pin" />
-        <AppText grow>{route.toAddress}</AppText>
+        <AppText grow>{format.address(route.toAddress)}</AppText>
       </Row>
     </Column>
   );

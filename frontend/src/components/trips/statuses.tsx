@@ -25,29 +25,48 @@ const REQUEST_LOOKS: Record<RequestStatus, Look> = {
   expired: { icon: 'time-outline', colour: 'textSecondary' },
 };
 
+const OWN_DOING = { rider: 'rider_cancelled', driver: 'removed' } as const;
+
 export function TripStatusFact({
   status,
+  isLeftOut,
 }: {
   status: TripStatus;
+  /** The reader has no seat, so "On the way" would promise a car that isn't coming for them. */
+  isLeftOut?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  return <Fact {...TRIP_LOOKS[status]} text={t(`trips.status.${status}`)} />;
+  return isLeftOut && status === 'active' ? (
+    <Fact
+      icon="navigate-outline"
+      colour="textSecondary"
+      text={t('trips.alreadyStarted')}
+    />
+  ) : (
+    <Fact {...TRIP_LOOKS[status]} text={t(`trips.status.${status}`)} />
+  );
 }
 
 /** The status, and why if the request is closed. */
 export function RequestStatusFact({
   request,
+  reader,
 }: {
-  request: Pick<RequestSummary, 'status' | 'reason'>;
+  request: Pick<RequestSummary, 'status' | 'reason' | 'standingSeatId'>;
+  reader?: keyof typeof OWN_DOING;
 }): ReactElement {
   const { t } = useTranslation();
   const { status, reason } = request;
+  const isOwnDoing = reader !== undefined && reason === OWN_DOING[reader];
+  if (isOwnDoing && reader === 'rider' && request.standingSeatId) {
+    return <Fact {...REQUEST_LOOKS[status]} text={t('trips.skipped')} />;
+  }
   const word = t(`trips.requestStatus.${status}`);
   const text =
     reason && reason !== 'declined'
       ? t('common.dotted', {
           first: word,
-          second: t(`trips.requestReason.${reason}`),
+          second: t(`trips.requestReason.${isOwnDoing ? 'byYou' : reason}`),
         })
       : word;
   return <Fact {...REQUEST_LOOKS[status]} text={text} />;

@@ -1,6 +1,6 @@
 import {
   freeSeats,
-  holdsSeat,
+  isAboard,
   isOpenRequest,
   isOver,
   type Trip,
@@ -8,58 +8,71 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/use-format';
 import { useMe } from '../../hooks/use-me';
+import { useWaitingFor } from '../../hooks/use-requests';
 import { about } from '../../services/i18n';
-import { AppText } from '../ui/app-text';
+import { Facts, SharedCirclesFact } from '../requests/request-facts';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
-import { Row } from '../ui/layout';
 import { OfferFacts } from './offer-facts';
 import { PersonLine } from './person-line';
 import { RouteLine } from './route-line';
 import { RequestStatusFact, TripStatusFact } from './statuses';
+import { TripHeadline } from './trip-headline';
+
+function WaitingFact({ tripId }: { tripId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const count = useWaitingFor(tripId).length;
+  return count ? (
+    <Fact
+      icon="hourglass-outline"
+      colour="pin"
+      text={t('requests.waiting', { count })}
+    />
+  ) : null;
+}
 
 /** A trip in any list. It opens the live map for those aboard, else the details. */
 export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const { myRequest } = trip;
-  const isDriving = trip.driverId === useMe().id;
-  const isAboard =
-    isDriving || (myRequest !== undefined && holdsSeat(myRequest));
+  const myId = useMe().id;
+  const isDriving = trip.driverId === myId;
+  const isLeftOut = !isAboard(trip, myId);
   const isTurnedAway = myRequest !== undefined && !isOpenRequest(myRequest);
-  const showsSeats = !isOver(trip) && !isTurnedAway;
+  // Once a rider has their answer, what was on offer only lengthens the list.
+  const showsOffer =
+    !isOver(trip) && (!myRequest || myRequest.status === 'pending');
   // "Scheduled" beside "Declined" would read as a booking.
   const showsStatus =
     (isDriving || myRequest) && !(isTurnedAway && trip.status === 'scheduled');
   const open = (): void =>
     navigation.navigate(
-      isAboard && trip.status === 'active' ? 'ActiveTrip' : 'TripDetail',
+      !isLeftOut && trip.status === 'active' ? 'ActiveTrip' : 'TripDetail',
       { tripId: trip.id },
     );
 
   return (
     <Card onPress={open} testID="trip-card">
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <AppText variant="title">{format.departure(trip)}</AppText>
-        <AppText variant="title" colour="primary">
-          {format.money(isAboard ? trip.costShare : trip.costShareIfJoined)}
-        </AppText>
-      </Row>
+      <TripHeadline
+        trip={trip}
+        hasPrice={!isTurnedAway && trip.status !== 'cancelled'}
+      />
       <RouteLine route={trip} />
       {!isDriving && <PersonLine person={trip.driver} />}
-      <Row wrap gap="m" style={{ rowGap: 5 }}>
-        {showsStatus && <TripStatusFact status={trip.status} />}
-        {myRequest && <RequestStatusFact request={myRequest} />}
+      <Facts>
+        {showsStatus && (
+          <TripStatusFact status={trip.status} isLeftOut={isLeftOut} />
+        )}
+        {myRequest && <RequestStatusFact request={myRequest} reader="rider" />}
         {isDriving && (
           <Fact
             icon="car-outline"
             text={t('trips.youDrive', about(trip.driver))}
           />
         )}
-        {showsSeats && (
+        {showsOffer && (
           <Fact
             icon="people-outline"
             text={
@@ -72,8 +85,10 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
             }
           />
         )}
-        <OfferFacts trip={trip} />
-      </Row>
+        {isDriving && !isOver(trip) && <WaitingFact tripId={trip.id} />}
+        {showsOffer && <SharedCirclesFact circles={trip.sharedCircles} />}
+        {showsOffer && <OfferFacts trip={trip} />}
+      </Facts>
     </Card>
   );
 }

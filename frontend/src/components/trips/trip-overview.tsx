@@ -1,55 +1,39 @@
-import { freeSeats, holdsSeat, isOver, type Trip } from '@carpool/common';
+import { freeSeats, isAboard, isOver, type Trip } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
+import { useMe } from '../../hooks/use-me';
 import { Facts } from '../requests/request-facts';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
-import { Column, Row } from '../ui/layout';
+import { Column } from '../ui/layout';
 import { OfferFacts } from './offer-facts';
 import { RouteLine } from './route-line';
 import { TripStatusFact } from './statuses';
+import { TripHeadline } from './trip-headline';
 
 /** When, where, how much and how many seats. */
-export function TripOverview({
-  trip,
-  isDriving,
-}: {
-  trip: Trip;
-  isDriving: boolean;
-}): ReactElement {
+export function TripOverview({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { myRequest, seatsTaken: taken, seats } = trip;
-  const isAboard =
-    isDriving || (myRequest !== undefined && holdsSeat(myRequest));
+  const myId = useMe().id;
+  const { seatsTaken: taken, seats } = trip;
+  const isLeftOut = !isAboard(trip, myId);
+  const isCancelled = trip.status === 'cancelled';
   return (
     <Card testID="trip-overview">
-      <Row wrap style={[styles.top, { rowGap: 0 }]}>
-        <AppText variant="title">{format.departure(trip)}</AppText>
-        <Row gap="xs" style={styles.price}>
-          <AppText variant="title" colour="primary" testID="share">
-            {format.money(
-              isAboard || freeSeats(trip) === 0
-                ? trip.costShare
-                : trip.costShareIfJoined,
-            )}
-          </AppText>
-          <AppText variant="caption">{t('tripDetail.aSeat')}</AppText>
-        </Row>
-      </Row>
+      <TripHeadline trip={trip} hasPrice={!isCancelled} priceTestID="share" />
       <RouteLine route={trip} />
       <Facts>
-        <TripStatusFact status={trip.status} />
-        {!isOver(trip) && !isAboard && (
+        <TripStatusFact status={trip.status} isLeftOut={isLeftOut} />
+        {!isOver(trip) && isLeftOut && (
           <Fact
             icon="person-add-outline"
             text={t('trips.freeSeats', { count: freeSeats(trip) })}
           />
         )}
-        {isAboard && trip.status !== 'cancelled' && (
+        {!isLeftOut && !isCancelled && (
           <Fact
             icon="people-outline"
             text={t('trips.seatsTaken', { taken, seats })}
@@ -57,9 +41,16 @@ export function TripOverview({
         )}
         <OfferFacts trip={trip} />
       </Facts>
-      <AppText variant="meta">
-        {t('tripDetail.shareOf', { cost: format.money(trip.fuelCost) })}
-      </AppText>
+      {!isCancelled && (
+        <AppText variant="meta">
+          {t(
+            trip.driverId === myId
+              ? 'tripDetail.shareOfYours'
+              : 'tripDetail.shareOf',
+            { cost: format.money(trip.fuelCost) },
+          )}
+        </AppText>
+      )}
       {trip.notes ? (
         <Column gap="none">
           <AppText variant="meta" bold colour="heading">
@@ -71,8 +62,3 @@ export function TripOverview({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between' },
-  price: { alignItems: 'baseline' },
-});

@@ -32,6 +32,7 @@ export const trust = {
     owner_female: 'مسؤولة الدايرة',
     options: 'خيارات الدايرة',
     gone: 'الدايرة دي مبقتش من دوايرك',
+    offerRide: 'عرض رحلة على الدايرة',
     askOwner: 'إضافة عضو جديد بتكون بدعوة من مسؤول الدايرة.',
     remove: 'إزالة من الدايرة',
     removeQuestion: 'إزالة {{name}}؟',

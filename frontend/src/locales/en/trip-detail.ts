@@ -1,14 +1,18 @@
 export const tripDetail = {
   title: 'Trip details',
-  aSeat: 'a seat',
   shareOf: 'Fuel costs {{cost}}, shared with the driver. Pay outside the app.',
+  shareOfYours:
+    'Fuel costs {{cost}}, shared with your riders. They pay you outside the app.',
   notes: 'Notes',
   fellowRiders: 'Riding with you',
   yourRequest: 'Your request',
   yourPickup: 'Your pickup',
   answerBy: 'The driver has until departure to answer.',
+  answerByThoughStarted:
+    'The trip started without you. The driver can still accept you until {{time}}.',
   seatFreed: 'A seat is free again.',
   cancelledBecause: {
+    byYou: 'You cancelled this trip.',
     driver_cancelled: 'The driver cancelled this trip.',
     not_started: 'This trip was cancelled because it never started.',
     schedule_changed: 'This trip was cancelled when its schedule changed.',
@@ -18,7 +22,8 @@ export const tripDetail = {
   departed: 'This trip takes no more requests',
   requestSeat: 'Request seat',
   askAgain: 'Ask again',
-  askDifferently: 'Change the request',
+  askDifferently: 'Change it first',
+  askOnce: 'Ask for this trip alone',
   askWeekly: 'Ask for every week',
   openLive: 'Open the live map',
   cancelRequest: 'Cancel request',
@@ -45,6 +50,7 @@ export const tripDetail = {
     pickupHint: 'Within 2 km of the start.',
     note: 'Note for the driver (optional)',
     youPay: 'You would pay {{total}}, and less as others join.',
+    youPayLast: 'You would pay {{total}}.',
     youPayAtMost: 'You would pay up to {{total}} a trip, until {{date}}.',
     send: 'Send request',
   },

@@ -14,6 +14,7 @@ export const trips = {
     completed: 'Completed',
     cancelled: 'Cancelled',
   },
+  alreadyStarted: 'Already started',
   requestStatus: {
     pending: 'Waiting',
     accepted: 'Accepted',
@@ -23,6 +24,7 @@ export const trips = {
     expired: 'Expired',
   },
   requestReason: {
+    byYou: 'by you',
     rider_cancelled: 'by the rider',
     removed: 'by the driver',
     trip_cancelled: 'the trip was called off',
@@ -33,6 +35,9 @@ export const trips = {
     standing_seat_ended: 'the standing seat ended',
     unavailable: 'no longer available',
   },
+  skipped: 'You skipped this trip',
+  aSeat: 'a seat',
+  each: 'each',
   youDrive: 'You drive',
   seatsTaken: '{{taken}} of {{seats}} seats taken',
   freeSeats_zero: 'Full',

@@ -27,6 +27,7 @@ export const trust = {
     owner: 'Runs this circle',
     options: 'Circle options',
     gone: 'You are no longer in this circle',
+    offerRide: 'Offer a ride to this circle',
     askOwner: 'To add someone, ask whoever runs the circle for an invite.',
     remove: 'Remove from circle',
     removeQuestion: 'Remove {{name}}?',

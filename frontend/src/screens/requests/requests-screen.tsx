@@ -1,5 +1,4 @@
 import { REQUEST_TABS, type RequestTab } from '@carpool/common';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DecisionButtons } from '../../components/requests/decision-buttons';
@@ -8,10 +7,9 @@ import {
   GroupingChips,
   SelectAllButton,
 } from '../../components/requests/inbox-tools';
+import { NoRequests } from '../../components/requests/no-requests';
 import { RequestList } from '../../components/requests/request-list';
-import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
-import { EmptyState } from '../../components/ui/states';
 import { TextTabs } from '../../components/ui/text-tabs';
 import { useDecisions } from '../../hooks/use-decisions';
 import { usePendingCount } from '../../hooks/use-pending-count';
@@ -19,25 +17,6 @@ import { useRequestInbox } from '../../hooks/use-request-inbox';
 import { useSelection } from '../../hooks/use-selection';
 import { HAS_SERVER } from '../../services/backend';
 import { type Grouping, inAskingOrder } from '../../utils/request-rows';
-
-function NoRequests({ tab }: { tab: RequestTab }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="people-outline"
-      title={t(`requests.none.${tab}`)}
-      hint={t(`requests.noneHint.${tab}`)}
-    >
-      {tab === 'pending' && (
-        <Button
-          label={t('trips.offerRide')}
-          onPress={() => navigation.navigate('OfferRide')}
-        />
-      )}
-    </EmptyState>
-  );
-}
 
 export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -97,7 +76,9 @@ export function RequestsScreen(): ReactElement {
             <GroupingChips value={grouping} onChange={setGrouping} />
           ) : undefined
         }
-        empty={<NoRequests tab={tab} />}
+        empty={
+          <NoRequests tab={tab} onSeeAccepted={() => setTab('accepted')} />
+        }
       />
       <DecisionSheets decisions={decisions} />
     </Screen>

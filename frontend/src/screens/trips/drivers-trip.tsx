@@ -10,7 +10,7 @@ import { Card } from '../../components/ui/card';
 import { LinkRow } from '../../components/ui/link-row';
 import { useCancelTrip } from '../../hooks/use-cancel-trip';
 import { useIsOffline } from '../../hooks/use-is-offline';
-import { useOpenRequests } from '../../hooks/use-requests';
+import { useWaitingFor } from '../../hooks/use-requests';
 import { LiveMapButton, TripFrame } from './trip-frame';
 
 function TripMenu({ trip }: { trip: Trip }): ReactElement {
@@ -52,8 +52,7 @@ export function DriversTrip({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: tripId, status } = trip;
-  const pending = useOpenRequests('pending').data ?? [];
-  const waiting = pending.filter((request) => request.tripId === tripId).length;
+  const waiting = useWaitingFor(tripId).length;
   return (
     <TripFrame
       trip={trip}
@@ -65,9 +64,9 @@ export function DriversTrip({ trip }: { trip: Trip }): ReactElement {
         )
       }
     >
-      <TripOverview isDriving trip={trip} />
+      <TripOverview trip={trip} />
       {status !== 'cancelled' && (
-        <RidersCard isDriving tripId={tripId} title={t('requests.riders')}>
+        <RidersCard isDriving tripId={tripId}>
           <LinkRow
             icon="people-outline"
             colour={waiting ? 'pin' : undefined}

@@ -2,10 +2,10 @@ import {
   type AskOption,
   askOptionFor,
   chosenPickup,
-  holdsSeat,
+  isAboard,
+  mayAskWeekly,
   type ScheduleOffer,
   type Trip,
-  weekdaysWithRoom,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -18,9 +18,11 @@ import { DriverCard } from '../../components/trips/driver-card';
 import { MyRequestCard } from '../../components/trips/my-request-card';
 import { RidersCard } from '../../components/trips/riders-card';
 import { TripOverview } from '../../components/trips/trip-overview';
+import { AppText } from '../../components/ui/app-text';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
+import { Row } from '../../components/ui/layout';
 import { LinkRow } from '../../components/ui/link-row';
 import { useMe } from '../../hooks/use-me';
 import { useNow } from '../../hooks/use-now';
@@ -45,20 +47,22 @@ function AskAgainButtons({
       t(status === 'accepted' ? 'tripDetail.seated' : 'tripDetail.sent'),
     );
   return (
-    <>
+    <Row wrap>
       <Button
+        grow
+        writes
+        kind="outline"
+        label={t('tripDetail.askDifferently')}
+        onPress={onChange}
+      />
+      <Button
+        grow
         writes
         label={t('tripDetail.askAgain')}
         busy={isPending}
         onPress={() => run(requestId, { onDone })}
       />
-      <Button
-        writes
-        kind="link"
-        label={t('tripDetail.askDifferently')}
-        onPress={onChange}
-      />
-    </>
+    </Row>
   );
 }
 
@@ -87,14 +91,6 @@ function StandingSeatLink({
   );
 }
 
-function mayAskWeekly(offer: ScheduleOffer): boolean {
-  return (
-    offer.state === 'running' &&
-    !offer.myStandingSeat &&
-    weekdaysWithRoom(offer, 1).length > 0
-  );
-}
-
 /** Trip Detail for anyone but its driver. `isGone` is for a kept copy of a trip now hidden. */
 export function RidersTrip({
   trip,
@@ -112,12 +108,21 @@ export function RidersTrip({
   const option: AskOption = isGone ? 'closed' : askOptionFor(trip, now);
   const mayAskOnce = option === 'ask' || option === 'again';
   const weeklyOffer = offer && mayAskWeekly(offer) ? offer : undefined;
-  const isAboard = myRequest !== undefined && holdsSeat(myRequest);
+  const hasSeat = isAboard(trip, me.id);
 
   function footer(): ReactElement | undefined {
     const askOnce = (): void => sheet.open('once');
-    if (isAboard && trip.status === 'active')
+    if (hasSeat && trip.status === 'active')
       return <LiveMapButton tripId={trip.id} />;
+    if (option === 'ask' && offer?.myStandingSeat)
+      return (
+        <Button
+          writes
+          kind="outline"
+          label={t('tripDetail.askOnce')}
+          onPress={askOnce}
+        />
+      );
     if (option === 'ask')
       return (
         <Button writes label={t('tripDetail.requestSeat')} onPress={askOnce} />
@@ -152,7 +157,8 @@ export function RidersTrip({
       }
       footer={footer()}
     >
-      {isGone && <Banner text={t('tripDetail.gone')} />}
+      {isGone && !trip.reason && <Banner text={t('tripDetail.gone')} />}
+      <TripOverview trip={trip} />
       {myRequest && (
         <MyRequestCard
           trip={trip}
@@ -163,13 +169,13 @@ export function RidersTrip({
       {offer?.myStandingSeat && (
         <StandingSeatLink seat={offer.myStandingSeat} />
       )}
-      <TripOverview trip={trip} isDriving={false} />
       <DriverCard trip={trip} isDriving={false} />
-      {isAboard && (
-        <RidersCard
-          tripId={trip.id}
-          title={t('tripDetail.fellowRiders', about(me))}
-        />
+      {hasSeat && (
+        <RidersCard tripId={trip.id}>
+          <AppText role="heading" variant="title">
+            {t('tripDetail.fellowRiders', about(me))}
+          </AppText>
+        </RidersCard>
       )}
       <RequestSheet
         trip={trip}

@@ -7,6 +7,7 @@ import { SaveRouteButton } from '../../components/places/save-route-button';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
+import { useMe } from '../../hooks/use-me';
 
 interface Props {
   trip: Trip;
@@ -39,6 +40,11 @@ export function TripFrame({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const myId = useMe().id;
+  const reason =
+    trip.reason === 'driver_cancelled' && trip.driverId === myId
+      ? 'byYou'
+      : trip.reason;
   return (
     <Screen title={t('tripDetail.title')} footer={footer}>
       <RouteHero
@@ -55,11 +61,11 @@ export function TripFrame({
           ]
         }
       />
-      {trip.reason && (
+      {reason && (
         <Banner
           icon="close-circle-outline"
           colour="danger"
-          text={t(`tripDetail.cancelledBecause.${trip.reason}`)}
+          text={t(`tripDetail.cancelledBecause.${reason}`)}
         />
       )}
       {children}

@@ -8,11 +8,13 @@ import { InviteCard } from '../../components/trust/invite-card';
 import { MemberCard } from '../../components/trust/member-card';
 import { AppText } from '../../components/ui/app-text';
 import { Banner } from '../../components/ui/banner';
+import { Button } from '../../components/ui/button';
 import { Column } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
 import { EmptyState, PendingState } from '../../components/ui/states';
 import { useCircles, useMembers } from '../../hooks/use-circles';
+import { useSettings } from '../../stores/settings.store';
 import { SPACE } from '../../styles/tokens';
 import type { ScreenProps } from '../../utils/routes';
 
@@ -46,6 +48,24 @@ function Members({ circle }: { circle: Circle }): ReactElement {
   );
 }
 
+/** What a circle is for. For its owner, inviting stays the main action. */
+function RideButton({ circle }: { circle: Circle }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDriver = useSettings((settings) => settings.role === 'driver');
+  return (
+    <Button
+      kind={circle.inviteCode ? 'outline' : 'primary'}
+      label={t(isDriver ? 'trust.circles.offerRide' : 'trips.findRide')}
+      onPress={() =>
+        isDriver
+          ? navigation.navigate('OfferRide', { circleIds: [circle.id] })
+          : navigation.navigate('RouteSearch')
+      }
+    />
+  );
+}
+
 export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,6 +76,7 @@ export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
     <Screen
       fill
       title={circle.name}
+      footer={<RideButton circle={circle} />}
       actions={
         <CircleMenu circle={circle} onGone={() => navigation.goBack()} />
       }

@@ -2,6 +2,8 @@ import type { Circle } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CirclesOnlySwitch } from '../../components/profile/circles-only-switch';
 import { CircleNameSheet } from '../../components/trust/circle-name-sheet';
 import { CircleSummary } from '../../components/trust/circle-summary';
 import { Button } from '../../components/ui/button';
@@ -12,6 +14,7 @@ import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
 import { EmptyState } from '../../components/ui/states';
 import { useCircles } from '../../hooks/use-circles';
+import { SPACE } from '../../styles/tokens';
 
 export function CirclesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +50,15 @@ export function CirclesScreen(): ReactElement {
       <QueryList
         query={circles}
         items={circles.data}
+        header={
+          circles.data?.length ? (
+            <View style={styles.header}>
+              <Card>
+                <CirclesOnlySwitch />
+              </Card>
+            </View>
+          ) : undefined
+        }
         renderItem={(circle) => (
           <Card onPress={() => open(circle)}>
             <Row>
@@ -71,3 +83,5 @@ export function CirclesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginBottom: SPACE.l } });

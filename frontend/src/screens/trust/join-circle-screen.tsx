@@ -74,7 +74,10 @@ function JoinSteps({ linkedCode }: { linkedCode?: string }): ReactElement {
       <Button
         kind="link"
         label={t('trust.join.otherCode')}
-        onPress={() => setFound(undefined)}
+        onPress={() => {
+          form.reset({ inviteCode: '' });
+          setFound(undefined);
+        }}
       />
     </>
   ) : (

@@ -103,11 +103,11 @@ export class Memory {
         kind !== 'request_declined' ||
         !reopened.some(({ id }) => id === details.requestId),
     );
-    for (const { userId, tripId, kind } of outdatedNotices(ledger)) {
+    for (const { userId, kind, about } of outdatedNotices(ledger)) {
       for (const notice of this.notices) {
         if (
           notice.userId === userId &&
-          notice.tripId === tripId &&
+          notice.details.requestId === about.requestId &&
           notice.kind === kind
         )
           notice.readAt ??= ledger.now;

@@ -4,6 +4,7 @@ import {
   endTrip,
   findRides,
   isSuggestedTo,
+  isOwnDayOff,
   offerFields,
   presentMyTrip,
   presentTrip,
@@ -46,12 +47,16 @@ function change(call: Call, rule: (book: ScheduleBook) => TripRecord): Trip {
 export const tripRoutes: Routes = {
   'GET /trips': (call) => {
     const { memory, me } = call;
-    const { scope = 'upcoming' } = call.input<{ scope?: TripScope }>();
+    const { scope = 'upcoming', hideDaysOff } = call.input<{
+      scope?: TripScope;
+      hideDaysOff?: boolean;
+    }>();
     const items = [...memory.trips.values()]
       .map((trip) => sourceOf(call, trip))
       .filter(({ trip, myRequest }) => trip.driverId === me.id || myRequest)
       .map((source) => presentMyTrip(source, memory.now()))
       .filter((trip) => scopeOf(trip, memory.now()) === scope)
+      .filter((trip) => !(hideDaysOff && isOwnDayOff(trip, me.id)))
       .sort((a, b) => Date.parse(a.departAt) - Date.parse(b.departAt));
     return { items: scope === 'past' ? items.reverse() : items };
   },
