@@ -1,11 +1,13 @@
 import { notices } from '../src/locales/en/notices';
+import { learnAddresses } from '../src/services/addresses';
 import { i18n } from '../src/services/i18n';
 import { destinationOf } from '../src/services/notices/destination';
-import { wordNotice } from '../src/services/notices/wording';
+import { wordNotice, wordReminder } from '../src/services/notices/wording';
 import { useSettings } from '../src/stores/settings.store';
-import { MONA, noticeOf } from './support/rides';
+import { KARIM, MONA, noticeOf, tripOf } from './support/rides';
 
 const KINDS = Object.keys(notices.title);
+const CAR = tripOf().vehicle;
 const IDS = {
   scheduleId: 'schedule',
   standingSeatId: 'standing',
@@ -50,10 +52,47 @@ it('sums up a notice about many days', async () => {
     noticeOf({ kind: 'trip_changed', dates, changes: ['time', 'route'] }),
   );
   expect(lines.slice(1)).toEqual([
-    'Sun 10 Jan, Mon 11 Jan, Tue 12 Jan, Wed 13 Jan, and 2 more days, 7:30\u00a0AM',
+    '6 days from Sun 10 Jan to Sun 17 Jan, 7:30\u00a0AM',
     'Maadi → Smart Village',
     'Changed: the time, the route',
   ]);
+});
+
+it.each([
+  [
+    {
+      reason: 'day_skipped',
+      dates: ['2027-02-14', '2027-02-15', '2027-02-16'],
+    },
+    ['No ride with Karim', 'Sun 14 Feb to Tue 16 Feb'],
+  ],
+  [
+    { resumed: true, dates: ['2027-02-14', '2027-02-16'] },
+    ['Your ride with Karim is on again', 'Sun 14 Feb, Tue 16 Feb'],
+  ],
+  [
+    { changes: ['time'], localTime: '09:00' },
+    ['Karim now leaves at 9:00\u00a0AM'],
+  ],
+  [
+    { changes: ['vehicle'], car: CAR, plate: CAR },
+    [
+      'Karim is driving another car',
+      expect.stringMatching(/^Kia Rio · .*1234/),
+    ],
+  ],
+])('puts the news of %j in the title', async (details, expected) => {
+  const notice = { kind: 'schedule_changed', actor: KARIM, ...details };
+  expect(await inLanguage('en', notice)).toEqual(expected);
+});
+
+it('gives addresses in the reader’s language, in a notice and a reminder', async () => {
+  learnAddresses({ 'Dokki, Giza': { en: 'Dokki, Giza', ar: 'الدقي، الجيزة' } });
+  const ends = { fromAddress: 'Dokki, Giza' };
+  expect(await inLanguage('ar', noticeOf(ends))).toContain(
+    'الدقي، الجيزة ← Smart Village',
+  );
+  expect(wordReminder(tripOf(ends)).lines[0]).toContain('الدقي، الجيزة');
 });
 
 it('tells a regular of a new last day, and of the days that were not booked', async () => {
@@ -75,9 +114,8 @@ it('tells a regular which booked days a pause calls off, and which still run', a
     'en',
     noticeOf({ kind: 'schedule_changed', ...pause }),
   );
-  expect(lines[0]).toMatch(/^Called off by/);
-  expect(lines.slice(-3)).toEqual([
-    'The schedule is paused.',
+  expect(lines[0]).toBe('Karim paused your regular ride');
+  expect(lines.slice(-2)).toEqual([
     'Called off: Tue 12 Jan.',
     'Still on, as booked: Mon 11 Jan.',
   ]);

@@ -53,7 +53,9 @@ export interface NoticeDetails {
   /** A schedule's new last day. */
   endDate?: LocalDate;
   changes?: TripChange[];
+  /** Of the new car. */
   plate?: Plate;
+  car?: { make: string; model: string };
   reason?: ProblemCode | 'not_started';
   /** The actor's own words. */
   message?: string;

@@ -140,6 +140,7 @@ function newsOfEdit(
     ...times,
     changes: named.length > 0 ? named : undefined,
     plate: newCar && toPlate(newCar),
+    car: newCar && { make: newCar.make, model: newCar.model },
     endDate: changed(({ endDate }) => endDate)?.after.endDate,
     reason: active === false ? 'schedule_paused' : undefined,
     resumed: active || undefined,

@@ -1,6 +1,7 @@
 // Notices and reminders in the user's language. Dates are written out, as the words may be read days later.
 import {
   callsTripsOff,
+  daysBetween,
   formatPlate,
   type LocalDate,
   type Notice,
@@ -9,11 +10,12 @@ import {
   type Trip,
 } from '@carpool/common';
 import { useSettings } from '../../stores/settings.store';
-import { formatDate, formatTime } from '../../utils/format';
+import { carName, formatDate, formatTime } from '../../utils/format';
+import { formatRoute } from '../addresses';
 import { about, i18n } from '../i18n';
 import { inReadersLanguage } from '../quick-reasons';
 
-const DATES_NAMED = 4;
+const DATES_NAMED = 3;
 
 export interface Wording {
   title: string;
@@ -31,11 +33,17 @@ function unbroken(plate: Plate): string {
   return formatPlate(plate, language).replace(/ /g, '\u00a0');
 }
 
+/** A few days by name, a run by its ends, and many with gaps by their number too. */
 function dayList(dates: LocalDate[]): string {
-  const items = dates.slice(0, DATES_NAMED).map(day);
-  const count = dates.length - items.length;
-  if (count) items.push(i18n.t('notices.moreDays', { count }));
-  return i18n.t('common.list', { items });
+  const [first, last] = [dates[0], dates.at(-1)] as [LocalDate, LocalDate];
+  const count = dates.length;
+  const ends = { from: day(first), to: day(last) };
+  if (count > 2 && daysBetween(first, last) === count - 1) {
+    return i18n.t('notices.dayRun', ends);
+  }
+  return count > DATES_NAMED
+    ? i18n.t('notices.daysBetween', { count, ...ends })
+    : i18n.t('common.list', { items: dates.map(day) });
 }
 
 function daysOf({ dates, localDate }: NoticeDetails): string | undefined {
@@ -57,22 +65,19 @@ function routeLine({
   fromAddress,
   toAddress,
 }: NoticeDetails): string | undefined {
-  return (
-    fromAddress && i18n.t('common.route', { from: fromAddress, to: toAddress })
-  );
+  return fromAddress && toAddress && formatRoute({ fromAddress, toAddress });
 }
 
-function changesLine({
-  changes = [],
-  plate,
-}: NoticeDetails): string | undefined {
-  if (changes.length === 0) return undefined;
-  const items = changes.map((change) =>
-    change === 'vehicle' && plate
-      ? i18n.t('notices.changedCar', { plate: unbroken(plate) })
-      : i18n.t(`notices.changed.${change}`),
-  );
-  return i18n.t('notices.changes', { items });
+function changesLine({ changes = [] }: NoticeDetails): string | undefined {
+  const items = changes.map((change) => i18n.t(`notices.changed.${change}`));
+  return items.length ? i18n.t('notices.changes', { items }) : undefined;
+}
+
+function carLine({ car, plate }: NoticeDetails): string | undefined {
+  if (!plate) return undefined;
+  return car
+    ? i18n.t('common.dotted', { first: carName(car), second: unbroken(plate) })
+    : i18n.t('notices.plate', { plate: unbroken(plate) });
 }
 
 function endLine({ endDate }: NoticeDetails): string | undefined {
@@ -107,18 +112,35 @@ function reasonLine({ reason }: NoticeDetails): string | undefined {
   return said && i18n.t(`notices.reason.${said}`);
 }
 
-function titleOf(notice: Notice): string {
-  const { kind, actor, reason, localDate, circleName } = notice;
+type Headline = 'noRide' | 'paused' | 'resumed' | 'newTime' | 'newCar';
+
+/** The one thing that a change comes to, where it is one. It then takes the title. */
+function headlineOf(notice: Notice): Headline | undefined {
+  const { kind, reason, changes = [], localTime, resumed } = notice;
+  if (kind === 'trip_cancelled') {
+    return reason === 'day_skipped' ? 'noRide' : undefined;
+  }
+  if (kind !== 'trip_changed' && kind !== 'schedule_changed') return undefined;
+  if (callsTripsOff(notice))
+    return reason === 'day_skipped' ? 'noRide' : 'paused';
+  if (resumed) return 'resumed';
+  if (changes.join() === 'time' && localTime) return 'newTime';
+  return changes.join() === 'vehicle' ? 'newCar' : undefined;
+}
+
+function titleOf(notice: Notice, headline: Headline | undefined): string {
+  const { kind, actor, reason, localDate, localTime, circleName } = notice;
   if (reason === 'unavailable' && kind !== 'standing_seat_unbooked') {
     return i18n.t('notices.unavailable');
   }
   if (reason === 'not_started') return i18n.t('notices.neverStarted');
   return i18n.t(
-    `notices.title.${callsTripsOff(notice) ? 'trip_cancelled' : kind}`,
+    headline ? `notices.headline.${headline}` : `notices.title.${kind}`,
     {
       ...about(actor),
       name: actor?.displayName || i18n.t('common.deletedAccount'),
       day: localDate && day(localDate),
+      time: localTime && formatTime(localTime, useSettings.getState().language),
       circleName,
     },
   );
@@ -143,15 +165,18 @@ function present(lines: (string | undefined)[]): string[] {
 
 export function wordNotice(notice: Notice): Wording {
   const { message } = notice;
+  const headline = headlineOf(notice);
+  const isNamed = headline === 'newTime' || headline === 'newCar';
   return {
-    title: titleOf(notice),
+    title: titleOf(notice, headline),
     lines: present([
-      whenLine(notice),
+      headline === 'newTime' ? daysOf(notice) : whenLine(notice),
       routeLine(notice),
-      changesLine(notice),
+      isNamed ? undefined : changesLine(notice),
+      carLine(notice),
       endLine(notice),
-      reasonLine(notice),
-      notice.resumed ? i18n.t('notices.resumed') : undefined,
+      headline ? undefined : reasonLine(notice),
+      notice.resumed && !headline ? i18n.t('notices.resumed') : undefined,
       daysLine('cancelled', notice.cancelledDates),
       daysLine('kept', notice.keptDates),
       daysLine('unbooked', notice.unbookedDates),
@@ -170,14 +195,11 @@ export function wordReminder(trip: Trip): Wording {
       time: formatTime(trip.localTime, language),
     }),
     lines: present([
-      routeLine({ fromAddress: trip.fromAddress, toAddress: trip.toAddress }),
+      formatRoute(trip),
       myRequest
-        ? i18n.t('notices.reminder.with', {
-            name: driver.displayName,
-            car: `${vehicle.make} ${vehicle.model}`,
-            plate: unbroken(vehicle),
-          })
+        ? i18n.t('notices.reminder.with', { name: driver.displayName })
         : i18n.t('trips.seatsTaken', { taken: seatsTaken, seats: trip.seats }),
+      myRequest && carLine({ car: vehicle, plate: vehicle }),
     ]),
   };
 }
