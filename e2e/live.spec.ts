@@ -81,12 +81,13 @@ test('acceptance 9: the passenger sees the driver move, and nobody else does', a
   await button(sheet(car), 'End trip').click();
   await expect(text(car, 'This trip has ended')).toBeVisible();
   await expect(text(waiting, 'This trip has ended')).toBeVisible();
+  await expect(byTestId(waiting, 'payment')).toContainText('60 EGP');
   expect((await rider.ok.get('/me')).tripsCompleted).toBe(1);
   expect(overheard).toEqual([]);
   spy.disconnect();
 });
 
-test('pings resume unaided after a restart and a failed handshake, until the rider cancels', async ({
+test('pings are dropped in a break, and resume unaided after a restart and a failed handshake, until the rider cancels', async ({
   server,
   open,
 }) => {
@@ -97,9 +98,20 @@ test('pings resume unaided after a restart and a failed handshake, until the rid
   await openTripIn(waiting, 'Active');
   await expect(text(waiting, 'Your pickup at Maadi')).toBeVisible();
 
+  await openTripIn(car, 'Active');
+
   await server.close();
+  await expect(text(car, 'Reconnecting…')).toBeVisible();
+  for (const metres of [5000, 3000]) {
+    await car.context().setGeolocation(north(metres));
+    await expectMarkerAt(car, driver, metres);
+  }
   const restarted = await createApp(server.config, server.clock);
   await restarted.init();
+  const latitudes = [];
+  restarted.get(Broadcaster).server.on('connection', (socket) => {
+    socket.on('ping', ({ lat }) => latitudes.push(lat));
+  });
   const turnedAway = new Set();
   restarted.get(Broadcaster).server.use(({ data }, next) => {
     next(
@@ -122,6 +134,8 @@ test('pings resume unaided after a restart and a failed handshake, until the rid
     );
   }).toPass();
   expect(turnedAway.size).toBe(2);
+  expect(Math.max(...latitudes)).toBeLessThan(north(3001).latitude);
+  await expect(text(car, 'Reconnecting…')).toHaveCount(0);
 
   await button(waiting, 'Cancel').click();
   await button(sheet(waiting), 'Cancel seat').click();

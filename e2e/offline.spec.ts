@@ -77,7 +77,7 @@ test('lists that were never opened are readable after a cold start with no netwo
   await tab(page, 'Past').click();
   await expect(byTestId(page, 'trip-card')).toContainText('Completed');
   await tab(page, 'Active').click();
-  await expect(text(page, 'No trips yet')).toBeVisible();
+  await expect(text(page, 'No trip under way')).toBeVisible();
   await tab(page, 'Saved').click();
   await expect(text(page, /Office/).first()).toBeVisible();
   await tab(page, 'Settings').click();
@@ -115,6 +115,6 @@ test('nothing of one account shows to the next on the same phone', async ({
   await button(page, 'Back').click();
   await tab(page, 'My Trips').click();
   await tab(page, 'Active').click();
-  await expect(text(page, 'No trips yet')).toBeVisible();
+  await expect(text(page, 'No trip under way')).toBeVisible();
   expect(await storageOf(page)).not.toMatch(/Karim|Mona|Maadi/);
 });

@@ -8,6 +8,7 @@ import {
   signUp,
   tab,
   text,
+  toast,
 } from '../support/app.ts';
 import { bookedTrip, locatedAt, openTripIn } from '../support/live.ts';
 import { drawnMap, marker } from '../support/map.ts';
@@ -23,9 +24,16 @@ const NAMES = {
   ar: ['كريم عادل', 'منى عبد الرحمن الشناوي', 'هاني', 'ميدان فيكتوريا'],
 };
 
+const REASON = {
+  en: 'Sorry, taking my son to school',
+  ar: 'معلش، هوصّل ابني المدرسة',
+};
+// As search gives them, so that each reader sees them in their own language.
+const ENDS = { fromAddress: 'Maadi, Cairo', toAddress: 'Smart Village, Giza' };
+
 tour('trip day', async ({ server, open, t, stop, language }) => {
   const names = NAMES[language];
-  const { driver, rider, trip, start } = await bookedTrip(server, names);
+  const { driver, rider, trip, start } = await bookedTrip(server, names, ENDS);
   const second = await signUp(server, {
     displayName: names[2],
     gender: 'male',
@@ -45,9 +53,11 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
   await stop(waiting, 'inbox-empty');
   await driver.ok.patch(`/trips/${trip.id}`, { departAt: '2027-01-10T07:35' });
   const later = await rider.ask(
-    await driver.publish({ departAt: '2027-01-11T07:30' }),
+    await driver.publish({ ...ENDS, departAt: '2027-01-11T07:30' }),
   );
-  await driver.ok.post(`/requests/${later.id}/decline`, { message: names[3] });
+  await driver.ok.post(`/requests/${later.id}/decline`, {
+    message: REASON[language],
+  });
   await expect(byTestId(waiting, 'notice')).toHaveCount(2);
   await stop(waiting, 'inbox');
   await waiting.addInitScript(() =>
@@ -84,18 +94,44 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
     button(waiting, t('live.settings.browser.action')),
   ).toBeVisible();
   await stop(waiting, 'location-prompt');
-  await waiting.close();
+  await button(sheet(waiting), t('common.notNow')).click();
+  await button(waiting, t('live.cancel')).click();
+  await expect(text(waiting, t('live.cancelTitle'))).toBeVisible();
+  await stop(waiting, 'active-trip-cancel');
+  await button(sheet(waiting), t('common.notNow')).click();
+  await waiting.context().setOffline(true);
+  await text(waiting, t('live.cutOff')).scrollIntoViewIfNeeded();
+  await stop(waiting, 'active-trip-offline');
+  await waiting.context().setOffline(false);
 
   await driver.ok.post(`/requests/${id}/pickup`);
-  const car = await open(driver, { role: 'driver', ...locatedAt(-3000) });
-  await openTripIn(car, t('trips.scope.active'), myTrips);
+  const car = await open(driver, {
+    role: 'driver',
+    ...locatedAt(-3000),
+    permissions: [],
+  });
+  await tab(car, myTrips).click();
+  await expect(text(car, t('trips.status.active'))).toBeVisible();
+  await stop(car, 'my-trips-active');
+  await byTestId(car, 'trip-card').last().click();
+  await expect(button(car, t('live.allowLocation'))).toBeVisible();
+  await drawnMap(car);
+  await stop(car, 'active-trip-unshared');
+  await car.context().grantPermissions(['geolocation']);
+  await button(car, t('live.allowLocation')).click();
   await expect(marker(car, driver.id)).toBeVisible();
   await drawnMap(car);
   await stop(car, 'active-trip-driver');
+  await car.route('**/pickup', (call) => call.abort());
+  await button(byTestId(car, 'pickup-row'), /./).first().click();
+  await expect(toast(car)).toBeVisible();
+  await stop(car, 'toast-retry');
   await button(car, t('live.end')).click();
   await expect(text(car, t('live.endTitle'))).toBeVisible();
   await stop(car, 'active-trip-end');
   await button(sheet(car), t('live.end')).click();
   await expect(text(car, t('live.over.completed'))).toBeVisible();
   await stop(car, 'active-trip-ended');
+  await expect(byTestId(waiting, 'payment')).toBeVisible();
+  await stop(waiting, 'active-trip-ended-rider');
 });

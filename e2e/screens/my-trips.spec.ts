@@ -1,4 +1,12 @@
-import { expect, signUp, signUpDriver, tab, text } from '../support/app.ts';
+import { Broadcaster } from '../../backend/dist/core/broadcaster.js';
+import {
+  button,
+  expect,
+  signUp,
+  signUpDriver,
+  tab,
+  text,
+} from '../support/app.ts';
 import { tour } from '../support/tour.ts';
 
 tour('My Trips', async ({ server, open, t, stop }) => {
@@ -17,10 +25,39 @@ tour('My Trips', async ({ server, open, t, stop }) => {
   await expect(text(page, t('trips.requestStatus.declined'))).toBeVisible();
   await stop(page, 'my-trips');
   await tab(page, t('trips.scope.past')).click();
-  await expect(text(page, t('trips.none'))).toBeVisible();
+  await expect(text(page, t('live.noTrips.past'))).toBeVisible();
   await stop(page, 'my-trips-empty');
   await tab(page, t('trips.scope.upcoming')).click();
   await page.context().setOffline(true);
   await expect(text(page, t('common.offline'))).toBeVisible();
   await stop(page, 'offline');
+
+  // The phone has a signal again, and the server does not answer.
+  const { server: sockets } = server.app.get(Broadcaster);
+  sockets.use((_, next) => next(new Error('service_unavailable')));
+  sockets.disconnectSockets();
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (call) => call.abort(),
+  );
+  await page.context().setOffline(false);
+  await page.reload();
+  await tab(page, t('common.tabs.MyTrips')).click();
+  await expect(text(page, t('common.reconnecting'))).toBeVisible();
+  await expect(text(page, t('common.outdated'))).toBeVisible();
+  await stop(page, 'list-outdated');
+
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.endsWith(':queries')) localStorage.removeItem(key);
+    }
+  });
+  await page.reload();
+  await tab(page, t('common.tabs.MyTrips')).click();
+  await expect(text(page, t('common.unreachable'))).toBeVisible();
+  await stop(page, 'list-failed');
+  await page.context().setOffline(true);
+  await button(page, t('common.retry')).click();
+  await expect(text(page, t('common.needsConnection'))).toBeVisible();
+  await stop(page, 'list-offline');
 });

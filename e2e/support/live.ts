@@ -14,11 +14,15 @@ export const locatedAt = (metres: number) => ({
 });
 
 /** Karim's 07:30 trip with Mona seated, at a time when it may start. */
-export async function bookedTrip(server, names = ['Karim', 'Mona']) {
+export async function bookedTrip(
+  server,
+  names = ['Karim', 'Mona'],
+  offer = {},
+) {
   server.clock.set('2027-01-10T07:10');
   const driver = await signUpDriver(server, { displayName: names[0] });
   const rider = await signUp(server, { displayName: names[1] });
-  const trip = await driver.publish();
+  const trip = await driver.publish(offer);
   const seat = await driver.seat(rider, trip);
   const start = () => driver.ok.post(`/trips/${trip.id}/start`);
   return { driver, rider, trip, seat, start };

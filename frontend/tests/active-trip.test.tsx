@@ -17,8 +17,14 @@ jest.mock('../src/components/ui/screen', () => ({
   Screen: jest.fn(jest.requireActual('../src/components/ui/screen').Screen),
 }));
 
-const carMarker = () =>
-  RouteMap.mock.lastCall[0].markers.find(({ id }) => id === KARIM.id);
+const markers = () => RouteMap.mock.lastCall[0].markers;
+const carMarker = () => markers().find(({ id }) => id === KARIM.id);
+const seatOf = (id, status) => ({
+  ...SEAT,
+  id,
+  status,
+  passenger: { ...MONA, id, displayName: id },
+});
 
 it('opens from the notification that launched the app, and a ping redraws the marker but not the screen', async () => {
   jest.useFakeTimers({ now: NOW });
@@ -27,7 +33,9 @@ it('opens from the notification that launched the app, and a ping redraws the ma
   server.replies = {
     '/trips/trip': trip,
     '/trips?active': { items: [trip] },
-    '/trips/trip/riders': { items: [SEAT] },
+    '/trips/trip/riders': {
+      items: [SEAT, seatOf('Hana', 'accepted'), seatOf('Nour', 'pickedUp')],
+    },
   };
   const destination = { name: 'ActiveTrip', params: { tripId: 'trip' } };
   phone.lastTap = {
@@ -47,6 +55,23 @@ it('opens from the notification that launched the app, and a ping redraws the ma
   }
   expect(screen.getByText('In about 3 min')).toBeOnTheScreen();
   expect(frame.Screen).not.toHaveBeenCalled();
+
+  for (const userId of [MONA.id, 'Hana', 'Nour']) {
+    await act(() =>
+      server.emit('ping', { tripId: 'trip', userId, ...north(10), ts: 0 }),
+    );
+  }
+  // Two who wait at one spot share its markers, and one in the car has none.
+  expect(
+    markers().map(
+      ({ icon, character, caption }) => caption ?? character ?? icon,
+    ),
+  ).toEqual(['flag', '1+', 'Mona +1', 'car-sport']);
+
+  await act(() => server.emit('connect_error'));
+  expect(screen.queryByText(/In about/)).toBeNull();
+  await act(() => server.emit('connect'));
+  expect(screen.getByText('In about 3 min')).toBeOnTheScreen();
 
   await wait(59_000);
   expect(carMarker().stale).toBe(false);

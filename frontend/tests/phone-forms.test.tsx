@@ -1,6 +1,10 @@
 import { PortalProvider } from '@gorhom/portal';
-import { render, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, Platform } from 'react-native';
+import { DateTimeField } from '../src/components/form/date-time-field';
 import { TextField } from '../src/components/form/text-field';
 import { AppText } from '../src/components/ui/app-text';
 import { Sheet } from '../src/components/ui/sheet';
@@ -22,6 +26,39 @@ it('puts the screen’s keyboard away when a sheet opens', async () => {
   await screen.rerender(form(true));
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  [
+    'date',
+    '2027-01-10',
+    { min: '2027-01-09', max: '2027-02-01' },
+    '2027-01-31',
+  ],
+  ['time', '07:30', {}, '23:55'],
+])(
+  'picks a %s on the phone’s own clock, whatever its zone',
+  async (mode, value, range, picked) => {
+    const onChange = jest.fn();
+    await render(
+      <PortalProvider>
+        <DateTimeField label="When" {...{ mode, value, onChange }} {...range} />
+      </PortalProvider>,
+    );
+    await fireEvent.press(screen.getByHintText('When'));
+    const picker =
+      Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open;
+    const [given] = picker.mock.lastCall;
+    const { value: shown, minimumDate, maximumDate } = given;
+    expect([
+      given.mode,
+      minimumDate?.getDate(),
+      maximumDate?.getDate(),
+    ]).toEqual(mode === 'date' ? [mode, 9, 1] : [mode, undefined, undefined]);
+    expect(String(shown)).toContain(mode === 'date' ? 'Jan 10 2027' : '07:30');
+    given.onValueChange({}, new Date(2027, 0, 31, 23, 55));
+    expect(onChange).toHaveBeenCalledWith(picked);
+  },
+);
 
 // React Native's native code mirrors a text's `left`, but takes an input's as it is.
 it('aligns Arabic texts and inputs to the right, and a phone number to the left', async () => {

@@ -7,6 +7,7 @@ import { readPermissions } from '../src/services/device/permissions';
 import { setSharing } from '../src/services/live/sharing';
 import { forgetSession, saveSession } from '../src/services/saved-session';
 import { startApp } from '../src/services/start-app';
+import { tokenStore } from '../src/services/token-store';
 import { useSession } from '../src/stores/session.store';
 import { useSettings } from '../src/stores/settings.store';
 import { server } from './support/fake-server';
@@ -65,6 +66,12 @@ beforeEach(async () => {
   server.reset();
   useSettings.setState({ wantsNotifications: true });
   await readPermissions();
+});
+
+it('can read its token while the phone is locked', async () => {
+  await saveSession('token', MONA);
+  phone.isLocked = true;
+  expect(await tokenStore.read()).toBe('token');
 });
 
 describe('sharing', () => {
@@ -148,7 +155,8 @@ describe('the lock screen', () => {
     expect(phone.liveStatus.props).toMatchObject({
       status: 'On the way',
       next: 'Pick up Mona at Maadi',
-      eta: '3 min',
+      time: '7:13\u00a0AM',
+      eta: 'ETA 7:13\u00a0AM',
       seats: '1 of 3 seats taken',
     });
     serve([tripOf()], [{ ...SEAT, status: 'pickedUp' }]);
@@ -172,13 +180,14 @@ describe('the lock screen', () => {
       speed: 13,
       ts: 0,
     });
-    expect(phone.liveStatus.props.eta).toBe('3 min');
+    expect(phone.liveStatus.props.time).toBe('7:13\u00a0AM');
     await wait(MINUTE);
     expect(phone.liveStatus.props.eta).toBe('');
   });
 
   it('has a layout that runs on nothing but the widget runtime’s globals', async () => {
     await signInOnTrip(KARIM);
+    await moveTo(1800, 13);
     const { layout, props } = phone.liveStatus;
     const kit = Platform.OS === 'ios' ? 'swift-ui' : 'jetpack-compose';
     const element = (type, { children }) => ({
@@ -192,11 +201,15 @@ describe('the lock screen', () => {
       _jsxs: element,
     };
     const run = runInNewContext(`(${layout})`, globals);
-    const drawn = JSON.stringify(run(props, { colorScheme: 'dark' }));
-    for (const words of [props.status, props.next, props.seats]) {
-      expect(drawn).toContain(words);
+    for (const isRtl of [false, true]) {
+      const drawn = JSON.stringify(
+        run({ ...props, isRtl }, { colorScheme: 'dark' }),
+      );
+      for (const words of [props.status, props.next, props.time, props.seats]) {
+        expect(drawn).toContain(words);
+      }
+      expect(drawn).not.toContain('"isKnown":false');
     }
-    expect(drawn).not.toContain('"isKnown":false');
   });
 });
 

@@ -19,18 +19,25 @@ export function useNotificationsOn(): boolean {
   return isWanted && permission === 'granted';
 }
 
+export function useMayRemindLate(): boolean {
+  const isExact = usePermissions(({ remindsOnTime }) => remindsOnTime);
+  return useNotificationsOn() && isExact === false;
+}
+
 /** Keeps a reminder waiting for each booked departure. */
 export function useDepartureReminders(): void {
   const { id } = useMe();
   const upcoming = useMyTrips('upcoming').data;
   const isOn = useNotificationsOn();
+  // Android keeps an alarm as inexact as it was set.
+  const isExact = usePermissions(({ remindsOnTime }) => remindsOnTime);
   const language = useLanguage();
   const skewMinutes = useServerClock(({ skewMs }) =>
     Math.round(skewMs / 60_000),
   );
   useEffect(() => {
     if (upcoming) setReminders(id, upcoming).catch(reportError);
-  }, [id, upcoming, isOn, language, skewMinutes]);
+  }, [id, upcoming, isOn, isExact, language, skewMinutes]);
 }
 
 /** Opens the right screen for a tap on a notification or on the live status. */

@@ -1,4 +1,4 @@
-import { holdsSeat, Refusal, type Trip, type TripRider } from '@carpool/common';
+import { isAboard, Refusal, type Trip, type TripRider } from '@carpool/common';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { hasOverrun } from '../services/live/rides';
 import { type Ride, useRides } from '../stores/live.store';
@@ -7,11 +7,11 @@ import { useNow } from './use-now';
 import { useTripRiders } from './use-requests';
 import { useTrip } from './use-trips';
 
-type RideEnding = 'scheduled' | 'completed' | 'cancelled' | 'noSeat';
+export type RideEnding = 'scheduled' | 'completed' | 'cancelled' | 'noSeat';
 
 type RideState =
   | { ride: Ride }
-  | { ending: RideEnding }
+  | { ending: RideEnding; trip?: Trip }
   | { waitingFor: UseQueryResult<Trip> | UseQueryResult<TripRider[]> };
 
 function endingOf(
@@ -20,8 +20,7 @@ function endingOf(
   now: number,
 ): RideEnding | undefined {
   if (trip.status === 'cancelled') return trip.status;
-  const hasSeat = trip.myRequest !== undefined && holdsSeat(trip.myRequest);
-  if (trip.driverId !== userId && !hasSeat) return 'noSeat';
+  if (!isAboard(trip, userId)) return 'noSeat';
   if (trip.status !== 'active') return trip.status;
   return hasOverrun(trip, now) ? 'completed' : undefined;
 }
@@ -44,7 +43,7 @@ export function useRide(tripId: string): RideState {
   // Just after Start, the cached trip is still the scheduled one.
   const isCatchingUp = ending === 'scheduled' && trip.isFetching;
   if (!trip.data || isCatchingUp) return { waitingFor: trip };
-  if (ending) return { ending };
+  if (ending) return { ending, trip: trip.data };
   const known = riders.data ?? followed?.riders;
   return known
     ? { ride: { trip: trip.data, riders: known } }

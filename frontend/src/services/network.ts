@@ -4,7 +4,7 @@ import {
   getNetworkStateAsync,
   type NetworkState,
 } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { reportError } from './crash-reports';
 import { readPermissions } from './device/permissions';
 
@@ -14,12 +14,19 @@ export function watchDevice(): () => void {
     onlineManager.setOnline(isConnected !== false);
   void getNetworkStateAsync().then(report);
   const network = addNetworkStateListener(report);
+  const reread = (): void => void readPermissions().catch(reportError);
   const focus = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') readPermissions().catch(reportError);
+    if (state === 'active') reread();
   });
+  // Android's quick settings switch location without the app leaving the front.
+  const shade =
+    Platform.OS === 'android'
+      ? AppState.addEventListener('focus', reread)
+      : undefined;
   return () => {
     network.remove();
     focus.remove();
+    shade?.remove();
   };
 }

@@ -8,6 +8,8 @@ import type {
 export interface RealtimeEvents {
   /** On each connection, the first and every one after a break. */
   connect: undefined;
+  /** On each failed try at connecting. */
+  connect_error: undefined;
   /** The server no longer takes the token. */
   unauthorized: undefined;
   notice: Notice;

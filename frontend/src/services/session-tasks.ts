@@ -1,4 +1,5 @@
 // What runs for a signed-in account with or without a screen, and what sign-out takes off the phone.
+import { useLink } from '../stores/link.store';
 import { NO_RIDES, usePositions, useRides } from '../stores/live.store';
 import { useSession } from '../stores/session.store';
 import { useTold } from '../stores/told.store';
@@ -18,6 +19,8 @@ import { forgetSession } from './saved-session';
 function startTasks(token: string, userId: string): () => void {
   const stops = [
     realtime.on('unauthorized', forgetSession),
+    realtime.on('connect', () => useLink.setState({ isLost: false })),
+    realtime.on('connect_error', () => useLink.setState({ isLost: true })),
     followRides(),
     // Before sharing, which drops a ride that overran while the app was closed.
     showRideStatus(userId),
@@ -29,6 +32,7 @@ function startTasks(token: string, userId: string): () => void {
   return () => {
     stops.forEach((stop) => stop());
     realtime.disconnect();
+    useLink.setState({ isLost: false });
   };
 }
 

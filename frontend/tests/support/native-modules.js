@@ -24,8 +24,20 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after the first unlock',
+    async getItemAsync(key) {
+      const item = items.get(key);
+      if (
+        item &&
+        require('./phone').phone.isLocked &&
+        !item.keychainAccessible
+      ) {
+        throw new Error('User interaction is not allowed');
+      }
+      return item?.value ?? null;
+    },
+    setItemAsync: async (key, value, options) =>
+      void items.set(key, { value, ...options }),
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });

@@ -16,7 +16,7 @@ import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
-import { Row } from '../ui/layout';
+import { MainColumn, Row } from '../ui/layout';
 
 /** Clear of the tab bar and a screen's footer. */
 const ABOVE_BARS = 80;
@@ -38,19 +38,23 @@ function ToastCard({ toast }: { toast: ToastT }): ReactElement {
         size={24}
         colour={isError ? 'danger' : 'success'}
       />
-      <AppText grow variant="meta" colour="text">
-        {String(toast.title)}
-      </AppText>
-      {action && (
-        <Button
-          kind="link"
-          label={action.label}
-          onPress={() => {
-            dismissToasts();
-            action.onClick?.(undefined as never);
-          }}
-        />
-      )}
+      <Row grow wrap style={styles.words}>
+        <MainColumn>
+          <AppText variant="meta" colour="text">
+            {String(toast.title)}
+          </AppText>
+        </MainColumn>
+        {action && (
+          <Button
+            kind="link"
+            label={action.label}
+            onPress={() => {
+              dismissToasts();
+              action.onClick?.(undefined as never);
+            }}
+          />
+        )}
+      </Row>
       <IconButton
         icon="close"
         name={t('common.dismiss')}
@@ -92,6 +96,7 @@ const useStyles = themedStyles((colours) => ({
     end: SPACE.s,
     zIndex: 1000,
   },
+  words: { rowGap: 0 },
   card: {
     paddingStart: SPACE.m,
     paddingVertical: SPACE.xs,

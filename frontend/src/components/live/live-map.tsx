@@ -1,11 +1,4 @@
-import {
-  endOf,
-  type LatLng,
-  nextStopFor,
-  type Person,
-  startOf,
-  type TripRider,
-} from '@carpool/common';
+import { endOf, nextStopFor, type Person, startOf } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -15,28 +8,8 @@ import { useTripPositions } from '../../hooks/use-positions';
 import { about } from '../../services/i18n';
 import { isStale } from '../../services/live/ride-status';
 import type { Ride } from '../../stores/live.store';
+import { frameAround, groupNearby } from '../../utils/live-frame';
 import { type MapMarker, RouteMap } from '../map/route-map';
-
-/** About 500 m. */
-const CELL_DEGREES = 0.005;
-/** Leaves room for a marker's caption. */
-const MARGIN_SHARE = 0.15;
-
-/** Whole grid cells with a margin, so that the camera moves now and then and not with every ping. */
-function frameAround(car: LatLng, stop: LatLng): LatLng[] {
-  const span = (a: number, b: number): [number, number] => {
-    const low = Math.floor(Math.min(a, b) / CELL_DEGREES) * CELL_DEGREES;
-    const high = Math.ceil(Math.max(a, b) / CELL_DEGREES) * CELL_DEGREES;
-    const margin = (high - low) * MARGIN_SHARE;
-    return [low - margin, high + margin];
-  };
-  const [south, north] = span(car.lat, stop.lat);
-  const [west, east] = span(car.lng, stop.lng);
-  return [
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-  ];
-}
 
 /** The route with its stops and everyone's marker. Pings redraw this, not the screen around it. */
 export function LiveMap({ ride }: { ride: Ride }): ReactElement {
@@ -44,20 +17,6 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
   const format = useFormat();
   const { trip, riders } = ride;
   const { positions, now } = useTripPositions(trip.id);
-
-  function pickupMarker(rider: TripRider, index: number): MapMarker[] {
-    if (rider.status !== 'accepted') return [];
-    const point = rider.pickup ?? startOf(trip);
-    const name = format.name(rider.passenger);
-    return [
-      {
-        ...point,
-        id: `pickup-${rider.id}`,
-        character: format.number(index + 1),
-        label: t('live.next.pickup', { name, address: point.address }),
-      },
-    ];
-  }
 
   function personMarker(person: Person): MapMarker[] {
     const position = positions[person.id];
@@ -81,19 +40,51 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
     ];
   }
 
+  function merged(group: [MapMarker, ...MapMarker[]]): MapMarker {
+    const [first, ...others] = group;
+    if (others.length === 0) return first;
+    return {
+      ...first,
+      label: t('common.list', { items: group.map(({ label }) => label) }),
+      character: first.character && `${first.character}+`,
+      caption:
+        first.caption &&
+        t('live.andOthers', { name: first.caption, others: others.length }),
+    };
+  }
+
+  // Those in the car are where its marker is.
+  const waiting = riders.filter(({ status }) => status === 'accepted');
+  const pickups = waiting.map((rider): MapMarker => {
+    const point = rider.pickup ?? startOf(trip);
+    return {
+      ...point,
+      id: `pickup-${rider.id}`,
+      character: format.number(riders.indexOf(rider) + 1),
+      label: t('live.next.pickup', {
+        name: format.name(rider.passenger),
+        address: format.address(point.address),
+      }),
+    };
+  });
+  const people = waiting
+    .flatMap(({ passenger }) => personMarker(passenger))
+    .sort((a, b) => Number(a.stale) - Number(b.stale));
+
   const car = positions[trip.driverId];
   const { point } = nextStopFor(useMe().id, trip, riders, car);
+  const frame = frameAround([car ?? point, point, ...pickups]);
   const end = endOf(trip);
-  const label = t('map.to', { address: end.address });
+  const label = t('map.to', { address: format.address(end.address) });
   return (
     <RouteMap
       line={useGeoRoute(trip)}
-      focus={car && frameAround(car, point)}
+      focus={car || waiting.length > 0 ? frame : undefined}
       // Later markers lie on top: the next pickup over the rest, and the car over all.
       markers={[
         { ...end, id: 'to', icon: 'flag', label },
-        ...riders.flatMap(pickupMarker).reverse(),
-        ...riders.flatMap(({ passenger }) => personMarker(passenger)),
+        ...groupNearby(pickups, frame).map(merged).reverse(),
+        ...groupNearby(people, frame).map(merged),
         ...personMarker(trip.driver),
       ]}
     />

@@ -69,7 +69,9 @@ export function PickupList({ ride }: { ride: Ride }): ReactElement {
                   </AppText>
                   <AppText variant="meta">{facts}</AppText>
                   {isWaiting && pickup && (
-                    <AppText variant="meta">{pickup.address}</AppText>
+                    <AppText variant="meta">
+                      {format.address(pickup.address)}
+                    </AppText>
                   )}
                 </MainColumn>
                 {!isWaiting && (

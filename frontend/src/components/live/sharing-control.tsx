@@ -2,7 +2,10 @@ import type { Trip } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/use-me';
-import { askForLocation } from '../../services/device/permissions';
+import {
+  askForLocation,
+  locationRemedy,
+} from '../../services/device/permissions';
 import { about } from '../../services/i18n';
 import { setSharing } from '../../services/live/sharing';
 import { useRides } from '../../stores/live.store';
@@ -15,7 +18,8 @@ import { Button } from '../ui/button';
 export function SharingControl({ trip }: { trip: Trip }): ReactElement | null {
   const { t } = useTranslation();
   const me = useMe();
-  const isAllowed = usePermissions(({ location }) => location === 'granted');
+  const access = usePermissions(({ location }) => location);
+  const isAllowed = access === 'granted';
   const isHidden = useRides(({ hiddenOn }) => hiddenOn.includes(trip.id));
   const ask = (): Promise<boolean> => askForLocation(t('live.neededToShare'));
 
@@ -26,7 +30,7 @@ export function SharingControl({ trip }: { trip: Trip }): ReactElement | null {
         colour="pin"
         text={t('live.notShared', about(me))}
       >
-        <Button kind="outline" label={t('live.allowLocation')} onPress={ask} />
+        <Button kind="outline" label={locationRemedy(access)} onPress={ask} />
       </Banner>
     );
   }

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationsOn } from '../../hooks/use-notifications';
 import {
+  useMayRemindLate,
+  useNotificationsOn,
+} from '../../hooks/use-notifications';
+import {
+  allowExactReminders,
   askForLocation,
+  locationRemedy,
   turnOnNotifications,
 } from '../../services/device/permissions';
 import { usePermissions } from '../../stores/permissions.store';
@@ -13,12 +18,39 @@ import { Button } from '../ui/button';
 import { Fact } from '../ui/fact';
 import { Column, MainColumn, Row } from '../ui/layout';
 
-/** What this phone allows: notifications and location. */
+interface AccessProps {
+  label: string;
+  status: string;
+  /** Absent when it is allowed. */
+  remedy?: { label: string; onPress: () => void };
+}
+
+function AccessRow({ label, status, remedy }: AccessProps): ReactElement {
+  return (
+    <Row wrap>
+      <MainColumn gap="none">
+        <AppText>{label}</AppText>
+        <Fact
+          icon={remedy ? 'alert-circle-outline' : 'checkmark-circle'}
+          colour={remedy ? 'textSecondary' : 'success'}
+          text={status}
+        />
+      </MainColumn>
+      {remedy && <Button kind="link" {...remedy} />}
+    </Row>
+  );
+}
+
+/** What this phone allows: notifications, exact reminders and location. */
 export function DeviceSettings(): ReactElement {
   const { t } = useTranslation();
   const { location = 'undetermined', notifications } = usePermissions();
   const isOn = useNotificationsOn();
-  const isAllowed = location === 'granted';
+  const mayRemindLate = useMayRemindLate();
+  const askLocation = {
+    label: locationRemedy(location),
+    onPress: () => askForLocation(t('live.neededToShare')),
+  };
   return (
     <Column gap="m">
       <SwitchField
@@ -31,23 +63,21 @@ export function DeviceSettings(): ReactElement {
             : useSettings.setState({ wantsNotifications: false })
         }
       />
-      <Row wrap>
-        <MainColumn gap="none">
-          <AppText>{t('live.location')}</AppText>
-          <Fact
-            icon={isAllowed ? 'checkmark-circle' : 'alert-circle-outline'}
-            colour={isAllowed ? 'success' : 'textSecondary'}
-            text={t(`live.access.${location}`)}
-          />
-        </MainColumn>
-        {!isAllowed && (
-          <Button
-            kind="link"
-            label={t('live.allowLocation')}
-            onPress={() => askForLocation(t('live.neededToShare'))}
-          />
-        )}
-      </Row>
+      {mayRemindLate && (
+        <AccessRow
+          label={t('live.alarms.title')}
+          status={t('live.alarms.status')}
+          remedy={{
+            label: t('live.alarms.allow'),
+            onPress: allowExactReminders,
+          }}
+        />
+      )}
+      <AccessRow
+        label={t('live.location')}
+        status={t(`live.access.${location}`)}
+        remedy={location === 'granted' ? undefined : askLocation}
+      />
     </Column>
   );
 }

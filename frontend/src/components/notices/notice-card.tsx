@@ -81,9 +81,12 @@ function AskAgainButton({
 
 export function NoticeCard({
   notice,
+  onDismiss,
   children,
 }: {
   notice: Notice;
+  /** Makes it a banner, with a cross in place of its time. */
+  onDismiss?: () => void;
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
@@ -105,15 +108,22 @@ export function NoticeCard({
         colour={colour}
         wording={wordNotice(notice)}
         onPress={open}
+        onDismiss={onDismiss}
       >
-        <Row>
-          <AppText grow variant="caption" colour="textMuted">
-            {format.departure(sentAt)}
-          </AppText>
-          {!readAt && (
-            <Fact icon="ellipse" colour="primary" text={t('notices.unread')} />
-          )}
-        </Row>
+        {!onDismiss && (
+          <Row>
+            <AppText grow variant="caption" colour="textMuted">
+              {format.departure(sentAt)}
+            </AppText>
+            {!readAt && (
+              <Fact
+                icon="ellipse"
+                colour="primary"
+                text={t('notices.unread')}
+              />
+            )}
+          </Row>
+        )}
       </NoticeRow>
       {kind === 'seat_freed' && requestId && !readAt && (
         <AskAgainButton requestId={requestId} onAsked={open} />

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Wording } from '../../services/notices/wording';
 import { type ColourName, SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
 import { Icon, type IconName } from '../ui/icon';
-import { Column } from '../ui/layout';
+import { IconButton } from '../ui/icon-button';
+import { Column, Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 
 interface Props {
@@ -12,6 +14,7 @@ interface Props {
   colour: ColourName;
   wording: Wording;
   onPress: () => void;
+  onDismiss?: () => void;
   children?: ReactNode;
 }
 
@@ -21,28 +24,49 @@ export function NoticeRow({
   colour,
   wording,
   onPress,
+  onDismiss,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Tappable onPress={onPress} style={styles.row}>
-      <Icon name={icon} size={24} colour={colour} />
-      <Column grow gap="xs">
-        <Column gap="none">
-          <AppText bold colour="heading">
-            {wording.title}
-          </AppText>
-          {wording.lines.map((line) => (
-            <AppText key={line} variant="meta">
-              {line}
+    <Row gap="none" style={styles.frame}>
+      <Tappable onPress={onPress} style={styles.row}>
+        <Icon name={icon} size={24} colour={colour} />
+        <Column grow gap="xs">
+          <Column gap="none">
+            <AppText bold colour="heading">
+              {wording.title}
             </AppText>
-          ))}
+            {wording.lines.map((line) => (
+              <AppText key={line} variant="meta">
+                {line}
+              </AppText>
+            ))}
+          </Column>
+          {children}
         </Column>
-        {children}
-      </Column>
-    </Tappable>
+      </Tappable>
+      {onDismiss && (
+        <View style={styles.corner}>
+          <IconButton
+            writes
+            icon="close"
+            name={t('common.dismiss')}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.s },
+  frame: { alignItems: 'flex-start' },
+  corner: { marginTop: -SPACE.s, marginEnd: -SPACE.s },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.s,
+  },
 });

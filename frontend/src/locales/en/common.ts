@@ -20,6 +20,7 @@ export const common = {
   notNow: 'Not now',
   loading: 'Loading',
   offline: "You're offline",
+  reconnecting: 'Reconnecting…',
   needsConnection: 'This will load when you are back online.',
   unreachable: 'The server could not be reached.',
   outdated: 'Could not refresh',

@@ -9,12 +9,14 @@ import {
 import { LiveMap } from '../../components/live/live-map';
 import { NextStop } from '../../components/live/next-stop';
 import { PickupList } from '../../components/live/pickup-list';
+import { RideOver } from '../../components/live/ride-over';
 import { SharingControl } from '../../components/live/sharing-control';
 import { CallButton } from '../../components/requests/call-button';
+import { PersonLine } from '../../components/trips/person-line';
 import { Button } from '../../components/ui/button';
 import { IconButton } from '../../components/ui/icon-button';
 import { Screen } from '../../components/ui/screen';
-import { EmptyState, PendingState } from '../../components/ui/states';
+import { PendingState } from '../../components/ui/states';
 import { VehicleLine } from '../../components/vehicles/vehicle-line';
 import { useMe } from '../../hooks/use-me';
 import { useRide } from '../../hooks/use-ride';
@@ -46,11 +48,7 @@ export function ActiveTripScreen({
         }
       >
         {'ending' in state ? (
-          <EmptyState
-            icon={state.ending === 'completed' ? 'flag-outline' : 'car-outline'}
-            title={t(`live.over.${state.ending}`)}
-            hint={t('live.overHint')}
-          />
+          <RideOver {...state} />
         ) : (
           <PendingState query={state.waitingFor} />
         )}
@@ -60,6 +58,7 @@ export function ActiveTripScreen({
 
   const { ride } = state;
   const { trip } = ride;
+  const isDriver = trip.driverId === me.id;
   const awaitedSeat = trip.myRequest?.status === 'accepted' && trip.myRequest;
   return (
     <Screen
@@ -72,23 +71,19 @@ export function ActiveTripScreen({
           onPress={() => navigation.navigate('TripDetail', { tripId })}
         />
       }
-      footer={
-        trip.driverId === me.id ? (
-          <EndTripButton ride={ride} />
-        ) : (
-          awaitedSeat && (
-            <CancelSeatButton trip={trip} requestId={awaitedSeat.id} />
-          )
-        )
-      }
+      footer={isDriver && <EndTripButton ride={ride} />}
     >
       <LiveMap ride={ride} />
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
         <NextStop ride={ride} />
         {awaitedSeat && <VehicleLine vehicle={trip.vehicle} />}
+        {!isDriver && <PersonLine person={trip.driver} />}
         {awaitedSeat && <CallButton kind="outline" person={trip.driver} />}
         <SharingControl trip={trip} />
         <PickupList ride={ride} />
+        {awaitedSeat && (
+          <CancelSeatButton trip={trip} requestId={awaitedSeat.id} />
+        )}
       </ScrollView>
     </Screen>
   );

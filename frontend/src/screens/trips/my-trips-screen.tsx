@@ -12,15 +12,49 @@ import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
 import { EmptyState } from '../../components/ui/states';
 import { TextTabs } from '../../components/ui/text-tabs';
+import { useStandingSeats } from '../../hooks/use-standing-seats';
 import { useMyTrips } from '../../hooks/use-trips';
 import { HAS_SERVER } from '../../services/backend';
 import { useSettings } from '../../stores/settings.store';
 
-export function MyTripsScreen(): ReactElement {
+function NoTrips({ scope }: { scope: TripScope }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDriver = useSettings((settings) => settings.role === 'driver');
-  const [scope, setScope] = useState<TripScope>('upcoming');
+  const seats = useStandingSeats({ role: 'rider' }).data;
+  if (
+    scope === 'upcoming' &&
+    seats?.some(({ status }) => status === 'pending')
+  ) {
+    return (
+      <EmptyState
+        icon="hourglass-outline"
+        title={t('live.noTrips.asked')}
+        hint={t('live.noTrips.askedHint')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="car-outline"
+      title={t(scope === 'upcoming' ? 'trips.none' : `live.noTrips.${scope}`)}
+      hint={t(`trips.noneHint.${scope}`)}
+    >
+      <Button
+        label={t(isDriver ? 'trips.offerRide' : 'trips.findRide')}
+        onPress={() =>
+          navigation.navigate(isDriver ? 'OfferRide' : 'RouteSearch')
+        }
+      />
+    </EmptyState>
+  );
+}
+
+export function MyTripsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [chosen, setScope] = useState<TripScope>();
+  const isUnderWay = Boolean(useMyTrips('active').data?.length);
+  const scope = chosen ?? (isUnderWay ? 'active' : 'upcoming');
   const trips = useMyTrips(scope);
 
   return (
@@ -39,27 +73,14 @@ export function MyTripsScreen(): ReactElement {
         items={trips.data}
         header={
           <Column gap="m">
-            <NoticesBanner />
+            {scope !== 'past' && <NoticesBanner />}
             {HAS_SERVER && scope === 'upcoming' && <StandingSeatsLink />}
             {/* Adds a gap above the list only if something shows. */}
             <View />
           </Column>
         }
         renderItem={(trip) => <TripCard trip={trip} />}
-        empty={
-          <EmptyState
-            icon="car-outline"
-            title={t('trips.none')}
-            hint={t(`trips.noneHint.${scope}`)}
-          >
-            <Button
-              label={t(isDriver ? 'trips.offerRide' : 'trips.findRide')}
-              onPress={() =>
-                navigation.navigate(isDriver ? 'OfferRide' : 'RouteSearch')
-              }
-            />
-          </EmptyState>
-        }
+        empty={<NoTrips scope={scope} />}
       />
     </Screen>
   );

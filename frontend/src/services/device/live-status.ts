@@ -3,7 +3,12 @@ export interface LiveStatus {
   status: string;
   /** The next pickup, or the arrival. */
   next: string;
-  /** Empty until the car's position is known. */
+  /**
+   * A time of day, which stays true while the app sleeps, as minutes would not.
+   * Empty while the car's position is unknown.
+   */
+  time: string;
+  /** The same, named as an estimate. */
   eta: string;
   seats: string;
   isRtl: boolean;

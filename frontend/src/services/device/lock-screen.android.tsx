@@ -20,7 +20,7 @@ const notification = createCustomNotification(
   (trip: LiveStatus, system) => {
     'widget';
     const color = system.colorScheme === 'dark' ? '#f2f2f2' : '#000000';
-    const headline = [trip.status, trip.eta, trip.seats]
+    const headline = [trip.status, trip.time, trip.seats]
       .filter(Boolean)
       .join(' | ');
     return {

@@ -11,14 +11,27 @@ import {
 const activity = createLiveActivity('TripStatus', (trip: LiveStatus) => {
   'widget';
   const car = <Image systemName="car.fill" color="#208afe" />;
+  const bold = [font({ weight: 'bold' })];
+  const status = <Text modifiers={bold}>{trip.status}</Text>;
+  const eta = <Text modifiers={bold}>{trip.eta}</Text>;
+  // The system draws it, and knows nothing of the app's language.
   const summary = (
     <VStack alignment={trip.isRtl ? 'trailing' : 'leading'} spacing={4}>
-      <HStack>
-        {car}
-        <Text modifiers={[font({ weight: 'bold' })]}>{trip.status}</Text>
-        <Spacer />
-        <Text modifiers={[font({ weight: 'bold' })]}>{trip.eta}</Text>
-      </HStack>
+      {trip.isRtl ? (
+        <HStack>
+          {eta}
+          <Spacer />
+          {status}
+          {car}
+        </HStack>
+      ) : (
+        <HStack>
+          {car}
+          {status}
+          <Spacer />
+          {eta}
+        </HStack>
+      )}
       <Text>{trip.next}</Text>
       <Text modifiers={[font({ size: 14 })]}>{trip.seats}</Text>
     </VStack>
@@ -26,7 +39,7 @@ const activity = createLiveActivity('TripStatus', (trip: LiveStatus) => {
   return {
     banner: <VStack modifiers={[padding({ all: 15 })]}>{summary}</VStack>,
     compactLeading: car,
-    compactTrailing: <Text>{trip.eta}</Text>,
+    compactTrailing: <Text>{trip.time}</Text>,
     minimal: car,
     expandedBottom: summary,
   };

@@ -31,12 +31,14 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** Not by `granted`, which Android 13 leaves true for an app whose notifications are switched off. */
 function toPermission({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): Permission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 export async function readNotificationPermission(): Promise<Permission> {
@@ -47,6 +49,16 @@ export async function requestNotificationPermission(): Promise<void> {
   // Android 13 shows its prompt only once the app has a channel.
   await ensureChannel();
   await Notifications.requestPermissionsAsync();
+}
+
+/** Always true on iOS. Android 14 and later start with no. */
+export async function readExactAlarms(): Promise<boolean> {
+  return (await Notifications.getExactAlarmPermissionsAsync()).granted;
+}
+
+/** Opens the system's own switch, and waits for the user to come back. */
+export async function requestExactAlarms(): Promise<void> {
+  await Notifications.requestExactAlarmPermissionsAsync();
 }
 
 function schedule(

@@ -27,6 +27,12 @@ export async function requestNotificationPermission(): Promise<void> {
   if (IS_SUPPORTED) await Notification.requestPermission();
 }
 
+export async function readExactAlarms(): Promise<boolean> {
+  return true;
+}
+
+export async function requestExactAlarms(): Promise<void> {}
+
 export async function showNotification(
   content: NotificationContent,
 ): Promise<void> {
