@@ -2,6 +2,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+jest.mock('../src/services/backend', () =>
+  jest.requireActual('./support/fake-server'),
+);
+
 const phone = {
   reset: (language, overrides = {}) =>
     Object.assign(phone, {
