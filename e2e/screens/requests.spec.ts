@@ -84,6 +84,9 @@ tour('a trip’s riders', async ({ server, open, t, stop, language }) => {
   await expect(byTestId(page, 'trip-card').last()).toContainText(
     t('requests.waiting', { count: 1 }),
   );
+  await expect(byTestId(page, 'trip-card').last()).toContainText(
+    { en: '0 of 3', ar: 'صفر من ٣' }[language],
+  );
   await stop(page, 'my-trips-driver');
   await byTestId(page, 'trip-card').last().click();
   await button(page, new RegExp(`^${t('requests.manageRiders')}`)).click();

@@ -17,6 +17,8 @@ declare module 'i18next' {
 }
 
 function formatValue(value: unknown, language: Language): string {
+  // Alone in a sentence, the Arabic zero reads as a full stop.
+  if (value === 0 && language === 'ar') return 'صفر';
   if (typeof value === 'number') return localDigits(value, language);
   if (!Array.isArray(value)) return isolate(String(value ?? ''), language);
   return value
