@@ -107,7 +107,6 @@ export function RequestSheet({
       title={t('tripDetail.requestSeat')}
       footer={
         <>
-          {' '}
           <Fact icon="cash-outline" text={price} />
           <Button
             writes
