@@ -112,6 +112,9 @@ test('a driver with no car adds one without losing the form, and a lost reply pu
   await expect(field(page, FUEL)).toHaveValue('90');
   await expect(placeField(page, 'To')).toContainText('Smart Village');
 
+  await page.context().setOffline(true);
+  await expect(button(page, 'Publish trip')).toBeDisabled();
+  await page.context().setOffline(false);
   await loseReply(page, '/trips');
   await button(page, 'Publish trip').click();
   await button(toast(page), 'Retry').click();

@@ -231,8 +231,9 @@ test('with a regular every trip is booked, and an edit moves them all in one pie
   await field(page, 'Total fuel cost (EGP)').fill('150');
   await button(page, 'Review changes').click();
   await expect(sheet(page)).toContainText(
-    /until they agree to the change: Mona.*10 trips will change.*Sun 10 Jan – Thu 21 Jan.*Mona/,
+    /10 trips will change.*Mona.*Sun 10 Jan – Thu 21 Jan.*until they agree to the change: Mona/,
   );
+  await expect(sheet(page)).not.toContainText('Update the cost');
   expect(
     await noticesFrom(rider, () => confirm(page, 'Save and tell riders')),
   ).toMatchObject([

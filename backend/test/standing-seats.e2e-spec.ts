@@ -97,7 +97,7 @@ it('shows a rider what to ask for, and the driver who asked', async () => {
       pickup,
       ties: { ridesTogether: 0 },
       legs: [
-        { weekdays: [0, 4], costShare: 30 },
+        { weekdays: [0, 4], costShare: 30, highestShare: 60 },
         { weekdays: [0], pickup: { address: 'Smart Village' } },
       ],
     },
@@ -181,9 +181,11 @@ it('lets each side make only its own decisions, and repeat them', async () => {
     (await stranger.ok.get('/standing-seats', { scheduleId: seat.scheduleId }))
       .items,
   ).toEqual([]);
-  expect(kindsOf(await driver.notices())).toEqual([
-    'standing_seat_ended',
-    'standing_seat_received',
+  expect(
+    (await driver.notices()).map(({ kind, readAt }) => [kind, Boolean(readAt)]),
+  ).toEqual([
+    ['standing_seat_ended', false],
+    ['standing_seat_received', true],
   ]);
 });
 
@@ -338,6 +340,61 @@ it('survives a pause, without the day that its rider dropped', async () => {
   );
 });
 
+it('lets its rider take leave past the 14 days, and take days back', async () => {
+  const { driver, rider, edit, tripOn, seatWeekly } = await publishCommute(
+    server,
+    { departTime: '22:00', returnTime: '06:30', seats: 1 },
+  );
+  const seat = await seatWeekly(rider, { withReturn: true });
+  const path = `/standing-seats/${seat.id}/skips`;
+  const leave = { from: '2027-01-20', to: '2027-01-26' };
+  const shiftsIn = async (state) =>
+    (await read(rider, seat)).days
+      .filter((day) => day.state === state)
+      .map(({ firstLegDate }) => firstLegDate);
+
+  expect((await driver.post(path, leave)).status).toBe(403);
+  expect(
+    await noticesFrom(driver, () => rider.ok.post(path, leave)),
+  ).toMatchObject([{ kind: 'request_cancelled', dates: jan(20, 21, 22) }]);
+  expect([
+    (await read(rider, seat)).skips,
+    (await read(driver, seat)).skips,
+  ]).toEqual([[leave], []]);
+  await topUpAt(server, '2027-01-15T07:00');
+  expect(await shiftsIn('skipped')).toEqual(
+    jan(20, 20, 21, 21, 24, 24, 25, 25, 26, 26),
+  );
+  expect(await shiftsIn('booked')).toEqual(
+    jan(17, 17, 18, 18, 19, 19, 27, 27, 28),
+  );
+
+  await driver.seat(await signUp(server), await tripOn('2027-01-21'));
+  expect(
+    await noticesFrom(driver, () =>
+      rider.ok.delete(`${path}?from=2027-01-20&to=2027-01-24`),
+    ),
+  ).toMatchObject([{ kind: 'rider_joined' }]);
+  expect(await shiftsIn('skipped')).toEqual(jan(21, 25, 25, 26, 26));
+
+  const { effect } = await edit({ active: false });
+  await edit({ alignTripIds: effect.kept.map(({ tripId }) => tripId) });
+  await edit({ active: true });
+  expect(await shiftsIn('skipped')).toEqual(jan(21, 25, 25, 26, 26));
+});
+
+it('does not give a rider back a day that the driver took', async () => {
+  const { driver, rider, seatWeekly } = await publishCommute(server);
+  const seat = await seatWeekly(rider);
+  await driver.ok.post(`/requests/${seat.days[1].requestId}/cancel`);
+  const path = `/standing-seats/${seat.id}/skips`;
+  await rider.ok.post(path, onDay('2027-01-11'));
+  const { days } = await rider.ok.delete(
+    `${path}?from=2027-01-11&to=2027-01-11`,
+  );
+  expect(days[1]).toMatchObject({ state: 'skipped', reason: 'removed' });
+});
+
 it('tells its rider once for each edit, and of skips on their own days only', async () => {
   const { rider, edit, skip, seatWeekly } = await publishCommute(server, {
     returnTime: '17:00',
@@ -357,6 +414,12 @@ it('tells its rider once for each edit, and of skips on their own days only', as
   expect(await told(() => edit({ overrides }))).toMatchObject([
     { localTime: '09:00', dates: ['2027-03-01', '2027-03-07'] },
   ]);
+  const ramadan = (departTime) => [{ ...overrides[0], departTime }];
+  expect(
+    await told(() =>
+      edit({ overrides: ramadan('09:30'), pairedOverrides: ramadan('15:00') }),
+    ),
+  ).toMatchObject([{ localTime: '09:30', otherLeg: { localTime: '15:00' } }]);
   expect(await told(() => edit({ departTime: '07:10' }))).toEqual([]);
   expect(await told(() => edit({ weekdayTimes: { 4: '06:30' } }))).toEqual([
     expect.not.objectContaining({ changes: ['time'] }),

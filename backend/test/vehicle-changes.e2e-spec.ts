@@ -21,7 +21,7 @@ describe('a vehicle in use', () => {
     server.clock.set('2027-01-10T07:00');
     await driver.ok.post(`/trips/${today.id}/start`);
 
-    const usage = { trips: 20, schedules: 2, seats: 4, riders: 1 };
+    const usage = { trips: 20, schedules: 1, seats: 4, riders: 1 };
     expect(await driver.ok.get(`${old}/usage`)).toEqual(usage);
     for (const reply of [
       await driver.delete(old),

@@ -70,6 +70,6 @@ tour('offering a ride', async ({ server, open, t, stop, language }) => {
   await stop(page, 'vehicles');
   await text(page, t('common.delete')).click();
   await confirm(page, t('common.delete'));
-  await expect(text(page, t('vehicles.schedules', { count: 2 }))).toBeVisible();
+  await expect(text(page, t('vehicles.schedules', { count: 1 }))).toBeVisible();
   await stop(page, 'replace-vehicle');
 });

@@ -156,17 +156,29 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
   await expect(dayMarked('paused')).toBeVisible();
   await stop(page, 'schedule-paused');
 
-  await edit({ active: true, overrides: [] });
+  await edit({ active: true, bothLegs: true, overrides: [] });
   await topUpAt(server, '2027-02-04T06:00');
   await page.reload();
   await openSchedules();
+  await byTestId(page, 'leg').nth(1).click();
+  await button(page, t('schedules.setRamadan')).hover();
+  await stop(page, 'schedule-before-ramadan');
+  await button(page, t('schedules.setRamadan')).click();
+  await expect(field(page, t('schedules.returnTime'))).toHaveValue('15:00');
+  await stopAtSheet('schedule-ramadan', button(page, t('schedules.review')));
+  await button(page, t('schedules.review')).click();
+  await confirm(page, t('offer.save'));
+  await expect(button(page, t('schedules.setRamadan'))).toHaveCount(0);
+
+  await topUpAt(server, '2027-03-04T06:00');
+  await page.reload();
+  await button(page, t('schedules.skipHoliday')).scrollIntoViewIfNeeded();
+  await stop(page, 'home-before-eid');
+  await button(page, t('schedules.stillDriving')).click();
+  await expect(button(page, t('schedules.skipHoliday'))).toHaveCount(0);
+  await openSchedules();
   await expect(text(page, t('schedules.idle.ended'))).toBeVisible();
-  await expect(button(page, t('schedules.setOutbound'))).toBeVisible();
-  await stop(page, 'schedules-before-ramadan');
-  await button(page, t('schedules.setOutbound')).click();
-  await expect(field(page, t('schedules.changedTime'))).toHaveValue('09:00');
-  await stop(page, 'schedule-ramadan');
-  await button(page, t('common.back')).click();
+  await stop(page, 'schedules-in-ramadan');
   await byTestId(page, 'schedule-card').last().click();
   await expect(
     button(page, new RegExp(t('schedules.extend', { date: '' }))),

@@ -3,66 +3,34 @@ import {
   byTestId,
   expect,
   field,
-  MAADI,
   sheet,
-  signUp,
   tab,
   text,
 } from '../support/app.ts';
 import {
+  actionsOn,
   confirm,
-  NAMED_ENDS,
   onDay,
   openAsDriver,
   openSchedule,
-  publishCommute,
+  scheduleInput,
 } from '../support/commutes.ts';
 import { tour } from '../support/tour.ts';
-
-const WORDS = {
-  en: {
-    names: [
-      'Karim Mansour',
-      'Mona Adel',
-      'Abdelrahman Mohamed El-Shennawy',
-      'Salma Nabil',
-    ],
-    gate: 'Road 9, by the metro',
-    note: 'I have one small bag',
-  },
-  ar: {
-    names: [
-      'كريم منصور',
-      'منى عادل',
-      'عبد الرحمن محمد عبد العزيز الشناوي',
-      'سلمى نبيل',
-    ],
-    gate: 'شارع ٩، جنب المترو',
-    note: 'معايا شنطة صغيرة',
-  },
-};
+import { meet } from './commuters.ts';
 
 tour('standing seats', async ({ server, open, t, stop, language }) => {
-  const { names, gate, note } = WORDS[language];
-  const { driver, ...commute } = await publishCommute(
-    server,
-    {
-      ...NAMED_ENDS,
+  const { driver, riders, route, asked } = await meet(server, language);
+  const [mona, abdo, salma] = riders;
+  const { id } = await driver.ok.post(
+    '/schedules',
+    scheduleInput(driver, {
+      ...route,
       returnTime: '17:00',
       weekdayTimes: { 4: '06:30' },
       skips: [onDay('2027-01-13')],
-    },
-    { displayName: names[0], sharePhone: true },
+    }),
   );
-  const [mona, abdo, salma] = await Promise.all(
-    names.slice(1).map((displayName, index) =>
-      signUp(server, {
-        displayName,
-        gender: index === 1 ? 'male' : 'female',
-        sharePhone: true,
-      }),
-    ),
-  );
+  const commute = actionsOn(driver, id);
   await driver.seat(salma, await commute.tripOn('2027-01-11'), { seats: 3 });
   const declined = await commute.askWeekly(mona, { weekdays: [0] });
   await driver.ok.post(`/standing-seats/${declined.id}/decline`, {
@@ -70,14 +38,17 @@ tour('standing seats', async ({ server, open, t, stop, language }) => {
   });
   server.clock.set('2027-01-10T06:05');
   const seat = await commute.seatWeekly(mona, {
-    note,
-    pickup: { ...MAADI, lat: 29.966, address: gate },
+    ...asked,
     withReturn: true,
   });
   await commute.askWeekly(salma, { weekdays: [0, 1] });
   await commute.seatWeekly(abdo, { seats: 2, weekdays: [0, 2] });
   const tuesday = seat.days.find(({ localDate }) => localDate === '2027-01-12');
   await mona.ok.post(`/requests/${tuesday.requestId}/cancel`);
+  await mona.ok.post(`/standing-seats/${seat.id}/skips`, {
+    from: '2027-01-19',
+    to: '2027-01-28',
+  });
   const show = async (locator, name) => {
     await locator.evaluate((element) => element.scrollIntoView());
     await stop(locator.page(), name);
@@ -90,12 +61,12 @@ tour('standing seats', async ({ server, open, t, stop, language }) => {
   await byTestId(driving, 'regular').first().click();
   await button(
     driving,
-    t('standingSeats.endNamed', { name: names[1] }),
+    t('standingSeats.endNamed', { name: mona.user.displayName }),
   ).hover();
   await stop(driving, 'regular');
   await button(
     driving,
-    t('standingSeats.endNamed', { name: names[1] }),
+    t('standingSeats.endNamed', { name: mona.user.displayName }),
   ).click();
   await expect(button(sheet(driving), t('standingSeats.end'))).toBeInViewport({
     ratio: 1,
@@ -126,4 +97,9 @@ tour('standing seats', async ({ server, open, t, stop, language }) => {
   await button(riding, t('standingSeats.confirm')).hover();
   await stop(riding, 'standing-seat');
   await show(text(riding, t('standingSeats.comingDays')), 'standing-seat-days');
+  await button(riding, t('schedules.takeLeave')).click();
+  await expect(button(riding, t('standingSeats.skipDays'))).toBeInViewport({
+    ratio: 1,
+  });
+  await stop(riding, 'standing-seat-leave');
 });

@@ -121,6 +121,23 @@ it('tells a regular which booked days a pause calls off, and which still run', a
   ]);
 });
 
+it('gives both ways’ Ramadan hours in one notice', async () => {
+  const dates = ['2027-02-08', '2027-02-09'];
+  const edit = {
+    dates,
+    changes: ['time'],
+    otherLeg: { dates, localTime: '15:00' },
+  };
+  const notice = noticeOf({
+    kind: 'schedule_changed',
+    ...edit,
+    localDate: undefined,
+  });
+  expect((await inLanguage('en', notice)).at(-1)).toBe(
+    'The other way: 3:00\u00a0PM',
+  );
+});
+
 it('names neither a person nor a cause for what may be a block', async () => {
   const [title] = await inLanguage(
     'en',

@@ -76,6 +76,7 @@ export class BookStore {
     for (const seat of changes.reopenedSeats) {
       await this.inbox.withdrawSeatDecline(seat);
     }
+    await this.inbox.markOutdated(changes.outdated);
     if (changes.removedScheduleIds.length === 0) return;
     await this.db.rows(sql`
       delete from schedule where id = any(${sqlIds(changes.removedScheduleIds)})`);

@@ -48,6 +48,8 @@ export interface NoticeDetails {
   cancelledDates?: LocalDate[];
   /** A regular's booked days that still run as they were before the change. */
   keptDates?: LocalDate[];
+  /** The new time the other way, if one edit changed both. */
+  otherLeg?: Pick<NoticeDetails, 'localTime' | 'dates'>;
   /** A pause is over, or the skipped `dates` are back. */
   resumed?: boolean;
   /** A schedule's new last day. */

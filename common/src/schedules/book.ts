@@ -5,6 +5,7 @@ import { refuse } from '../problems/refusal.ts';
 import { legOn, type StandingSeatRecord } from '../standing-seats/records.ts';
 import type { Ledger } from '../trips/ledger.ts';
 import { addTrip, type TripPlan } from '../trips/offer.ts';
+import type { OutdatedNotices } from '../trips/outdated.ts';
 import type { TripRecord } from '../trips/records.ts';
 import type { VehicleRecord } from '../vehicles/vehicle.ts';
 import type { ScheduleRecord } from './records.ts';
@@ -22,6 +23,8 @@ export interface BookChanges {
   standingSeats: StandingSeatRecord[];
   /** Declines that were undone, whose notices are to be withdrawn. */
   reopenedSeats: StandingSeatRecord[];
+  /** That someone asked is no news once their seat has stopped waiting. */
+  outdated: OutdatedNotices[];
 }
 
 /**
@@ -40,6 +43,7 @@ export class ScheduleBook {
   private readonly writtenScheduleIds = new Set<string>();
   private readonly writtenSeatIds = new Set<string>();
   private readonly reopenedSeats: StandingSeatRecord[] = [];
+  private readonly outdated: OutdatedNotices[] = [];
 
   constructor(ledger: Ledger, state: BookState) {
     this.ledger = ledger;
@@ -125,8 +129,16 @@ export class ScheduleBook {
   }
 
   putSeat(seat: StandingSeatRecord): StandingSeatRecord {
-    const wasDeclined = this.seatById.get(seat.id)?.status === 'declined';
-    if (wasDeclined && !seat.reason) this.reopenedSeats.push(seat);
+    const was = this.seatById.get(seat.id)?.status;
+    if (was === 'declined' && !seat.reason) this.reopenedSeats.push(seat);
+    if (was === 'pending' && seat.status !== was) {
+      this.outdated.push({
+        userId: seat.driverId,
+        kind: 'standing_seat_received',
+        about: { standingSeatId: seat.id },
+        since: seat.createdAt,
+      });
+    }
     this.holdSeat(seat);
     this.writtenSeatIds.add(seat.id);
     return seat;
@@ -140,6 +152,7 @@ export class ScheduleBook {
       removedScheduleIds: ids.filter((id) => !this.findSchedule(id)),
       standingSeats: [...this.writtenSeatIds].map((id) => this.seat(id)),
       reopenedSeats: this.reopenedSeats,
+      outdated: this.outdated,
     };
   }
 

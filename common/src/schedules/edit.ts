@@ -102,13 +102,18 @@ export function editSchedule(
   patch: SchedulePatch,
 ): ScheduleResult {
   const schedule = book.ownSchedule(driverId, id);
-  return changeLegs(book, schedule, patch, (leg, days) => {
+  const { pairedOverrides: overrides } = patch;
+  if (overrides && !schedule.pairedScheduleId)
+    refuseField('pairedOverrides', 'no_return_leg');
+  const bothLegs = patch.bothLegs || overrides !== undefined;
+  return changeLegs(book, schedule, { ...patch, bothLegs }, (leg, days) => {
     if (leg === schedule) {
       const next = patched(book, leg, patch);
       checkSpan(next, book.today, leg);
       return next;
     }
-    const next = patched(book, leg, mirrored(patch, days));
+    const shared = patch.bothLegs ? mirrored(patch, days) : {};
+    const next = patched(book, leg, { ...shared, overrides });
     // An overnight return may end a day past the year that its outbound leg is held to.
     checkSpan(next, book.today, next);
     return next;

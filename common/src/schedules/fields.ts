@@ -52,7 +52,12 @@ export interface ChangeOptions {
   alignTripIds?: string[];
 }
 
-export type SchedulePatch = Partial<ScheduleSettings> & ChangeOptions;
+export interface SchedulePatch
+  extends Partial<ScheduleSettings>, ChangeOptions {
+  /** Replaces the other leg's `overrides` in the same step. */
+  pairedOverrides?: TimeOverride[];
+}
+
 export type SkipInput = DateRange & ChangeOptions;
 
 function isRecord(raw: unknown): raw is Record<string, unknown> {

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../core/calendar.ts';
+import { daysBetween, type LocalDate } from '../core/calendar.ts';
 import type { Language } from '../users/user.ts';
 import {
   type DateRange,
@@ -8,6 +8,9 @@ import {
   isSkipped,
   type Timetable,
 } from './timetable.ts';
+
+/** How long before a holiday or Ramadan a driver is asked about it. */
+export const DAYS_OF_NOTICE = 7;
 
 /** `GET /holidays` lists those of the coming year, soonest first. */
 export interface Holiday extends DateRange {
@@ -52,4 +55,18 @@ export function holidayOffers(
       return { holiday, range, dates, skipped };
     })
     .filter(({ dates }) => dates.length > 0);
+}
+
+/** The holiday of the coming week on which a running schedule still has trips. */
+export function holidayToAskAbout(
+  timetable: Timetable,
+  holidays: Holiday[],
+  today: LocalDate,
+): HolidayOffer | undefined {
+  return holidayOffers(timetable, holidays, today).find(
+    ({ range, skipped }) =>
+      timetable.active &&
+      !skipped &&
+      daysBetween(today, range.from) <= DAYS_OF_NOTICE,
+  );
 }

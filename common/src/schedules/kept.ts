@@ -74,6 +74,10 @@ export function keptTrips(
         editedSingly: stray.trip.editedSingly,
         differences: stray.differences,
         align: alignment.align,
+        moves:
+          alignment.align === 'move'
+            ? differencesFrom(stray.trip, alignment.plan)
+            : undefined,
         toLocalTime:
           alignment.align === 'move'
             ? toCairo(alignment.plan.departAt).localTime

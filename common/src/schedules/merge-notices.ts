@@ -11,6 +11,7 @@ const MERGED_KINDS: NoticeKind[] = [
   'trip_cancelled',
   'request_expired',
   'request_cancelled',
+  'rider_joined',
 ];
 
 function merged([first, ...others]: [

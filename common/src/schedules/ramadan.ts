@@ -4,6 +4,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../core/calendar.ts';
+import { DAYS_OF_NOTICE } from './holidays.ts';
 import {
   type DateRange,
   overlap,
@@ -11,7 +12,6 @@ import {
   type Timetable,
 } from './timetable.ts';
 
-const DAYS_OF_NOTICE = 7;
 /** How far the sighting of the moon can move Ramadan. */
 const SIGHTING_DAYS = 2;
 

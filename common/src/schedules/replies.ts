@@ -66,6 +66,8 @@ export interface KeptTrip extends ChangedTrip {
   differences: TripDifference[];
   /** What aligning would do. A move never raises a booked trip's cost or drops a taken seat. */
   align: 'move' | 'cancel' | 'none';
+  /** Those of `differences` that a move would put right. */
+  moves?: TripDifference[];
   /** The time that a move would give it. */
   toLocalTime?: LocalTime;
   /** Why `align` is `none`. */

@@ -2,7 +2,7 @@ import { expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 import { addDays } from '../core/calendar.ts';
 import { extendedEndDate } from './ending.ts';
-import { holidayOffers } from './holidays.ts';
+import { holidayOffers, holidayToAskAbout } from './holidays.ts';
 import {
   datesIn,
   departTimeOn,
@@ -84,5 +84,31 @@ it.each(['07:00', '11:00'])(
       '09:00',
       '07:00',
     ]);
+  },
+);
+
+it.each([
+  ['2027-03-01', {}, undefined],
+  ['2027-03-02', {}, '2027-03-09'],
+  ['2027-03-10', {}, '2027-03-10'],
+  ['2027-03-02', { active: false }, undefined],
+  [
+    '2027-03-02',
+    { skips: [{ from: '2027-03-07', to: '2027-03-11' }] },
+    undefined,
+  ],
+])(
+  'on %s, asks a schedule with %j about Eid from %s',
+  (today, fields, from) => {
+    const timetable = {
+      active: true,
+      weekdays: [0, 1, 2, 3, 4],
+      startDate: '2027-01-10',
+      endDate: '2027-04-01',
+      skips: [],
+      ...fields,
+    };
+    const eid = { kind: 'holiday', from: '2027-03-09', to: '2027-03-11' };
+    expect(holidayToAskAbout(timetable, [eid], today)?.range.from).toBe(from);
   },
 );

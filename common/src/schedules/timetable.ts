@@ -104,6 +104,14 @@ export function departTimeOn(
   );
 }
 
+/** The dated change that covers today and goes on after it, as Ramadan hours do. */
+export function changeInForce(
+  { overrides }: DepartureTimes,
+  today: LocalDate,
+): TimeOverride | undefined {
+  return overrides.find(({ from, to }) => from <= today && today < to);
+}
+
 /** The overrides that give one date a time of its own, cutting it out of any longer change. */
 export function withTimeOn(
   times: DepartureTimes,

@@ -11,7 +11,7 @@ export function unbookedDays({
 
 /** Both legs of one date count once. */
 export function countDates(days: StandingDay[]): number {
-  return new Set(days.map(({ localDate }) => localDate)).size;
+  return new Set(days.map(({ firstLegDate }) => firstLegDate)).size;
 }
 
 /** For an unbooked day: whether a request for that trip alone could get the seat. */
@@ -20,6 +20,21 @@ export function mayAskSingly({ tripId, reason }: StandingDay): boolean {
     tripId !== undefined &&
     reason !== 'not_enough_seats' &&
     reason !== 'rider_double_booked'
+  );
+}
+
+/** The rider gave this day up, and its trip still runs. */
+export function mayTakeBack({
+  state,
+  reason,
+  tripId,
+  requestId,
+}: StandingDay): boolean {
+  return (
+    state === 'skipped' &&
+    reason === 'rider_cancelled' &&
+    tripId !== undefined &&
+    !requestId
   );
 }
 

@@ -4,7 +4,12 @@ import type { ProblemCode } from '../problems/catalogue.ts';
 import { addRequest } from '../requests/ask.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
 import type { ScheduleRecord } from '../schedules/records.ts';
-import { runsOn } from '../schedules/timetable.ts';
+import {
+  datesIn,
+  horizonEnd,
+  isSkipped,
+  runsOn,
+} from '../schedules/timetable.ts';
 import { type Ledger, refusalOf } from '../trips/ledger.ts';
 import {
   holdsSeat,
@@ -55,15 +60,21 @@ export function droppedDates(
 ): Map<LocalDate, ProblemCode> {
   const dropped = new Map<LocalDate, ProblemCode>();
   for (const request of book.ledger.requestsBy(seat.passengerId)) {
-    const { reason, tripAtClose, decidedAt } = request;
-    if (
-      reason &&
-      DAY_DROPPING_REASONS.includes(reason) &&
-      tripAtClose?.scheduleId === scheduleId &&
-      (decidedAt ?? 0) >= (seat.decidedAt ?? 0)
-    ) {
-      dropped.set(tripAtClose.localDate, reason);
-    }
+    const { reason, tripAtClose: trip, decidedAt, standingSeatId } = request;
+    if (!reason || trip?.scheduleId !== scheduleId) continue;
+    if ((decidedAt ?? 0) < (seat.decidedAt ?? 0)) continue;
+    if (DAY_DROPPING_REASONS.includes(reason))
+      dropped.set(trip.localDate, reason);
+    // The rider had taken the day back.
+    else if (standingSeatId === seat.id) dropped.delete(trip.localDate);
+  }
+  const { skips = [] } = legOn(seat, scheduleId) as LegRecord;
+  for (const date of datesIn({
+    from: book.today,
+    to: horizonEnd(book.today),
+  })) {
+    if (isSkipped({ skips }, date) && !dropped.has(date))
+      dropped.set(date, 'rider_cancelled');
   }
   return dropped;
 }
@@ -82,17 +93,17 @@ export function obstacleTo(
   return refusalOf(() => checkSeatsFit(book.ledger, trip, seat))?.code;
 }
 
-function seatOn(
+export function seatOn(
   ledger: Ledger,
   seat: StandingSeatRecord,
   leg: LegRecord,
   tripId: string,
-): void {
+): RequestRecord {
   const { id, passengerId, seats, note } = seat;
   // A request that the rider already made for that day is answered, not doubled.
   const pending = openRequestOf(ledger, seat, tripId);
   const input = { seats, note, pickup: leg.pickup ?? undefined };
-  takeSeats(
+  return takeSeats(
     ledger,
     pending
       ? { ...pending, seats, standingSeatId: id }

@@ -1,5 +1,6 @@
 export { askForStandingSeat } from './ask.ts';
 export * from './attention.ts';
+export * from './days-off.ts';
 export * from './decide.ts';
 export { endStandingSeatsWhere } from './end.ts';
 export * from './present.ts';

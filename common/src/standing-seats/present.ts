@@ -1,5 +1,6 @@
 import { fromCairo } from '../core/cairo-time.ts';
 import {
+  addDays,
   type LocalDate,
   optionalIso,
   toIso,
@@ -8,6 +9,7 @@ import {
 import { startOf } from '../core/point.ts';
 import { refuse } from '../problems/refusal.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
+import { comingSkips } from '../schedules/check.ts';
 import { byDeparture } from '../schedules/effect.ts';
 import type { ScheduleRecord } from '../schedules/records.ts';
 import {
@@ -40,6 +42,7 @@ import type {
   StandingSeat,
 } from './replies.ts';
 import {
+  dayShiftOf,
   fullWeekdays,
   outlineOf,
   regularSeatsOn,
@@ -85,6 +88,7 @@ function presentLeg(
     pickup: leg.pickup ?? startOf(schedule),
     toConfirm: shown ? leg.toConfirm : [],
     costShare: costShare(schedule.fuelCost, Math.min(...aboard)),
+    highestShare: costShare(schedule.fuelCost, seat.seats),
   };
 }
 
@@ -111,6 +115,7 @@ function daysOfLeg(
       scheduleId,
       localDate,
       localTime,
+      firstLegDate: addDays(localDate, -dayShiftOf(book, seat, leg)),
       tripId,
       requestId: request?.id,
     };
@@ -147,6 +152,7 @@ export function presentStandingSeat(
   book: ScheduleBook,
   seat: StandingSeatRecord,
   people: People,
+  readerId: string,
 ): StandingSeat {
   const legs = seat.legs.map((leg) => presentLeg(book, seat, leg));
   const first = legs[0] as StandingLeg;
@@ -173,6 +179,10 @@ export function presentStandingSeat(
     message: seat.message || undefined,
     legs,
     days,
+    skips:
+      readerId === seat.passengerId && !seat.reason
+        ? comingSkips(seat.legs[0].skips ?? [], book.today)
+        : [],
     needsConfirming: legs.some(({ toConfirm }) => toConfirm.length > 0),
     termsKey: termsKeyOf(legs.map(({ schedule }) => schedule)),
     fullWeekdays: seat.status === 'pending' ? fullWeekdays(book, seat) : [],

@@ -1,5 +1,6 @@
 import type { Instant } from '../core/calendar.ts';
 import type { Point } from '../core/point.ts';
+import type { DateRange } from '../schedules/timetable.ts';
 import type { RequestReason } from '../trips/records.ts';
 import type {
   ScheduleOutline,
@@ -22,6 +23,8 @@ export interface LegRecord {
   /** The schedule when the rider last asked or confirmed, at its lowest cost since. */
   agreed: ScheduleOutline;
   toConfirm: TermsChange[];
+  /** The rider's days off, on which no seat is booked. */
+  skips?: DateRange[];
 }
 
 export interface StandingSeatRecord {

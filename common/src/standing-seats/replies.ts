@@ -4,7 +4,11 @@ import type { PageQuery } from '../core/page.ts';
 import type { Point, RoutePoints } from '../core/point.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
 import type { RiderTies } from '../requests/incoming.ts';
-import type { DepartureTimes, ScheduleState } from '../schedules/timetable.ts';
+import type {
+  DateRange,
+  DepartureTimes,
+  ScheduleState,
+} from '../schedules/timetable.ts';
 import type { NamedPerson, Person } from '../users/user.ts';
 
 export const STANDING_SEAT_STATUSES = [
@@ -75,6 +79,8 @@ export interface StandingDay {
   scheduleId: string;
   localDate: LocalDate;
   localTime: LocalTime;
+  /** The date that days off count it under: the day before, for an overnight ride back. */
+  firstLegDate: LocalDate;
   state: StandingDayState;
   tripId?: string;
   /** The rider's open request: cancel it to skip the day. It may be pending on an unbooked day. */
@@ -95,6 +101,8 @@ export interface StandingLeg {
   toConfirm: TermsChange[];
   /** EGP a seat on its emptiest weekday, counting this rider and the other regulars. */
   costShare: number;
+  /** EGP a seat on a day when nobody else comes. */
+  highestShare: number;
 }
 
 export interface StandingSeat {
@@ -120,6 +128,8 @@ export interface StandingSeat {
   legs: StandingLeg[];
   /** Its days within the horizon, both legs, soonest first. Empty unless accepted. */
   days: StandingDay[];
+  /** The rider's coming days off. Empty for the driver, as they would tell when a home is empty. */
+  skips: DateRange[];
   needsConfirming: boolean;
   /** Send it with `confirm`, which is refused if the terms changed again meanwhile. */
   termsKey: string;

@@ -30,6 +30,7 @@ const edit = fc.record(
     departTime: fc.constant('07:15'),
     weekdayTimes: fc.constant({ 4: '06:30' }),
     overrides: range.map((dates) => [{ ...dates, departTime: '09:00' }]),
+    pairedOverrides: range.map((dates) => [{ ...dates, departTime: '15:00' }]),
     weekdays,
     endDate: fc.nat(20).map((days) => addDays(TODAY, days)),
     fuelCost: fc.constantFrom(100, 150),
@@ -106,8 +107,12 @@ it('tells a regular of one act in one notice, which is true of each day that the
             seen.cancelled++;
           } else if (trip.localTime !== localTime) {
             expect(details.changes).toContain('time');
-            expect(details.localTime ?? trip.localTime).toBe(trip.localTime);
-            expect(details.dates ?? [localDate]).toContain(localDate);
+            const told =
+              trip.scheduleId === details.scheduleId
+                ? details
+                : details.otherLeg;
+            expect(told.localTime ?? trip.localTime).toBe(trip.localTime);
+            expect(told.dates ?? [localDate]).toContain(localDate);
             seen.moved++;
           } else if (
             kind &&

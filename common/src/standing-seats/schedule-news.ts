@@ -126,18 +126,22 @@ function newsOfEdit(
   seat: StandingSeatRecord,
   changes: ScheduleChange[],
   { cancelled, kept }: BookedDays,
-): NoticeDetails {
+): News {
   const changed = (aspect: Aspect): ScheduleChange | undefined =>
     changes.find((change) => differs([change], aspect));
-  const retimed = changed(NAMED.time);
-  const times = retimed && newsOfTimes(today, seat, retimed);
+  const [retimed, otherLeg] = changes.flatMap((change) => {
+    const times =
+      differs([change], NAMED.time) && newsOfTimes(today, seat, change);
+    return times ? { change, times } : [];
+  });
   const named = (Object.keys(NAMED) as TripChange[]).filter((name) =>
-    name === 'time' ? times : changed(NAMED[name]),
+    name === 'time' ? retimed : changed(NAMED[name]),
   );
   const newCar = changed(NAMED.vehicle)?.after.vehicle;
   const active = changed((schedule) => schedule.active)?.after.active;
-  return {
-    ...times,
+  const details: NoticeDetails = {
+    ...retimed?.times,
+    otherLeg: otherLeg?.times,
     changes: named.length > 0 ? named : undefined,
     plate: newCar && toPlate(newCar),
     car: newCar && { make: newCar.make, model: newCar.model },
@@ -147,6 +151,7 @@ function newsOfEdit(
     cancelledDates: datesOf(cancelled),
     keptDates: datesOf(kept),
   };
+  return { change: retimed?.change ?? changes[0], details };
 }
 
 /** Takes the notices that the news stands in for out of the ledger. */
@@ -159,9 +164,8 @@ function takeNews(
   const rider = ledger.person(seat.passengerId);
   const seen = changes.filter(({ after }) => isOfferedTo(after, rider));
   const booked = bookedDaysOf(ledger, seat, seen, keptTrips);
-  // The leg that the driver edited comes first, and only its times can have changed.
   const news = differs(seen, settings)
-    ? { change: seen[0], details: newsOfEdit(today, seat, seen, booked) }
+    ? newsOfEdit(today, seat, seen, booked)
     : seen
         .map((change) => newsOfSkips(today, seat, change, booked))
         .find(Boolean);

@@ -88,21 +88,28 @@ export function regularSeatsOn(
   return regulars.reduce((sum, { seats }) => sum + seats, 0);
 }
 
+/** The days from the first leg's date to this leg's: 1 for an overnight ride back. */
+export function dayShiftOf(
+  book: ScheduleBook,
+  { legs: [first] }: Pick<StandingSeatRecord, 'legs'>,
+  leg: LegRecord,
+): number {
+  return leg.scheduleId === first.scheduleId
+    ? 0
+    : book.schedule(first.scheduleId).pairedDayShift;
+}
+
 /** The weekdays, as the first leg counts them, on which a pending seat would not fit. */
 export function fullWeekdays(
   book: ScheduleBook,
   { legs, seats }: Pick<StandingSeatRecord, 'legs' | 'seats'>,
 ): number[] {
   const full = legs.flatMap((leg) => {
-    const {
-      id,
-      seats: offered,
-      pairedDayShift,
-    } = book.schedule(leg.scheduleId);
-    const shift = leg === legs[0] ? 0 : pairedDayShift;
+    const { id, seats: offered } = book.schedule(leg.scheduleId);
+    const shift = dayShiftOf(book, { legs }, leg);
     return leg.weekdays
       .filter((day) => regularSeatsOn(book, id, day) + seats > offered)
-      .map((day) => (day + shift + 7) % 7);
+      .map((day) => (day - shift + 7) % 7);
   });
   return [...new Set(full)].sort();
 }

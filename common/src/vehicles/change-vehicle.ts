@@ -55,7 +55,10 @@ export function usageOf(book: ScheduleBook, { id }: TripVehicle): VehicleUsage {
     .map(({ passengerId }) => passengerId);
   return {
     trips: trips.length,
-    schedules: schedules.length,
+    schedules: schedules.filter(
+      ({ isReturn, pairedScheduleId }) =>
+        !isReturn || !schedules.some(({ id }) => id === pairedScheduleId),
+    ).length,
     seats: [...trips, ...schedules].reduce((a, b) => Math.max(a, b.seats), 0),
     riders: new Set(riderIds).size,
   };

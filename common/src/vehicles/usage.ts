@@ -4,7 +4,7 @@ import type { Vehicle } from './vehicle.ts';
 export interface VehicleUsage {
   /** Trips that have not started. */
   trips: number;
-  /** Running schedules. */
+  /** Running schedules. One with its return counts once. */
   schedules: number;
   /** The most seats that any of those offers. */
   seats: number;

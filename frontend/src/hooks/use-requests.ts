@@ -18,7 +18,6 @@ import {
   actOnRequest,
   actOnRequests,
   type BulkDecision,
-  cancelRequests,
   fetchPendingRequests,
   fetchRequestPage,
   fetchRiders,
@@ -124,10 +123,6 @@ export function useRequestAction(): Write<RequestDecision, SeatRequest> {
     showOnTrip(queries, request);
     return request;
   }, RIDE_GROUPS);
-}
-
-export function useCancelRequests(): Write<string[], SeatRequest[]> {
-  return useWrite(cancelRequests, RIDE_GROUPS);
 }
 
 export function useBulkDecision(): Write<BulkDecision, BulkResult[]> {

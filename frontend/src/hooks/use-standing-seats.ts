@@ -15,11 +15,14 @@ import { HAS_SERVER } from '../services/backend';
 import { KEPT_OFFLINE, RIDE_GROUPS } from '../services/query-cache';
 import {
   actOnStandingSeat,
+  type DaysOff,
   fetchRegulars,
   fetchScheduleOffer,
   fetchStandingSeat,
   fetchStandingSeats,
   postStandingSeat,
+  restoreStandingDays,
+  skipStandingDays,
   type StandingSeatDecision,
 } from '../services/standing-seats-service';
 import { useWrite, type Write } from './use-write';
@@ -81,7 +84,20 @@ export function useAskForStandingSeat(): Write<
   StandingSeatInput & { scheduleId: string },
   StandingSeat
 > {
-  return useWrite(postStandingSeat, RIDE_GROUPS);
+  const queries = useQueryClient();
+  return useWrite(async (input, key) => {
+    const seat = await postStandingSeat(input, key);
+    // The trip shows it at once, without waiting for the offer to reload.
+    queries.setQueryData<ScheduleOffer>(
+      ['standing-seats', 'offer', input.scheduleId],
+      (offer) =>
+        offer && {
+          ...offer,
+          myStandingSeat: { id: seat.id, status: seat.status },
+        },
+    );
+    return seat;
+  }, RIDE_GROUPS);
 }
 
 export function useStandingSeatAction(): Write<
@@ -89,4 +105,12 @@ export function useStandingSeatAction(): Write<
   StandingSeat
 > {
   return useWrite(actOnStandingSeat, RIDE_GROUPS);
+}
+
+export function useSkipStandingDays(): Write<DaysOff, StandingSeat> {
+  return useWrite(skipStandingDays, RIDE_GROUPS);
+}
+
+export function useRestoreStandingDays(): Write<DaysOff, StandingSeat> {
+  return useWrite(restoreStandingDays, RIDE_GROUPS);
 }

@@ -71,10 +71,6 @@ export function actOnRequest({
   return api.post(`/requests/${id}/${action}`, { message });
 }
 
-export function cancelRequests(ids: string[]): Promise<SeatRequest[]> {
-  return Promise.all(ids.map((id) => actOnRequest({ id, action: 'cancel' })));
-}
-
 export async function actOnRequests({
   ids,
   action,

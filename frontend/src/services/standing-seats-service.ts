@@ -1,4 +1,5 @@
 import type {
+  DateRange,
   ScheduleOffer,
   ScheduleRegulars,
   StandingSeat,
@@ -46,4 +47,20 @@ export function actOnStandingSeat({
   ...body
 }: StandingSeatDecision): Promise<StandingSeat> {
   return api.post(`/standing-seats/${id}/${action}`, body);
+}
+
+export type DaysOff = DateRange & { id: string };
+
+export function skipStandingDays(
+  { id, ...range }: DaysOff,
+  key: string,
+): Promise<StandingSeat> {
+  return api.post(`/standing-seats/${id}/skips`, range, key);
+}
+
+export function restoreStandingDays({
+  id,
+  ...range
+}: DaysOff): Promise<StandingSeat> {
+  return api.delete(`/standing-seats/${id}/skips`, range);
 }

@@ -31,6 +31,12 @@ export function otherLeg(
   return all.find(({ id }) => id === schedule.pairedScheduleId);
 }
 
+/** The way there comes first. */
+export function legsOf(schedule: Schedule, other?: Schedule): Commute['legs'] {
+  if (!other) return [schedule];
+  return schedule.isReturn ? [other, schedule] : [schedule, other];
+}
+
 /** Running ones come first, by the time of day. */
 export function toCommutes(schedules: Schedule[]): Commute[] {
   const rank = ({ legs }: Commute): number =>
@@ -39,9 +45,7 @@ export function toCommutes(schedules: Schedule[]): Commute[] {
     .flatMap((schedule): Commute[] => {
       const other = otherLeg(schedule, schedules);
       if (other && schedule.isReturn) return [];
-      return [
-        { id: schedule.id, legs: other ? [schedule, other] : [schedule] },
-      ];
+      return [{ id: schedule.id, legs: legsOf(schedule, other) }];
     })
     .sort(
       (a, b) =>

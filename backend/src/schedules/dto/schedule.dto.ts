@@ -56,7 +56,10 @@ class ChangeOptionsDto extends LegsDto implements ChangeOptions {
 export class SchedulePatchDto extends IntersectionType(
   PartialType(ScheduleSettingsDto),
   ChangeOptionsDto,
-) {}
+) {
+  /** Replaces the other leg's `overrides` in the same step. */
+  @Parse(fields.overrides, optional) pairedOverrides?: TimeOverride[];
+}
 
 export class SkipDto extends ChangeOptionsDto implements SkipInput {
   @Parse(dateField) from!: string;

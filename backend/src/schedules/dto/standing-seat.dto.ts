@@ -1,4 +1,6 @@
 import {
+  dateField,
+  type DateRange,
   flagField,
   idField,
   oneOf,
@@ -44,4 +46,10 @@ export class StandingSeatsDto extends PageDto {
   @Parse(oneOf(STANDING_SEAT_ROLES), optional) role?: StandingSeatRole;
   @Parse(oneOf(STANDING_SEAT_STATUSES), optional) status?: StandingSeatStatus;
   @Parse(idField, optional) scheduleId?: string;
+}
+
+export class DaysOffDto implements DateRange {
+  @Parse(dateField) from!: string;
+  /** The last day, included. */
+  @Parse(dateField) to!: string;
 }

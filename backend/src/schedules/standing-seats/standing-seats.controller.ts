@@ -1,14 +1,25 @@
-import type {
-  Page,
-  ScheduleOffer,
-  ScheduleRegulars,
-  StandingSeat,
+import {
+  type Page,
+  restoreStandingDays,
+  type ScheduleOffer,
+  type ScheduleRegulars,
+  skipStandingDays,
+  type StandingSeat,
 } from '@carpool/common';
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Post,
+  Query,
+} from '@nestjs/common';
 import { CallerId } from '../../core/http/access.ts';
 import { IdParam } from '../../core/http/input.ts';
 import {
   ConfirmationDto,
+  DaysOffDto,
   SeatDecisionDto,
   StandingSeatDto,
   StandingSeatsDto,
@@ -106,6 +117,27 @@ export class StandingSeatsController {
     @Body() decision: SeatDecisionDto,
   ): Promise<StandingSeat> {
     return this.seats.act(userId, id, 'cancel', decision);
+  }
+
+  /** The rider takes days off, both ways. Seats booked on them are freed. */
+  @Post('standing-seats/:id/skips')
+  @HttpCode(200)
+  skip(
+    @CallerId() userId: string,
+    @IdParam() id: string,
+    @Body() range: DaysOffDto,
+  ): Promise<StandingSeat> {
+    return this.seats.changeDaysOff(userId, id, skipStandingDays, range);
+  }
+
+  /** The rider takes back days that they gave up. Each is booked if it still has room. */
+  @Delete('standing-seats/:id/skips')
+  restore(
+    @CallerId() userId: string,
+    @IdParam() id: string,
+    @Query() range: DaysOffDto,
+  ): Promise<StandingSeat> {
+    return this.seats.changeDaysOff(userId, id, restoreStandingDays, range);
   }
 
   /** Agrees to the schedule's new cost or route, and books the days that were held back. */

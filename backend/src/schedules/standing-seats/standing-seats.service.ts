@@ -1,6 +1,8 @@
 import {
   actOnStandingSeat,
   askForStandingSeat,
+  type DateRange,
+  type DaysOffRule,
   isPartyTo,
   type Page,
   type People,
@@ -82,6 +84,17 @@ export class StandingSeatsService {
         userId,
         actOnStandingSeat(book, userId, id, action, decision),
       ),
+    );
+  }
+
+  async changeDaysOff(
+    userId: string,
+    id: string,
+    rule: DaysOffRule,
+    range: DateRange,
+  ): Promise<StandingSeat> {
+    return this.books.run(await this.scopeOfOwn(userId, id), (book) =>
+      this.present(book, userId, rule(book, userId, id, range)),
     );
   }
 
@@ -168,7 +181,7 @@ export class StandingSeatsService {
       .map(({ passengerId }) => passengerId);
     const ties = await loadRiderTies(this.db, readerId, riderIds);
     return (seat) => ({
-      ...presentStandingSeat(book, seat, people),
+      ...presentStandingSeat(book, seat, people, readerId),
       ties: ties.get(seat.passengerId),
     });
   }

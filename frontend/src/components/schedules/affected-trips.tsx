@@ -14,12 +14,15 @@ interface LineProps {
   trips: [ChangedTrip, ...ChangedTrip[]];
   /** Those on all of the trips. */
   riders: RiderName[];
+  /** In a list by rider, whose trips overlap and must not read as a sum. */
+  ridersFirst?: boolean;
   children?: ReactNode;
 }
 
 export function AffectedLine({
   trips,
   riders,
+  ridersFirst,
   children,
 }: LineProps): ReactElement {
   const { t } = useTranslation();
@@ -27,20 +30,25 @@ export function AffectedLine({
   const words = useScheduleWords();
   const [first] = trips;
   const span = { from: first.localDate, to: (trips.at(-1) ?? first).localDate };
+  const when =
+    trips.length === 1
+      ? format.departure(first)
+      : t('schedules.tripsIn', {
+          count: trips.length,
+          dates: words.range(span),
+        });
+  const who = riders.length
+    ? words.riders(riders)
+    : t('schedules.changedAlone');
   return (
     <Column gap="none" testID="affected-trip">
       <AppText bold colour="heading">
-        {trips.length === 1
-          ? format.departure(first)
-          : t('schedules.tripsIn', {
-              count: trips.length,
-              dates: words.range(span),
-            })}
+        {ridersFirst ? who : when}
       </AppText>
-      {riders.length ? (
-        <Fact icon="people" text={words.riders(riders)} />
+      {ridersFirst ? (
+        <Fact icon="calendar-outline" text={when} />
       ) : (
-        <Fact icon="create-outline" text={t('schedules.changedAlone')} />
+        <Fact icon={riders.length ? 'people' : 'create-outline'} text={who} />
       )}
       {children}
     </Column>
@@ -61,7 +69,11 @@ function byRider(trips: ChangedTrip[]): LineProps[] {
     );
     if (!first) continue;
     const key = [first, ...rest].map(({ tripId }) => tripId).join();
-    const line = lines.get(key) ?? { trips: [first, ...rest], riders: [] };
+    const line = lines.get(key) ?? {
+      trips: [first, ...rest],
+      riders: [],
+      ridersFirst: true,
+    };
     if (rider) line.riders.push(rider);
     lines.set(key, line);
   }

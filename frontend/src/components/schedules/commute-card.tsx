@@ -13,13 +13,13 @@ import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
 import { Icon } from '../ui/icon';
 import { Column, MainColumn, Row } from '../ui/layout';
-import { RamadanBanner } from './ramadan-banner';
 import { StateBanner } from './state-banner';
 
 function LegFacts({ leg }: { leg: Schedule }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { nextTrip, state } = leg;
+  const { departTime } = useScheduleWords().timesNow(leg);
   const idle = state === 'running' ? 'noTripSoon' : state;
   return (
     <MainColumn gap="xs" testID="leg">
@@ -29,7 +29,7 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
           size={16}
         />
         <AppText bold colour="heading">
-          {format.time(leg.departTime)}
+          {format.time(departTime)}
         </AppText>
       </Row>
       {(state !== 'running' || !nextTrip) && (
@@ -45,7 +45,7 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
             icon="calendar-outline"
             text={t('schedules.next', {
               day:
-                nextTrip.localTime === leg.departTime
+                nextTrip.localTime === departTime
                   ? format.day(nextTrip.localDate)
                   : format.departure(nextTrip),
             })}
@@ -110,7 +110,6 @@ export function CommuteCard({ commute }: { commute: Commute }): ReactElement {
           />
         )}
       </Card>
-      <RamadanBanner legs={commute.legs} />
       {ending && <StateBanner schedule={ending} />}
     </Column>
   );

@@ -14,7 +14,7 @@ const OUTCOMES = [
   { name: 'cancelled', icon: 'close-circle-outline', colour: 'danger' },
 ] as const;
 
-/** What an edit would do by itself: to the trips with no riders, and to the regulars' new days. */
+/** What an edit would do by itself, to the trips with no riders. */
 export function EffectSummary({
   effect,
 }: {
@@ -22,7 +22,6 @@ export function EffectSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useScheduleWords();
   const outcomes = OUTCOMES.filter(({ name }) => effect[name].length > 0);
   return (
     <>
@@ -40,15 +39,29 @@ export function EffectSummary({
               <AppText bold colour="heading">
                 {t(`schedules.effect.${name}`, { count: effect[name].length })}
               </AppText>
-              {name !== 'updated' && (
-                <AppText variant="meta">
-                  {t('common.list', { items: dates.map(format.date) })}
-                </AppText>
-              )}
+              <AppText variant="meta">
+                {name === 'updated'
+                  ? t('schedules.marks.empty')
+                  : t('common.list', { items: dates.map(format.date) })}
+              </AppText>
             </Column>
           </Row>
         );
       })}
+    </>
+  );
+}
+
+/** The regulars who would get no new days after an edit. */
+export function RegularsHeldBack({
+  effect,
+}: {
+  effect: ScheduleEffect;
+}): ReactElement {
+  const { t } = useTranslation();
+  const words = useScheduleWords();
+  return (
+    <>
       {(['mustConfirm', 'shutOut'] as const)
         .filter((name) => effect[name].length > 0)
         .map((name) => (

@@ -35,16 +35,13 @@ export function HolidayList({
         {t('schedules.holidays')}
       </AppText>
       {shown.map((offer) => {
-        const { holiday, range, skipped } = offer;
+        const { holiday, skipped } = offer;
         const what = holiday.name[language];
-        const dates = words.range(range);
         return (
           <Row wrap key={holiday.id} testID="holiday">
             <MainColumn gap="none">
               <AppText>{what}</AppText>
-              <AppText variant="meta">
-                {holiday.estimated ? t('schedules.expected', { dates }) : dates}
-              </AppText>
+              <AppText variant="meta">{words.holidayDates(offer)}</AppText>
               {skipped && (
                 <Fact
                   icon="close"

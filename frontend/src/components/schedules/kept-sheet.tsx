@@ -33,17 +33,29 @@ export function KeptSheet({ scheduleId, trips, onClose }: Props): ReactElement {
     );
 
   return (
-    <Sheet isOpen onClose={onClose} title={t('schedules.kept.title')}>
+    <Sheet
+      footer={
+        <>
+          <Button
+            label={t('schedules.kept.apply')}
+            onPress={apply}
+            disabled={tripIds.length === 0}
+            busy={align.isPending}
+            writes
+          />
+          <Button
+            kind="link"
+            label={t('schedules.kept.leave')}
+            onPress={onClose}
+          />
+        </>
+      }
+      isOpen
+      onClose={onClose}
+      title={t('schedules.kept.title')}
+    >
       <AppText centred>{t('schedules.kept.message')}</AppText>
       <KeptTrips choice={choice} />
-      <Button
-        label={t('schedules.kept.apply')}
-        onPress={apply}
-        disabled={tripIds.length === 0}
-        busy={align.isPending}
-        writes
-      />
-      <Button kind="link" label={t('schedules.kept.leave')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -43,13 +43,13 @@ function Changes({ trips }: { trips: KeptTrip[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const times = new Set(
-    trips.flatMap(({ toLocalTime, differences }) =>
-      toLocalTime && differences.includes('time') ? [toLocalTime] : [],
+    trips.flatMap(({ toLocalTime, moves }) =>
+      toLocalTime && moves?.includes('time') ? [toLocalTime] : [],
     ),
   );
-  const others = [
-    ...new Set(trips.flatMap(({ differences }) => differences)),
-  ].filter((name) => name !== 'time' && name !== 'date');
+  const others = [...new Set(trips.flatMap(({ moves }) => moves ?? []))].filter(
+    (name) => name !== 'time' && name !== 'date',
+  );
   return (
     <>
       {times.size > 0 && (
@@ -72,18 +72,19 @@ function Changes({ trips }: { trips: KeptTrip[] }): ReactElement {
   );
 }
 
+/** What can't be taken back comes first, where it needs no scrolling. */
 const TOTALS = [
-  {
-    align: 'move',
-    icon: 'create-outline',
-    colour: 'primary',
-    words: 'updated',
-  },
   {
     align: 'cancel',
     icon: 'close-circle-outline',
     colour: 'danger',
     words: 'cancelled',
+  },
+  {
+    align: 'move',
+    icon: 'create-outline',
+    colour: 'primary',
+    words: 'updated',
   },
 ] as const;
 

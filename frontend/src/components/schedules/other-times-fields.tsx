@@ -19,8 +19,6 @@ interface Props {
   /** Those of the return that a new schedule is published with. It shows nothing while there is none. */
   ofReturn?: boolean;
   folded?: boolean;
-  /** The last dated change was put in for the driver to check, so it is all that shows open. */
-  hasPreset?: boolean;
 }
 
 /** The exceptions to a schedule's usual time. */
@@ -28,7 +26,6 @@ export function OtherTimesFields({
   form,
   ofReturn,
   folded,
-  hasPreset,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const words = useScheduleWords();
@@ -48,18 +45,15 @@ export function OtherTimesFields({
   const { weekdays, departTime, startDate } = timetable;
   const fields = (
     <>
-      {!hasPreset && (
-        <WeekdayTimesField
-          {...weekdayTimes}
-          weekdays={weekdays}
-          usualTime={departTime}
-        />
-      )}
+      <WeekdayTimesField
+        {...weekdayTimes}
+        weekdays={weekdays}
+        usualTime={departTime}
+      />
       <TimeChangesField
         {...overrides}
         firstDate={startDate < today ? today : startDate}
         usualTime={departTime}
-        opensLast={hasPreset}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/use-format';
 import { useIsOffline } from '../../hooks/use-is-offline';
 import type { Stop } from '../../hooks/use-stop-schedule';
 import { HAS_SERVER } from '../../services/backend';
+import { legsOf } from '../../utils/commutes';
 import { Card } from '../ui/card';
 import { LinkRow } from '../ui/link-row';
 import { AddReturnSheet } from './add-return-sheet';
@@ -31,10 +32,8 @@ export function ScheduleActions({
   const isRunning = state === 'running';
 
   function duplicate(): void {
-    const legs =
-      other && (schedule.isReturn ? [other, schedule] : [schedule, other]);
     navigation.dispatch(
-      StackActions.push('OfferRide', { copyOf: legs ?? [schedule] }),
+      StackActions.push('OfferRide', { copyOf: legsOf(schedule, other) }),
     );
   }
 

@@ -17,12 +17,15 @@ export function ScheduleSummary({
   const { t } = useTranslation();
   const format = useFormat();
   const words = useScheduleWords();
+  const { departTime, others } = words.timesNow(schedule);
   return (
     <Card testID="schedule-summary">
-      <AppText variant="title">{words.pattern(schedule)}</AppText>
+      <AppText variant="title">
+        {words.pattern({ ...schedule, departTime })}
+      </AppText>
       <RouteLine route={schedule} />
       <Row wrap gap="m" style={{ rowGap: 5 }}>
-        {words.otherTimes(schedule).map((line) => (
+        {others.map((line) => (
           <Fact key={line} icon="time-outline" text={line} />
         ))}
         <Fact icon="calendar-outline" text={words.span(schedule)} />

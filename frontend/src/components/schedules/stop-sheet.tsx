@@ -52,6 +52,29 @@ export function StopSheet({
 
   return (
     <Sheet
+      footer={
+        <>
+          <Button
+            kind={isBooked || kind === 'delete' ? 'danger' : 'primary'}
+            label={t(
+              `schedules.stop.${kind}.${isBooked ? 'andTell' : 'action'}`,
+            )}
+            onPress={() => confirm(true)}
+            disabled={!isReady}
+            busy={isPending}
+            writes
+          />
+          {isBooked && mayKeepBooked && (
+            <Button
+              kind="link"
+              label={t('schedules.keepBooked')}
+              onPress={() => confirm(false)}
+              disabled={!isReady || isPending}
+              writes
+            />
+          )}
+        </>
+      }
       isOpen
       onClose={onClose}
       title={t(`schedules.stop.${kind}.title`, { dates })}
@@ -79,23 +102,6 @@ export function StopSheet({
         >
           <AffectedTrips trips={booked} />
         </Banner>
-      )}
-      <Button
-        kind={isBooked || kind === 'delete' ? 'danger' : 'primary'}
-        label={t(`schedules.stop.${kind}.${isBooked ? 'andTell' : 'action'}`)}
-        onPress={() => confirm(true)}
-        disabled={!isReady}
-        busy={isPending}
-        writes
-      />
-      {isBooked && mayKeepBooked && (
-        <Button
-          kind="link"
-          label={t('schedules.keepBooked')}
-          onPress={() => confirm(false)}
-          disabled={!isReady || isPending}
-          writes
-        />
       )}
     </Sheet>
   );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useScheduleWords } from '../../hooks/use-schedule-words';
 import { DateTimeField } from '../form/date-time-field';
 import { Disclosure } from '../offer/disclosure';
-import { FieldPair } from '../offer/field-pair';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { DateRangeFields } from './date-range-fields';
 
 interface Props {
   change: TimeOverride;
@@ -40,27 +40,10 @@ export function TimeChangeCard({
           value={change.departTime}
           onChange={(departTime) => onChange({ ...change, departTime })}
         />
-        <FieldPair even>
-          <DateTimeField
-            mode="date"
-            label={t('schedules.firstDay')}
-            value={change.from}
-            onChange={(from) =>
-              onChange({
-                ...change,
-                from,
-                to: change.to < from ? from : change.to,
-              })
-            }
-          />
-          <DateTimeField
-            mode="date"
-            label={t('schedules.lastDay')}
-            min={change.from}
-            value={change.to}
-            onChange={(to) => onChange({ ...change, to })}
-          />
-        </FieldPair>
+        <DateRangeFields
+          value={change}
+          onChange={(range) => onChange({ ...change, ...range })}
+        />
         {isRamadan && (
           <AppText variant="meta">{t('schedules.ramadanHint')}</AppText>
         )}

@@ -20,7 +20,6 @@ interface Props {
   error?: string;
   firstDate: LocalDate;
   usualTime: LocalTime;
-  opensLast?: boolean;
 }
 
 /** Another time between two dates, after which the usual one is back. */
@@ -30,12 +29,11 @@ export function TimeChangesField({
   error,
   firstDate,
   usualTime,
-  opensLast,
 }: Props): ReactElement {
   const { t } = useTranslation();
   // A card starts open only when it is added. A removal shifts the rest, so it folds them all.
   const [{ folded, removals }, setFolds] = useState({
-    folded: value.length - (opensLast ? 1 : 0),
+    folded: value.length,
     removals: 0,
   });
   const ramadan = useRamadan();

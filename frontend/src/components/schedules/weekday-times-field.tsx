@@ -2,6 +2,7 @@ import type { LocalTime, WeekdayTimes } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
+import { useIsLargeText } from '../../styles/text-size';
 import { WEEK } from '../../utils/format';
 import { DateTimeField } from '../form/date-time-field';
 import { FieldFrame } from '../form/field-frame';
@@ -27,6 +28,7 @@ export function WeekdayTimesField({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLarge = useIsLargeText();
   const days = WEEK.filter((day) => weekdays.includes(day));
   const set = (day: number, time: LocalTime): void =>
     onChange({ ...value, [day]: time });
@@ -45,7 +47,7 @@ export function WeekdayTimesField({
           {unset.map((day) => (
             <Chip
               key={day}
-              columns={unset.length === 4 ? 2 : 3}
+              columns={isLarge || unset.length === 4 ? 2 : 3}
               icon="add"
               label={format.weekday(day)}
               onPress={() => set(day, usualTime)}

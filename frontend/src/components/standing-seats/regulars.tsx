@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { useRegulars } from '../../hooks/use-standing-seats';
 import { HAS_SERVER } from '../../services/backend';
-import { useIsLargeText } from '../../styles/text-size';
 import { WEEK } from '../../utils/format';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
@@ -18,54 +17,57 @@ import { PendingState } from '../ui/states';
 import { RegularCard } from './regular-card';
 import { RegularRow } from './regular-row';
 
+type Day = ScheduleRegulars['weekdays'][number];
+
+/** Weekdays with the very same regulars share a line. */
+function groupDays(days: Day[]): (Day & { weekdays: number[] })[] {
+  const groups = new Map<string, Day & { weekdays: number[] }>();
+  for (const day of WEEK.flatMap((each) =>
+    days.filter(({ weekday }) => weekday === each),
+  )) {
+    const key = day.regulars.map(({ standingSeatId }) => standingSeatId).join();
+    groups.set(key, {
+      ...day,
+      weekdays: [...(groups.get(key)?.weekdays ?? []), day.weekday],
+    });
+  }
+  return [...groups.values()];
+}
+
 function Week({
-  regulars: { seats, weekdays },
+  regulars: { seats, weekdays: days },
 }: {
   regulars: ScheduleRegulars;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isLarge = useIsLargeText();
-  const days = WEEK.flatMap((day) =>
-    weekdays.filter(({ weekday }) => weekday === day),
-  );
   return (
-    <Column gap="xs">
-      {days.map(({ weekday, seatsTaken, regulars }) => {
+    <Column>
+      {groupDays(days).map(({ weekday, weekdays, seatsTaken, regulars }) => {
         const names = regulars.map(({ passenger, seats: held }) => {
           const name = format.name(passenger);
           return held > 1
             ? t('standingSeats.withSeats', { name, seats: held })
             : name;
         });
-        const who = (
-          <AppText
-            grow={!isLarge}
-            variant="meta"
-            colour={names.length ? 'text' : 'textMuted'}
-          >
-            {names.length
-              ? t('common.list', { items: names })
-              : t('standingSeats.nobody')}
-          </AppText>
-        );
         return (
           <Column key={weekday} gap="none" testID="regulars-day">
             <Row style={styles.day}>
-              <AppText
-                bold
-                variant="meta"
-                colour="heading"
-                style={styles.weekday}
-              >
-                {format.weekday(weekday)}
+              <AppText grow bold variant="meta" colour="heading">
+                {format.weekdays(weekdays)}
               </AppText>
-              {!isLarge && who}
               <AppText variant="meta" bold={seatsTaken === seats}>
                 {t('standingSeats.taken', { taken: seatsTaken, seats })}
               </AppText>
             </Row>
-            {isLarge && who}
+            <AppText
+              variant="meta"
+              colour={names.length ? 'text' : 'textMuted'}
+            >
+              {names.length
+                ? t('common.list', { items: names })
+                : t('standingSeats.nobody')}
+            </AppText>
           </Column>
         );
       })}
@@ -110,6 +112,5 @@ export function Regulars(props: { scheduleId: string }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  weekday: { minWidth: 55, flexShrink: 0 },
+  day: { alignItems: 'flex-start' },
 });

@@ -54,14 +54,17 @@ function LegTimes({
     schedule.weekdays.includes(day),
   );
   const dropped = leg.weekdays.filter((day) => !weekdays.includes(day));
-  const others = useScheduleWords().otherTimes({ ...schedule, weekdays });
+  const { departTime, others } = useScheduleWords().timesNow({
+    ...schedule,
+    weekdays,
+  });
   return (
     <Column gap="none">
       {weekdays.length > 0 && (
         <AppText bold colour="heading">
           {t(isReturn ? 'standingSeats.returnLeg' : 'standingSeats.legTimes', {
             days: format.weekdays(weekdays),
-            time: format.time(schedule.departTime),
+            time: format.time(departTime),
           })}
         </AppText>
       )}
@@ -87,9 +90,9 @@ export function SeatTerms({ seat }: { seat: StandingSeat }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { schedule } = seat.legs[0] as StandingLeg;
-  const share = format.money(
-    Math.max(...seat.legs.map((leg) => leg.costShare)),
-  );
+  const dearest = (name: 'costShare' | 'highestShare'): string =>
+    format.money(Math.max(...seat.legs.map((leg) => leg[name])));
+  const [usual, share] = [dearest('costShare'), dearest('highestShare')];
   return (
     <Column gap="xs">
       <AppText variant="meta">{format.route(schedule)}</AppText>
@@ -112,7 +115,12 @@ export function SeatTerms({ seat }: { seat: StandingSeat }): ReactElement {
           <Fact
             icon="cash-outline"
             colour="primary"
-            text={t('standingSeats.share', { share })}
+            text={t(
+              usual === share
+                ? 'standingSeats.share'
+                : 'standingSeats.usualShare',
+              { usual, share },
+            )}
           />
           {schedule.state === 'paused' && (
             <Fact

@@ -1,7 +1,11 @@
 import {
+  endOf,
   type LocalDate,
   mayAskSingly,
+  mayTakeBack,
   type StandingDay,
+  type StandingLeg,
+  type StandingSeat,
   unbookedDays,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
@@ -9,7 +13,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
-import { useCancelRequests } from '../../hooks/use-requests';
+import { useSkipStandingDays } from '../../hooks/use-standing-seats';
+import { useTakeRoute } from '../../hooks/use-take-route';
 import { describeProblem } from '../../services/i18n';
 import { askToConfirm } from '../../stores/confirmation.store';
 import { useIsLargeText } from '../../styles/text-size';
@@ -21,6 +26,7 @@ import { Fact, type FactProps } from '../ui/fact';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
+import { RideAfterAllButton } from './days-off';
 
 const LOOKS = {
   booked: { icon: 'checkmark-circle', colour: 'success' },
@@ -31,11 +37,8 @@ const LOOKS = {
 } satisfies Record<string, Omit<FactProps, 'text'>>;
 
 interface Props {
+  seat: StandingSeat;
   date: LocalDate;
-  /** One, or two with the ride back. */
-  legs: StandingDay[];
-  /** The schedule of the ride back, if the seat has one. */
-  returnId?: string;
 }
 
 /** It opens its trip, where that leg alone can be skipped. */
@@ -97,12 +100,17 @@ function Unbooked({ leg }: { leg: StandingDay }): ReactElement {
 }
 
 /** One date of a rider's standing seat. Skipping it frees both legs. */
-export function StandingDayRow({ date, legs, returnId }: Props): ReactElement {
+export function StandingDayRow({ seat, date }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const cancel = useCancelRequests();
+  const skipDays = useSkipStandingDays();
+  const takeRoute = useTakeRoute();
   const when = format.day(date);
+  const range = { from: date, to: date };
+  const legs = seat.days.filter(({ firstLegDate }) => firstLegDate === date);
+  const givenUp = legs.some(mayTakeBack);
+  const lost = legs.find(({ state }) => state === 'no_trip');
   const booked = legs.filter(({ state }) => state === 'booked');
 
   async function skip(): Promise<void> {
@@ -113,9 +121,23 @@ export function StandingDayRow({ date, legs, returnId }: Props): ReactElement {
       action: t('standingSeats.skipDay'),
       isDestructive: true,
     });
-    if (isSure) cancel.run(booked.flatMap(({ requestId }) => requestId ?? []));
+    if (isSure) skipDays.run({ ...range, id: seat.id });
   }
 
+  function findOther(day: StandingDay): void {
+    const { schedule, pickup } = seat.legs.find(
+      (leg) => leg.schedule.id === day.scheduleId,
+    ) as StandingLeg;
+    takeRoute.search({ from: pickup, to: endOf(schedule) }, day);
+  }
+
+  const takeBack = givenUp && (
+    <RideAfterAllButton
+      seatId={seat.id}
+      range={range}
+      label={t('standingSeats.rideAfterAll')}
+    />
+  );
   return (
     <View testID="standing-day" style={styles.day}>
       <AppText bold colour="heading">
@@ -126,7 +148,7 @@ export function StandingDayRow({ date, legs, returnId }: Props): ReactElement {
           <Leg
             key={leg.scheduleId}
             leg={leg}
-            isReturn={leg.scheduleId === returnId}
+            isReturn={leg.scheduleId === seat.returnScheduleId}
           />
         ))}
         <View style={styles.action}>
@@ -136,12 +158,22 @@ export function StandingDayRow({ date, legs, returnId }: Props): ReactElement {
               kind="link"
               label={t('standingSeats.skip')}
               name={t('standingSeats.skipNamed', { when })}
-              busy={cancel.isPending}
+              busy={skipDays.isPending}
               onPress={skip}
             />
           )}
+          {booked.length === 0 && !givenUp && lost && (
+            <Button
+              kind="link"
+              label={t('standingSeats.findOther')}
+              name={t('standingSeats.findOtherNamed', { when })}
+              onPress={() => findOther(lost)}
+            />
+          )}
+          {booked.length === 0 && takeBack}
         </View>
       </Row>
+      {booked.length > 0 && takeBack && <Row>{takeBack}</Row>}
       {unbookedDays({ days: legs }).map((leg) => (
         <Unbooked key={leg.scheduleId} leg={leg} />
       ))}
@@ -158,5 +190,5 @@ const useStyles = themedStyles((colours) => ({
   leg: { justifyContent: 'center' },
   shared: { flex: 1 },
   wholeLine: { width: '100%' },
-  action: { minWidth: 55, alignItems: 'flex-end' },
+  action: { minWidth: 80, alignItems: 'flex-end' },
 }));

@@ -13,6 +13,7 @@ export function StandingSeatsLink(): ReactElement | null {
   const seats = useStandingSeats({ role: 'rider' }).data ?? [];
   if (seats.length === 0) return null;
   const open = seats.filter(({ reason }) => !reason);
+  const only = seats.length === 1 ? seats[0] : undefined;
   const isUrgent = open.some(needsAttention);
   const detail = isUrgent
     ? t('standingSeats.needsAttention')
@@ -28,7 +29,11 @@ export function StandingSeatsLink(): ReactElement | null {
             ? t('standingSeats.count', { count: open.length })
             : detail
         }
-        onPress={() => navigation.navigate('StandingSeats')}
+        onPress={() =>
+          only
+            ? navigation.navigate('StandingSeat', { standingSeatId: only.id })
+            : navigation.navigate('StandingSeats')
+        }
       />
     </Card>
   );

@@ -96,6 +96,7 @@ export const notices = {
   changed: { time: 'الميعاد', route: 'الطريق', vehicle: 'العربية' },
   plate: 'النمرة {{plate}}',
   runsUntil: 'آخر يوم في الجدول بقى {{day}}.',
+  otherLeg: 'الاتجاه التاني: {{when}}',
   resumed: 'الرحلة رجعت تاني.',
   cancelled: 'اللي اتلغى: {{days}}.',
   kept: 'اللي فاضل زي ما هو محجوز: {{days}}.',

@@ -71,6 +71,7 @@ export const notices = {
   changed: { time: 'the time', route: 'the route', vehicle: 'the car' },
   plate: 'Plate {{plate}}',
   runsUntil: 'It now runs until {{day}}.',
+  otherLeg: 'The other way: {{when}}',
   resumed: 'The ride is on again.',
   cancelled: 'Called off: {{days}}.',
   kept: 'Still on, as booked: {{days}}.',

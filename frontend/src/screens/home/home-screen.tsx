@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '../../components/notices/inbox-button';
 import { SearchPill } from '../../components/places/search-pill';
+import { CommutePrompts } from '../../components/schedules/commute-prompts';
 import { SkipNextTripButton } from '../../components/schedules/skip-next-trip-button';
 import { IconButton } from '../../components/ui/icon-button';
 import { Row } from '../../components/ui/layout';
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactElement {
       <TripUnderWay />
       {nextTrip && <NextTrip trip={nextTrip} />}
       {isDriver && <SkipNextTripButton />}
+      {isDriver && <CommutePrompts />}
       <SearchPill
         icon={isDriver ? 'add' : 'search'}
         label={t(isDriver ? 'home.whereDriving' : 'home.fromTo')}

@@ -1,10 +1,4 @@
-import {
-  awaitsDecision,
-  type KeptTrip,
-  type Schedule,
-  type SchedulePatch,
-  type TimeOverride,
-} from '@carpool/common';
+import type { Schedule, SchedulePatch } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +6,6 @@ import { ExtraFields } from '../../components/offer/extra-fields';
 import { RouteFields } from '../../components/offer/route-fields';
 import { SeatFields } from '../../components/offer/seat-fields';
 import { WhenFields } from '../../components/offer/when-fields';
-import { KeptSheet } from '../../components/schedules/kept-sheet';
 import { MissingSchedule } from '../../components/schedules/missing-schedule';
 import { OtherTimesFields } from '../../components/schedules/other-times-fields';
 import { RepeatFields } from '../../components/schedules/repeat-fields';
@@ -21,11 +14,7 @@ import { RouteLine } from '../../components/trips/route-line';
 import { Button } from '../../components/ui/button';
 import { Screen } from '../../components/ui/screen';
 import { useRideForm } from '../../hooks/use-ride-form';
-import {
-  useChangeSchedule,
-  useKeptTrips,
-  useSchedules,
-} from '../../hooks/use-schedules';
+import { useChangeSchedule, useSchedules } from '../../hooks/use-schedules';
 import { HAS_SERVER } from '../../services/backend';
 import { showToast } from '../../services/toasts';
 import { cairoNow } from '../../stores/clock.store';
@@ -42,42 +31,30 @@ import type { ScreenProps } from '../../utils/routes';
 interface Props {
   schedule: Schedule;
   timesOnly?: boolean;
-  preset?: TimeOverride;
 }
 
-/** The form, then what it would do. A trip that is booked in between is asked about last. */
-function ScheduleForm({ schedule, timesOnly, preset }: Props): ReactElement {
+/** The form, then what it would do. */
+function ScheduleForm({ schedule, timesOnly }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
   const [opened] = useState(() => {
     const values = rideOfSchedule(schedule, cairoNow(), language);
     return {
-      values: preset
-        ? { ...values, overrides: [...values.overrides, preset] }
-        : values,
+      values,
       settings: toScheduleSettings(savedRide(values, schedule)),
     };
   });
   const form = useRideForm(opened.values, true);
   const [patch, setPatch] = useState<SchedulePatch>();
-  const [kept, setKept] = useState<KeptTrip[]>();
 
-  const leftBefore = useKeptTrips(schedule.id).data?.filter(awaitsDecision);
   const change = useChangeSchedule();
   const onRefused = timesOnly ? () => false : form.showRefusal;
 
   function leave(): void {
-    setKept(undefined);
+    setPatch(undefined);
     form.markSaved();
     navigation.goBack();
-  }
-
-  function afterSaving(undecided: KeptTrip[] = []): void {
-    setPatch(undefined);
-    if (undecided.some(awaitsDecision)) return setKept(undecided);
-    showToast(t('schedules.saved'));
-    leave();
   }
 
   function submit(ride: Ride): void {
@@ -87,7 +64,13 @@ function ScheduleForm({ schedule, timesOnly, preset }: Props): ReactElement {
     // The stand-in has no previews.
     change.run(
       { ...changes, id: schedule.id },
-      { onRefused, onDone: () => afterSaving() },
+      {
+        onRefused,
+        onDone: () => {
+          showToast(t('schedules.saved'));
+          leave();
+        },
+      },
     );
   }
 
@@ -113,8 +96,8 @@ function ScheduleForm({ schedule, timesOnly, preset }: Props): ReactElement {
       {timesOnly ? (
         <>
           <RouteLine route={schedule} />
-          {!preset && <WhenFields form={form} />}
-          <OtherTimesFields form={form} hasPreset={preset !== undefined} />
+          <WhenFields form={form} />
+          <OtherTimesFields form={form} />
         </>
       ) : (
         <>
@@ -129,14 +112,10 @@ function ScheduleForm({ schedule, timesOnly, preset }: Props): ReactElement {
         <ReviewSheet
           schedule={schedule}
           patch={patch}
-          leftBefore={leftBefore}
           onClose={() => setPatch(undefined)}
           onRefused={onRefused}
-          onSaved={afterSaving}
+          onSaved={leave}
         />
-      )}
-      {kept && (
-        <KeptSheet scheduleId={schedule.id} trips={kept} onClose={leave} />
       )}
     </Screen>
   );

@@ -2,11 +2,11 @@ import type { DateRange, Schedule } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RamadanPrompt } from '../../components/schedules/commute-prompts';
 import { HolidaysCard } from '../../components/schedules/holidays-card';
 import { KeptBanner } from '../../components/schedules/kept-banner';
 import { MissingSchedule } from '../../components/schedules/missing-schedule';
 import { MonthCalendar } from '../../components/schedules/month-calendar';
-import { RamadanBanner } from '../../components/schedules/ramadan-banner';
 import { ScheduleActions } from '../../components/schedules/schedule-actions';
 import { ScheduleSummary } from '../../components/schedules/schedule-summary';
 import { StateBanner } from '../../components/schedules/state-banner';
@@ -18,7 +18,7 @@ import { TextTabs } from '../../components/ui/text-tabs';
 import { useSchedules } from '../../hooks/use-schedules';
 import type { Stop } from '../../hooks/use-stop-schedule';
 import { HAS_SERVER } from '../../services/backend';
-import { otherLeg } from '../../utils/commutes';
+import { legsOf, otherLeg } from '../../utils/commutes';
 import type { ScreenProps } from '../../utils/routes';
 
 function Leg({
@@ -35,7 +35,7 @@ function Leg({
     <>
       <StateBanner schedule={schedule} />
       <KeptBanner scheduleId={schedule.id} />
-      <RamadanBanner legs={other ? [schedule, other] : [schedule]} />
+      <RamadanPrompt legs={legsOf(schedule, other)} />
       <ScheduleSummary schedule={schedule} />
       {HAS_SERVER && schedule.state !== 'ended' && (
         <>
@@ -88,14 +88,10 @@ export function ScheduleDetailScreen({
     >
       {schedule && other && (
         <TextTabs
-          tabs={(schedule.isReturn ? [other, schedule] : [schedule, other]).map(
-            (leg) => ({
-              value: leg.id,
-              label: t(
-                leg.isReturn ? 'schedules.return' : 'schedules.outbound',
-              ),
-            }),
-          )}
+          tabs={legsOf(schedule, other).map((leg) => ({
+            value: leg.id,
+            label: t(leg.isReturn ? 'schedules.return' : 'schedules.outbound'),
+          }))}
           value={scheduleId}
           onChange={(id) => navigation.setParams({ scheduleId: id })}
         />

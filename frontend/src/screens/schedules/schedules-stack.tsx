@@ -1,4 +1,3 @@
-import type { TimeOverride } from '@carpool/common';
 import { Stack } from '../stack';
 import { EditScheduleScreen } from './edit-schedule-screen';
 import { ScheduleDetailScreen } from './schedule-detail-screen';
@@ -7,12 +6,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       ScheduleDetail: { scheduleId: string };
-      /** `timesOnly` shows just the weekday times and dated changes. A `preset` is a dated change to start with. */
-      EditSchedule: {
-        scheduleId: string;
-        timesOnly?: boolean;
-        preset?: TimeOverride;
-      };
+      /** `timesOnly` shows just the weekday times and dated changes. */
+      EditSchedule: { scheduleId: string; timesOnly?: boolean };
     }
   }
 }

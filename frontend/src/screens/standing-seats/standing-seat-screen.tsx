@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '../../components/requests/call-button';
 import { Words } from '../../components/requests/request-facts';
 import { ChangedTerms } from '../../components/standing-seats/changed-terms';
+import { DaysOff } from '../../components/standing-seats/days-off';
 import { RegularCard } from '../../components/standing-seats/regular-card';
 import {
   SeatStatusFact,
@@ -60,7 +61,7 @@ function EndButton({ seat }: { seat: StandingSeat }): ReactElement {
 function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = [...new Set(seat.days.map(({ localDate }) => localDate))];
+  const dates = [...new Set(seat.days.map(({ firstLegDate }) => firstLegDate))];
   return (
     <>
       <ChangedTerms seat={seat} />
@@ -86,13 +87,9 @@ function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
           {seat.days.length === 0 && (
             <AppText variant="meta">{t('standingSeats.noDays')}</AppText>
           )}
+          <DaysOff seat={seat} />
           {dates.map((date) => (
-            <StandingDayRow
-              key={date}
-              date={date}
-              returnId={seat.returnScheduleId}
-              legs={seat.days.filter(({ localDate }) => localDate === date)}
-            />
+            <StandingDayRow key={date} seat={seat} date={date} />
           ))}
         </Card>
       )}

@@ -61,6 +61,19 @@ function whenLine(notice: Notice): string | undefined {
     : (days ?? time);
 }
 
+/** Its days go unsaid where they are those of the first leg. */
+function otherLegLine(notice: Notice): string | undefined {
+  const { otherLeg, dates } = notice;
+  if (!otherLeg) return undefined;
+  const when = whenLine({
+    ...notice,
+    localTime: otherLeg.localTime,
+    dates:
+      otherLeg.dates?.join() === dates?.join() ? undefined : otherLeg.dates,
+  });
+  return when && i18n.t('notices.otherLeg', { when });
+}
+
 function routeLine({
   fromAddress,
   toAddress,
@@ -172,6 +185,7 @@ export function wordNotice(notice: Notice): Wording {
     lines: present([
       headline === 'newTime' ? daysOf(notice) : whenLine(notice),
       routeLine(notice),
+      otherLegLine(notice),
       isNamed ? undefined : changesLine(notice),
       carLine(notice),
       endLine(notice),
