@@ -152,7 +152,7 @@ export const BEYOND_CAIRO: PlaceList[] = [
     district: `
       Dahar | الدهار | 27.257 | 33.812
       Sakkala | السقالة | 27.224 | 33.838
-      Sahl Hasheesh | سهل حشيش | 27.058 | 33.885`,
+      Sahl Hasheesh | سهل حشيش | 27.074 | 33.886`,
   },
   {
     area: { en: 'Sharm El Sheikh', ar: 'شرم الشيخ' },

@@ -67,7 +67,7 @@ export const GREATER_CAIRO: PlaceList[] = [
       El Shorouk | الشروق | 30.141 | 31.620 | مدينة الشروق; Shorouk City
       Badr City | مدينة بدر | 30.137 | 31.715
       Mostakbal City | مدينة المستقبل | 30.050 | 31.640 | مستقبل سيتي
-      New Heliopolis | هليوبوليس الجديدة | 30.165 | 31.665`,
+      New Heliopolis | هليوبوليس الجديدة | 30.184 | 31.653`,
     city: `
       New Cairo | القاهرة الجديدة | 30.030 | 31.470
       New Administrative Capital | العاصمة الإدارية الجديدة | 30.016 | 31.742 | العاصمة الإدارية; New Capital`,
@@ -160,7 +160,7 @@ export const GREATER_CAIRO: PlaceList[] = [
     landmark: `
       Mall of Arabia | مول العرب | 30.007 | 30.974
       Mall of Egypt | مول مصر | 29.972 | 31.017
-      Juhayna Square | ميدان جهينة | 30.001 | 30.966
+      Juhayna Square | ميدان جهينة | 30.009 | 30.982
       Media Production City | مدينة الإنتاج الإعلامي | 29.965 | 31.015
       Misr University for Science and Technology | جامعة مصر للعلوم والتكنولوجيا | 29.997 | 30.965 | MUST
       MSA University | جامعة أكتوبر للعلوم الحديثة والآداب | 29.957 | 30.958
