@@ -85,6 +85,13 @@ describe('searching', () => {
     expect(lost).toEqual([]);
   });
 
+  it('offers no faint sound-alikes beside names that have the very word', () => {
+    expect(names('سمارت')).toEqual(['Smart Village']);
+    expect(
+      names('المعادى', CAIRO).filter((name) => !/Maadi|Degla/.test(name)),
+    ).toEqual([]);
+  });
+
   it('keeps Madinaty and Nasr City apart', () => {
     expect(names('Madinaty', CAIRO)).not.toContain('Nasr City');
     expect(names('Madinet Nasr', CAIRO)).not.toContain('Madinaty');

@@ -1,5 +1,7 @@
 // One place often comes several times: from two sources, as a point and an area, or as a street's many pieces.
 import { GEO_KINDS, type GeoKind, type LatLng, wordsOf } from '@carpool/common';
+import { group } from 'd3-array';
+import { DefaultMap, StaticDisjointSet } from 'mnemonist';
 import { type Entry, isArabic, isArea, type Names } from './entry.ts';
 import {
   closestTo,
@@ -68,21 +70,21 @@ function anchorsOf(entry: Entry): LatLng[] {
   return [entry, ...ends];
 }
 
-function combine(group: Entry[]): Entry {
-  const [first] = group as [Entry];
-  if (group.length === 1) return first;
-  const all = group.map((entry) => entry.names);
+function combine(same: Entry[]): Entry {
+  const [first] = same as [Entry];
+  if (same.length === 1) return first;
+  const all = same.map((entry) => entry.names);
   const names: Names = {
     en: all.find(({ en }) => !isArabic(en))?.en ?? first.names.en,
     ar: all.find(({ ar }) => isArabic(ar))?.ar ?? first.names.ar,
   };
   const aliases = new Set(
-    group.flatMap((entry) => [...Object.values(entry.names), ...entry.aliases]),
+    same.flatMap((entry) => [...Object.values(entry.names), ...entry.aliases]),
   );
   aliases.delete(names.en);
   aliases.delete(names.ar);
   const merged = { ...first, names, aliases: [...aliases] };
-  const lines = group.flatMap((entry) => entry.lines ?? []);
+  const lines = same.flatMap((entry) => entry.lines ?? []);
   if (!lines.length) return merged;
   const course = lines.flatMap(pointsOf);
   return { ...merged, ...closestTo(meanOf(course), course), lines };
@@ -90,29 +92,22 @@ function combine(group: Entry[]): Entry {
 
 /** Of places that are the same, the earliest gives its id, kind and position, and all give their names. */
 export function mergeDuplicates(entries: Entry[]): Entry[] {
-  const parents = entries.map((_, index) => index);
-  const rootOf = (index: number): number => {
-    let root = index;
-    while (parents[root] !== root) root = parents[root] ?? root;
-    parents[index] = root;
-    return root;
-  };
-  const cellsByKey = new Map<string, Map<number, Anchor[]>>();
+  const same = new StaticDisjointSet(entries.length);
+  const cellsByKey = new DefaultMap<string, Map<number, Anchor[]>>(
+    () => new Map(),
+  );
 
   for (const [index, entry] of entries.entries()) {
     const [reach, size] = [REACH_M[entry.kind], CELL_M[familyOf(entry)]];
     const anchors = anchorsOf(entry).map((at) => ({ index, at, reach }));
     for (const key of keysOf(entry)) {
-      const cells = cellsByKey.get(key) ?? new Map<number, Anchor[]>();
-      cellsByKey.set(key, cells);
+      const cells = cellsByKey.get(key);
       for (const anchor of anchors) {
         const cell = cellOf(anchor.at, size);
         for (const step of CELLS_AROUND) {
           for (const other of cells.get(cell + step) ?? []) {
-            if (flatDistanceM(anchor.at, other.at) > reach + other.reach)
-              continue;
-            const [mine, theirs] = [rootOf(index), rootOf(other.index)];
-            parents[Math.max(mine, theirs)] = Math.min(mine, theirs);
+            if (flatDistanceM(anchor.at, other.at) <= reach + other.reach)
+              same.union(other.index, index);
           }
         }
         if (!cells.get(cell)?.push(anchor)) cells.set(cell, [anchor]);
@@ -120,12 +115,7 @@ export function mergeDuplicates(entries: Entry[]): Entry[] {
     }
   }
 
-  const groups = new Map<number, Entry[]>();
-  for (const [index, entry] of entries.entries()) {
-    const root = rootOf(index);
-    if (root === index) groups.set(root, [entry]);
-    else groups.get(root)?.push(entry);
-  }
+  const groups = group(entries, (_, index) => same.find(index));
   return [...groups.values()].map(combine);
 }
 

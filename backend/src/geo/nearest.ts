@@ -3,7 +3,7 @@ import type { GeoKind, LatLng } from '@carpool/common';
 import Flatbush from 'flatbush';
 import type { Entry } from './entry.ts';
 import {
-  closestOnSegment,
+  closestOnLine,
   closestTo,
   flatDistanceM,
   pointsOf,
@@ -27,6 +27,11 @@ class BoxIndex<Item> {
 
   around(point: LatLng, withinM: number, count = Infinity): Item[] {
     const found = this.tree?.neighbors(...toPlane(point), count, withinM) ?? [];
+    return found.map((index) => this.items[index] as Item);
+  }
+
+  within(box: Box): Item[] {
+    const found = this.tree?.search(...box) ?? [];
     return found.map((index) => this.items[index] as Item);
   }
 }
@@ -76,8 +81,13 @@ export class NearestPlaces {
   }
 }
 
+interface Piece {
+  street: Entry;
+  line: number[];
+}
+
 export class NearestStreets {
-  private readonly pieces: BoxIndex<{ street: Entry; line: number[] }>;
+  private readonly pieces: BoxIndex<Piece>;
 
   constructor(entries: Entry[]) {
     this.pieces = new BoxIndex(
@@ -97,16 +107,15 @@ export class NearestStreets {
     );
   }
 
+  within(southWest: LatLng, northEast: LatLng): Piece[] {
+    return this.pieces.within([...toPlane(southWest), ...toPlane(northEast)]);
+  }
+
   /** The closest street, placed at its closest point. */
   find(point: LatLng, withinM: number): Entry | undefined {
     const kerbs = this.pieces
       .around(point, withinM)
-      .flatMap(({ street, line }) =>
-        pointsOf(line).map((at, index, all) => ({
-          ...closestOnSegment(point, at, all[index + 1] ?? at),
-          street,
-        })),
-      );
+      .map(({ street, line }) => ({ ...closestOnLine(point, line), street }));
     const kerb = closestTo(point, kerbs);
     return kerb && flatDistanceM(point, kerb) <= withinM
       ? { ...kerb.street, lat: kerb.lat, lng: kerb.lng }

@@ -1,9 +1,12 @@
 // Egypt as a flat sheet: exact enough to rank and to find the nearest, and much quicker than a sphere.
 import type { LatLng } from '@carpool/common';
+import CheapRuler from 'cheap-ruler';
+import { least } from 'd3-array';
 
 const METRES_PER_LAT = 111_195;
 /** At 30° north, where most people live. At the country's southern border it is 7% short. */
 const METRES_PER_LNG = 96_298;
+const RULER = new CheapRuler(30);
 
 export function toPlane({ lat, lng }: LatLng): [number, number] {
   return [lng * METRES_PER_LNG, lat * METRES_PER_LAT];
@@ -28,28 +31,18 @@ export function meanOf(points: LatLng[]): LatLng {
   return { lat: mean('lat'), lng: mean('lng') };
 }
 
-/** The point of the segment from `a` to `b` that is closest to `point`. */
-export function closestOnSegment(point: LatLng, a: LatLng, b: LatLng): LatLng {
-  const [[x, y], [ax, ay], [bx, by]] = [toPlane(point), toPlane(a), toPlane(b)];
-  const along =
-    ((x - ax) * (bx - ax) + (y - ay) * (by - ay)) /
-    ((bx - ax) ** 2 + (by - ay) ** 2 || 1);
-  const share = Math.min(1, Math.max(0, along));
-  return {
-    lat: a.lat + share * (b.lat - a.lat),
-    lng: a.lng + share * (b.lng - a.lng),
-  };
+export function positionsOf(line: number[]): [lng: number, lat: number][] {
+  return pointsOf(line).map(({ lat, lng }) => [lng, lat]);
+}
+
+export function closestOnLine({ lat, lng }: LatLng, line: number[]): LatLng {
+  const { point } = RULER.pointOnLine(positionsOf(line), [lng, lat]);
+  return { lng: point[0], lat: point[1] };
 }
 
 export function closestTo<Place extends LatLng>(
   point: LatLng,
   places: Place[],
 ): Place | undefined {
-  return places.reduce<Place | undefined>(
-    (best, place) =>
-      best && flatDistanceM(point, best) <= flatDistanceM(point, place)
-        ? best
-        : place,
-    undefined,
-  );
+  return least(places, (place) => flatDistanceM(point, place));
 }

@@ -1,7 +1,8 @@
 // Finds places by name: leads from each typed word pick a shortlist, which is then scored with care.
-import { setImmediate } from 'node:timers/promises';
 import { type LatLng, wordsOf } from '@carpool/common';
+import { DefaultMap } from 'mnemonist';
 import type { Entry } from '../entry.ts';
+import { inSlices } from '../in-slices.ts';
 import { Postings } from './postings.ts';
 import { prior, textFit } from './ranking.ts';
 import { inSearchOrder, isMajor, Shortlister } from './shortlist.ts';
@@ -20,25 +21,16 @@ const ALIAS_FIT = 0.96;
 const MIN_FIT = 0.42;
 /** Results this far behind the best one are noise. */
 const MAX_LAG = 0.4;
-const ENTRIES_BETWEEN_PAUSES = 1000;
-
-function remembered<Value>(
-  make: (key: string) => Value,
-): (key: string) => Value {
-  const made = new Map<string, Value>();
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key) as Value;
-  };
-}
+/** So are faint sound-alikes, beside a name that has the very words. */
+const MAX_WORDS_LAG = 0.22;
 
 async function namesOf(entries: Entry[]): Promise<Name[]> {
-  const termFor = remembered(toTerm);
-  const areaTerms = remembered((text) => wordsOf(text).map(termFor));
+  const terms = new DefaultMap(toTerm);
+  const termFor = (word: string): Term => terms.get(word);
+  const areas = new DefaultMap((text: string) => wordsOf(text).map(termFor));
   const names: Name[] = [];
-  for (const [count, entry] of entries.entries()) {
-    if (count % ENTRIES_BETWEEN_PAUSES === 0) await setImmediate();
-    const area = areaTerms(Object.values(entry.area ?? {}).join(' '));
+  await inSlices(entries, (entry) => {
+    const area = areas.get(Object.values(entry.area ?? {}).join(' '));
     const spellings = [entry.names.en, entry.names.ar, ...entry.aliases];
     const seen = new Set(['']);
     for (const [index, spelling] of spellings.entries()) {
@@ -52,7 +44,7 @@ async function namesOf(entries: Entry[]): Promise<Name[]> {
         isAlias: index > 1,
       });
     }
-  }
+  });
   return names;
 }
 
@@ -64,20 +56,6 @@ function telling<Word extends { weight: number }>(words: Word[]): Word[] {
 
 function phraseOf(words: { spelling: string }[]): string {
   return words.map(({ spelling }) => spelling).join(' ');
-}
-
-async function postingsBy(
-  names: Name[],
-  keysOf: (name: Name) => string[],
-): Promise<Postings> {
-  const byKey = new Map<string, number[]>();
-  for (const [number, name] of names.entries()) {
-    if (number % ENTRIES_BETWEEN_PAUSES === 0) await setImmediate();
-    for (const key of keysOf(name)) {
-      if (!byKey.get(key)?.push(number)) byKey.set(key, [number]);
-    }
-  }
-  return new Postings(byKey);
 }
 
 export class NameIndex {
@@ -95,13 +73,13 @@ export class NameIndex {
     return new NameIndex(
       names,
       // Major places are few enough to be found by "city" alone, as it is being typed.
-      await postingsBy(names, ({ entry, terms }) =>
+      await Postings.by(names, ({ entry, terms }) =>
         (isMajor(entry) ? terms : telling(terms)).map((term) => term.spelling),
       ),
-      await postingsBy(names, ({ terms }) =>
+      await Postings.by(names, ({ terms }) =>
         telling(terms).map((term) => term.skeleton),
       ),
-      await postingsBy(names, ({ terms }) => {
+      await Postings.by(names, ({ terms }) => {
         const words = telling(terms);
         return words.length > 1 ? [phraseOf(words)] : [];
       }),
@@ -110,7 +88,7 @@ export class NameIndex {
   }
 
   search(text: string, near: LatLng | undefined, limit: number): Entry[] {
-    const scores = new Map<Entry, number>();
+    const scores = new Map<Entry, { score: number; words: number }>();
     const words = wordsOf(text, { unfinished: true }).slice(0, MAX_WORDS);
     for (const spacing of this.spacingsOf(words)) {
       const typed = spacing.map(
@@ -119,16 +97,25 @@ export class NameIndex {
       );
       for (const number of this.shortlister.pick(this.leadsOf(typed), near)) {
         const { entry, terms, area, isAlias } = this.names[number] as Name;
-        const fit = textFit(typed, terms, area) * (isAlias ? ALIAS_FIT : 1);
-        const score = fit + prior(entry, near);
-        if (fit >= MIN_FIT && score > (scores.get(entry) ?? 0)) {
-          scores.set(entry, score);
+        const fit = textFit(typed, terms, area);
+        const whole = fit.whole * (isAlias ? ALIAS_FIT : 1);
+        const score = whole + prior(entry, near);
+        if (whole >= MIN_FIT && score > (scores.get(entry)?.score ?? 0)) {
+          scores.set(entry, { score, words: fit.words });
         }
       }
     }
-    const ranked = [...scores].sort(([, a], [, b]) => b - a).slice(0, limit);
-    const least = (ranked[0]?.[1] ?? 0) - MAX_LAG;
-    return ranked.filter(([, score]) => score > least).map(([entry]) => entry);
+    const ranked = [...scores].sort(([, a], [, b]) => b.score - a.score);
+    const best = ranked[0]?.[1];
+    return ranked
+      .filter(
+        ([, { score, words }]) =>
+          best &&
+          score > best.score - MAX_LAG &&
+          words > best.words - MAX_WORDS_LAG,
+      )
+      .slice(0, limit)
+      .map(([entry]) => entry);
   }
 
   private knows(word: string): boolean {

@@ -1,16 +1,6 @@
-/** The first number from `low` on that is not `isBefore`, or else `high`. */
-export function bisect(
-  low: number,
-  high: number,
-  isBefore: (at: number) => boolean,
-): number {
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isBefore(middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+import { bisectLeft } from 'd3-array';
+import { DefaultMap } from 'mnemonist';
+import { inSlices } from '../in-slices.ts';
 
 /**
  * The numbers of the names that hold each key, end to end in the keys' order.
@@ -22,19 +12,26 @@ export class Postings {
   private readonly starts: Int32Array;
   private readonly numbers: Int32Array;
 
-  constructor(byKey: Map<string, number[]>) {
+  private constructor(byKey: DefaultMap<string, number[]>) {
     this.keys = [...byKey.keys()].sort();
     this.starts = new Int32Array(this.keys.length + 1);
-    let size = 0;
-    for (const numbers of byKey.values()) size += numbers.length;
-    this.numbers = new Int32Array(size);
-    let end = 0;
+    this.numbers = Int32Array.from(this.keys.flatMap((key) => byKey.get(key)));
     for (const [place, key] of this.keys.entries()) {
-      const numbers = byKey.get(key) ?? [];
       this.places.set(key, place);
-      this.numbers.set(numbers, end);
-      this.starts[place + 1] = end += numbers.length;
+      this.starts[place + 1] = this.starts[place]! + byKey.get(key).length;
     }
+  }
+
+  /** A name's number is its index. */
+  static async by<Name>(
+    names: Name[],
+    keysOf: (name: Name) => string[],
+  ): Promise<Postings> {
+    const byKey = new DefaultMap<string, number[]>(() => []);
+    await inSlices(names, (name, number) => {
+      for (const key of keysOf(name)) byKey.get(key).push(number);
+    });
+    return new Postings(byKey);
   }
 
   of(key: string): Int32Array | undefined {
@@ -43,15 +40,13 @@ export class Postings {
   }
 
   startingWith(prefix: string): Int32Array {
-    return this.slice(this.placeOf(prefix), this.placeOf(`${prefix}\uffff`));
+    return this.slice(
+      bisectLeft(this.keys, prefix),
+      bisectLeft(this.keys, `${prefix}\uffff`),
+    );
   }
 
   private slice(from: number, to: number): Int32Array {
     return this.numbers.subarray(this.starts[from], this.starts[to]);
-  }
-
-  /** Where the key stands, or would. */
-  private placeOf(key: string): number {
-    return bisect(0, this.keys.length, (at) => this.keys[at]! < key);
   }
 }

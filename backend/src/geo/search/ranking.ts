@@ -32,12 +32,20 @@ export function prior(place: Entry, near: LatLng | undefined): number {
   );
 }
 
-/** From 0 to 1. Each word of the name answers at most one typed word. */
+/** From 0 to 1. */
+export interface TextFit {
+  /** How well the typed words are answered. */
+  words: number;
+  /** The same, less for what the name has besides. */
+  whole: number;
+}
+
+/** Each word of the name answers at most one typed word. */
 export function textFit(
   typed: TypedWord[],
   name: Term[],
   area: Term[],
-): number {
+): TextFit {
   const unused = [...name];
   let [asked, answered, covered] = [0, 0, 0];
   for (const word of typed) {
@@ -55,8 +63,7 @@ export function textFit(
     answered += word.weight * best;
   }
   const uncovered = unused.reduce((sum, term) => sum + term.weight, 0);
-  return (
-    (answered / asked) *
-    (1 - (UNTYPED_WORDS * uncovered) / (covered + uncovered))
-  );
+  const words = answered / asked;
+  const untyped = uncovered / (covered + uncovered);
+  return { words, whole: words * (1 - UNTYPED_WORDS * untyped) };
 }

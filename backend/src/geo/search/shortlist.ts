@@ -1,15 +1,15 @@
 // A quick count over flat arrays that cuts all the names a search touches down to the few worth scoring.
 import type { LatLng } from '@carpool/common';
+import { bisectLeft } from 'd3-array';
+import { FixedReverseHeap } from 'mnemonist';
 import type { Entry } from '../entry.ts';
 import { toPlane } from '../plane.ts';
-import { bisect } from './postings.ts';
 import { nearness, PROMINENCE } from './ranking.ts';
 import type { Lead } from './typed-word.ts';
 
 const LENGTH = 80;
 /** What a name loses for each of its words, so that the shortest of equal matches get through. */
 const PER_WORD = 0.03;
-const STEPS_PER_POINT = 100;
 /** About how many names a lead may touch. Of a longer one, minor places count only near the searcher's latitude. */
 const BUDGET = { exact: 600, loose: 60 };
 /** That band is never narrower than this to either side. */
@@ -33,11 +33,13 @@ const WIDTH = 5;
 export class Shortlister {
   /** `TOTAL` and `BEST` are zero between searches. */
   private readonly rows: Float32Array;
+  private readonly ys: Float32Array;
   private readonly majors: number;
 
   /** `names` are `inSearchOrder`. */
   constructor(names: { entry: Entry; terms: unknown[] }[]) {
     this.majors = names.findLastIndex(({ entry }) => isMajor(entry)) + 1;
+    this.ys = Float32Array.from(names, ({ entry }) => toPlane(entry)[1]);
     this.rows = new Float32Array(names.length * WIDTH);
     for (const [number, { entry, terms }] of names.entries()) {
       const standing = PROMINENCE[entry.kind] - PER_WORD * terms.length;
@@ -49,11 +51,13 @@ export class Shortlister {
   pick(leadsByWord: Lead[][], near: LatLng | undefined): number[] {
     const { rows } = this;
     const [x, y] = toPlane(near ?? CAIRO);
-    const found = this.count(leadsByWord, y);
-    const steps = new Uint16Array(found.length);
-    const counts = new Int32Array((leadsByWord.length + 1) * STEPS_PER_POINT);
-    for (let index = 0; index < found.length; index++) {
-      const row = found[index]! * WIDTH;
+    const best = new FixedReverseHeap<{ number: number; score: number }>(
+      Array,
+      (a, b) => b.score - a.score,
+      LENGTH,
+    );
+    for (const number of this.count(leadsByWord, y)) {
+      const row = number * WIDTH;
       const dx = rows[row + X]! - x;
       const dy = rows[row + Y]! - y;
       const score =
@@ -61,26 +65,14 @@ export class Shortlister {
         rows[row + STANDING]! +
         (near ? nearness(Math.sqrt(dx * dx + dy * dy)) : 0);
       rows[row + TOTAL] = 0;
-      steps[index] = Math.max(0, score * STEPS_PER_POINT);
-      counts[steps[index]!]!++;
+      best.push({ number, score });
     }
-    // All above this step get through, and those on it while there is room.
-    let [step, room] = [counts.length - 1, LENGTH];
-    while (step > 0 && counts[step]! < room) room -= counts[step--]!;
-    return found.filter(
-      (_, index) =>
-        steps[index]! > step || (steps[index] === step && room-- > 0),
-    );
+    return (best.consume() as { number: number }[]).map(({ number }) => number);
   }
 
   /** Of the first minor place north of `y`. */
   private numberAt(y: number): number {
-    const { rows, majors } = this;
-    return bisect(
-      majors,
-      rows.length / WIDTH,
-      (at) => rows[at * WIDTH + Y]! < y,
-    );
+    return bisectLeft(this.ys, y, this.majors);
   }
 
   /** Adds each word's best fit to a name's total, and gives the names that it touched. */

@@ -1,4 +1,5 @@
 // How a word sounds, in either script, so that Mokattam, Muqattam and المقطم meet.
+import { distance } from 'fastest-levenshtein';
 
 /** One Latin letter for each sound of Cairo's speech: c is ش and x is خ. */
 const LETTERS: Record<string, string> = {
@@ -30,7 +31,6 @@ const LETTERS: Record<string, string> = {
   x: 'ks',
   y: 'i',
 };
-const VOWELS = 'aeiu';
 const VOWEL_EDIT = 0.4;
 
 export function romanise(word: string): string {
@@ -44,8 +44,8 @@ export function skeletonOf(roman: string): string {
   return roman.replace(/[aeiu]|h$/g, '');
 }
 
-function editCost(letter: string): number {
-  return VOWELS.includes(letter) ? VOWEL_EDIT : 1;
+function consonantsOf(roman: string): string {
+  return roman.replace(/[aeiu]/g, '');
 }
 
 /**
@@ -57,25 +57,9 @@ export function likeness(
   word: string,
   { asPrefix = false } = {},
 ): number {
-  let row = [0];
-  for (const letter of word) row.push((row.at(-1) ?? 0) + editCost(letter));
-  for (const mine of typed) {
-    const above = row;
-    const cost = editCost(mine);
-    row = [(above[0] ?? 0) + cost];
-    for (let index = 0; index < word.length; index++) {
-      const theirs = word.charAt(index);
-      const swap = mine === theirs ? 0 : Math.max(cost, editCost(theirs));
-      row.push(
-        Math.min(
-          (above[index] ?? 0) + swap,
-          (above[index + 1] ?? 0) + cost,
-          (row[index] ?? 0) + editCost(theirs),
-        ),
-      );
-    }
-  }
-  return asPrefix
-    ? 1 - Math.min(...row) / typed.length
-    : 1 - (row.at(-1) ?? 0) / Math.max(typed.length, word.length);
+  const held = asPrefix ? word.slice(0, typed.length) : word;
+  const edits =
+    VOWEL_EDIT * distance(typed, held) +
+    (1 - VOWEL_EDIT) * distance(consonantsOf(typed), consonantsOf(held));
+  return 1 - edits / Math.max(typed.length, held.length);
 }

@@ -1,5 +1,6 @@
 // The ways in which a typed word can mean a word of a name: first to find such names, then to score them.
 import { isFiller, isNumeral, readingsOf } from '@carpool/common';
+import { isArabic } from '../entry.ts';
 import type { Postings } from './postings.ts';
 import { likeness } from './sounds.ts';
 import { isGeneric, synonymsOf } from './synonyms.ts';
@@ -16,6 +17,7 @@ const FIT = {
   synonym: 0.97,
   otherReading: 0.95,
   sound: 0.9,
+  speltOtherwise: 0.85,
   typo: 0.8,
   prefix: 0.78,
   soundTypo: 0.75,
@@ -118,9 +120,12 @@ export class TypedWord {
     if (isNumeral(typed.spelling) || isNumeral(term.spelling)) return 0;
     const length = Math.max(typed.spelling.length, term.spelling.length);
     const typoFit = length > 3 ? FIT.typo : FIT.shortTypo;
+    // Arabic has one spelling for a name, so a known word hardly means another that sounds like it.
+    const isSpeltOtherwise =
+      this.isKnown && isArabic(typed.spelling) && isArabic(term.spelling);
     return Math.max(
       isOneTypoApart(typed.spelling, term.spelling) ? typoFit : 0,
-      this.soundFit(typed, term),
+      this.soundFit(typed, term) * (isSpeltOtherwise ? FIT.speltOtherwise : 1),
     );
   }
 

@@ -1,31 +1,31 @@
 // One slip of the finger: a letter dropped, added, changed, or swapped with the next.
+import { distance } from 'fastest-levenshtein';
 
-export function isOneTypoApart(a: string, b: string): boolean {
-  if (Math.abs(a.length - b.length) > 1) return false;
-  let [start, endA, endB] = [0, a.length, b.length];
-  while (start < endA && a[start] === b[start]) start++;
-  while (endA > start && endB > start && a[endA - 1] === b[endB - 1]) {
-    [endA, endB] = [endA - 1, endB - 1];
-  }
-  const [restA, restB] = [endA - start, endB - start];
-  if (Math.max(restA, restB) === 1) return true;
-  return (
-    restA === 2 &&
-    restB === 2 &&
-    a[start] === b[start + 1] &&
-    a[start + 1] === b[start]
+/** Levenshtein counts each of these as two slips. */
+function swapsOf(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) =>
+      word.slice(0, at) +
+      word.charAt(at + 1) +
+      word.charAt(at) +
+      word.slice(at + 2),
   );
 }
 
-/** Looking up each of these takes the same time, however many words are known. */
+export function isOneTypoApart(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  const edits = distance(a, b);
+  return edits === 1 || (edits === 2 && swapsOf(a).includes(b));
+}
+
+/** Looking up each of these takes the same time however many words are known, as an edit-distance index does not. */
 export function typosOf(word: string, alphabet: string): string[] {
-  const typos: string[] = [];
+  const typos = swapsOf(word);
   for (let at = 0; at <= word.length; at++) {
     const [head, tail] = [word.slice(0, at), word.slice(at)];
     const rest = tail.slice(1);
     if (tail) typos.push(head + rest);
-    if (rest)
-      typos.push(head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
     for (const letter of alphabet) {
       typos.push(head + letter + tail);
       if (tail) typos.push(head + letter + rest);
