@@ -47,7 +47,9 @@ async function runImport(files: string[]): Promise<void> {
 export function addGeoCommands(program: Command): void {
   program
     .command('geo')
-    .description('map data')
+    .description(
+      'manage the streets and places behind search, routes and the map',
+    )
     .command('import')
     .description('replace the imported streets, places and roads')
     .argument('<file...>', 'OpenStreetMap .osm.pbf extracts and GeoJSON points')

@@ -50,10 +50,13 @@ export function useFormat(): Format {
     const format: Format = {
       number: (value) => localDigits(value, language),
       money: (amount) => t('common.money', { amount }),
-      distance: (metres) =>
-        metres < 995
+      distance: (metres) => {
+        // An Arabic zero is a dot, which alone reads as dirt on the screen.
+        if (metres < 10) return t('map.underMetres', { value: 10 });
+        return metres < 995
           ? t('common.metres', { value: Math.round(metres / 10) * 10 })
-          : t('common.kilometres', { value: Math.round(metres / 100) / 10 }),
+          : t('common.kilometres', { value: Math.round(metres / 100) / 10 });
+      },
       duration: (exact) => {
         const total = Math.max(1, Math.round(exact));
         const [hours, minutes] = [Math.floor(total / 60), total % 60];

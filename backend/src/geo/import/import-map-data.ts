@@ -75,8 +75,9 @@ async function build(
   for (const file of files) {
     const source = await readSource(file, onProgress);
     const skipped = describeSkipped(source);
+    const { length } = source.entries;
     onNote(
-      `${file}: ${source.entries.length} named features${skipped && `; left out ${skipped}`}.`,
+      `${file}: ${length} named ${length === 1 ? 'feature' : 'features'}${skipped && `; left out ${skipped}`}.`,
     );
     sources.push(source);
   }

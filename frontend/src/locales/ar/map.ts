@@ -3,6 +3,7 @@ export const map = {
   droppedPin: 'مكان على الخريطة',
   from: 'من: {{address}}',
   to: 'إلى: {{address}}',
+  underMetres: 'أقل من {{value}} م',
   unavailable: 'الخريطة مش متاحة هنا.',
   dataTitle: 'بيانات الخريطة',
   approximate:

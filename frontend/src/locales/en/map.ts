@@ -3,6 +3,7 @@ export const map = {
   droppedPin: 'Dropped pin',
   from: 'From: {{address}}',
   to: 'To: {{address}}',
+  underMetres: 'under {{value}} m',
   unavailable: 'The map can’t be shown here.',
   dataTitle: 'Map data',
   approximate:
