@@ -153,6 +153,21 @@ test('a route from Smouha to Montaza is drawn on Alexandria’s roads', async ({
   expect(await pixelsOf(page, ROUTE)).toBeGreaterThan(100);
 });
 
+test('a map opened with no connection draws itself when it returns', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await signUp(server));
+  const lost = [/worker\.mjs/, /geo\/basemap/];
+  // Its worker fails first, and once that has come, its data.
+  for (const url of lost)
+    await page.context().route(url, (route) => route.abort(), { times: 1 });
+  await openPlaceMap(page);
+  await expect
+    .poll(() => pixelsOf(page, WATER), { timeout: 30_000 })
+    .toBeGreaterThan(500);
+});
+
 test('without WebGL the map says so, and the rest of the screen works', async ({
   server,
   open,

@@ -81,6 +81,13 @@ it('dashes an approximate line, and credits one that follows roads', async () =>
   expect(screen.getByText(/OpenStreetMap/)).toBeOnTheScreen();
 });
 
+it('lays later markers on top', async () => {
+  await render(<RouteMap markers={[end, car(GIZA)]} />);
+  expect(screen.getByLabelText('Karim').props.zIndex).toBeGreaterThan(
+    screen.getByLabelText('Giza').props.zIndex,
+  );
+});
+
 it('lets the page scroll over a hero', async () => {
   await render(<RouteMap hero markers={[end]} />);
   expect(screen.getByTestId('map-surface')).toHaveStyle({

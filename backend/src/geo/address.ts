@@ -9,7 +9,8 @@ import { type Entry, isArabic, type Names } from './entry.ts';
 
 export const COMMA: Names = { en: ', ', ar: '، ' };
 
-function spell(name: string): string {
+/** With the digits of its own script. */
+export function spell(name: string): string {
   return isArabic(name) ? toArabicDigits(name) : name;
 }
 

@@ -19,6 +19,14 @@ const MIN_ZOOM: Partial<Record<GeoKind, number>> = {
   landmark: 12,
 };
 const MAX_NAMES = 5000;
+/** Under all the land, and wider than the map can be dragged. */
+const SEA = [
+  [10, 10],
+  [50, 10],
+  [50, 45],
+  [10, 45],
+  [10, 10],
+];
 
 async function readShapes(file: string, name: string): Promise<Feature[]> {
   const path = createRequire(import.meta.url).resolve(file);
@@ -67,6 +75,7 @@ async function readGround(): Promise<Feature[]> {
     return geometry.type === 'MultiLineString' ? geometry.coordinates : [];
   });
   return [
+    inLayer('sea', { type: 'Polygon', coordinates: [SEA] }),
     ...Object.entries(layers).flatMap(([layer, shapes]) =>
       shapes.map(({ geometry }) => inLayer(layer, geometry)),
     ),

@@ -16,7 +16,7 @@ function present(entry: Entry, language: Language): GeoPlace {
 
 export class Gazetteer {
   private readonly places: NearestPlaces;
-  private readonly streets: NearestStreets;
+  readonly streets: NearestStreets;
 
   private constructor(
     readonly entries: Entry[],

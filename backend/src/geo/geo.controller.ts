@@ -72,7 +72,7 @@ export class GeoController {
       .send(basemap);
   }
 
-  /** The imported roads as a vector tile, which is empty where there are none. */
+  /** The imported roads and their names as a vector tile, which is empty where there are none. */
   @Get('tiles/:z/:x/:y')
   async tile(@Param() tile: TileDto, @Res() response: Response): Promise<void> {
     // The compression middleware doesn't know this type, which shrinks to a third.

@@ -20,6 +20,7 @@ import { builtInEntries } from './built-in/built-in.ts';
 import { Gazetteer } from './gazetteer.ts';
 import { GeoFolder } from './geo-folder.ts';
 import { Roads, type Tile } from './roads.ts';
+import { drawStreetNames } from './street-names.ts';
 import type { Translator } from './translator.ts';
 
 interface MapData {
@@ -104,8 +105,11 @@ export class GeoService implements OnModuleInit, OnModuleDestroy {
   }
 
   async tile(tile: Tile): Promise<Buffer> {
-    const { roads } = await this.data();
-    return (await roads?.tile(tile)) ?? Buffer.alloc(0);
+    const { roads, gazetteer } = await this.data();
+    const lines = await roads?.tile(tile);
+    return Buffer.concat(
+      lines ? [lines, drawStreetNames(gazetteer.streets, tile)] : [],
+    );
   }
 
   private data(): Promise<MapData> {

@@ -73,7 +73,7 @@ describe('with nothing imported', () => {
     const { features } = await user.ok.get('/geo/basemap');
     const properties = features.map((feature) => feature.properties);
     expect(new Set(properties.map(({ layer }) => layer))).toEqual(
-      new Set(['abroad', 'egypt', 'river', 'name']),
+      new Set(['sea', 'abroad', 'egypt', 'river', 'name']),
     );
     expect(properties).toContainEqual(
       expect.objectContaining({ en: 'Maadi', ar: 'المعادي' }),
@@ -166,7 +166,12 @@ describe('once an extract is imported into the running server', () => {
     });
   });
 
-  it('serves road tiles', async () => {
+  it('serves road tiles, with the streets’ names in both languages when close', async () => {
+    const { body } = await user.get(TILE).responseType('blob');
+    expect(String(body)).toMatch(/edges.*names.*Jasmine Street.*شارع الفل/s);
+    const far = await user.get('/geo/tiles/12/2403/1690').responseType('blob');
+    expect(String(far.body)).toContain('edges');
+    expect(String(far.body)).not.toContain('Jasmine');
     expect(await tileSize(TILE)).toBeGreaterThan(1000);
     expect(await tileSize('/geo/tiles/14/0/0')).toBeLessThan(1000);
     expect(await tileSize('/geo/tiles/2/9/9')).toBe(0);

@@ -2,6 +2,7 @@ import type { GeoCredit } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsRtl } from '../../stores/settings.store';
 import { themedStyles } from '../../styles/theme';
 import { SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
@@ -15,10 +16,12 @@ interface Props {
 export function CreditLine({ credits, bottom }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Without the mark, the Latin names would run as one piece, and part "contributors" from its own.
+  const dot = useIsRtl() ? '\u200f · ' : ' · ';
   return (
     <View style={[styles.corner, { bottom: bottom + SPACE.xs }]}>
       <AppText variant="caption" allowFontScaling={false} style={styles.text}>
-        {credits.map((credit) => t(`map.credits.${credit}`)).join(' · ')}
+        {credits.map((credit) => t(`map.credits.${credit}`)).join(dot)}
       </AppText>
     </View>
   );

@@ -33,12 +33,18 @@ export interface Bounds {
   east: number;
 }
 
+export interface Frame extends Bounds {
+  /** It is the neighbourhood of one point. */
+  isLone?: boolean;
+}
+
 /** What each platform's map is given. */
 export interface SurfaceProps {
+  /** Later ones lie on top. */
   markers: MapMarker[];
   line?: MapLine;
   /** The camera moves when, and only when, this is a new object. */
-  frame: Bounds;
+  frame: Frame;
   inset: Required<MapInset>;
   interactive: boolean;
   onLongPress?: (point: LatLng) => void;
@@ -49,4 +55,6 @@ export interface SurfaceProps {
 export const MARKER_SIZE = 40;
 /** Keeps a marker at the edge of the frame whole. */
 export const FRAME_MARGIN = 36;
+/** Below, it must also clear the credit line. */
+export const BOTTOM_MARGIN = FRAME_MARGIN + 10;
 export const LINE_WIDTH = 4;

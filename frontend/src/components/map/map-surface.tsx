@@ -12,6 +12,7 @@ import MapView, {
 import { usePalette, useScheme } from '../../styles/theme';
 import { CreditLine } from './credit-line';
 import {
+  BOTTOM_MARGIN,
   type Bounds,
   FRAME_MARGIN,
   LINE_WIDTH,
@@ -43,9 +44,11 @@ function toRegion({ south, west, north, east }: Bounds): Region {
 
 function PhoneMarker({
   marker: { id, label, lat, lng, draggable, ...look },
+  zIndex,
   onDrag,
 }: {
   marker: MapMarker;
+  zIndex: number;
   onDrag: SurfaceProps['onMarkerDrag'];
 }): ReactElement {
   const { character, icon, colour, caption, stale } = look;
@@ -69,6 +72,7 @@ function PhoneMarker({
       accessibilityLabel={label}
       coordinate={toCoordinate({ lat, lng })}
       anchor={CENTRE}
+      zIndex={zIndex}
       draggable={draggable}
       tracksViewChanges={drawnKey !== lookKey}
       onDragEnd={({ nativeEvent }) =>
@@ -108,7 +112,12 @@ export function MapSurface({
         { latitude: frame.north, longitude: frame.east },
       ],
       {
-        edgePadding: { top: side, bottom: side, left: side, right: side },
+        edgePadding: {
+          top: side,
+          bottom: BOTTOM_MARGIN,
+          left: side,
+          right: side,
+        },
         animated: interactive,
       },
     );
@@ -153,8 +162,13 @@ export function MapSurface({
             lineDashPattern={line?.approximate ? DASHES : undefined}
           />
         ) : null}
-        {markers.map((marker) => (
-          <PhoneMarker key={marker.id} marker={marker} onDrag={onMarkerDrag} />
+        {markers.map((marker, index) => (
+          <PhoneMarker
+            key={marker.id}
+            marker={marker}
+            zIndex={index}
+            onDrag={onMarkerDrag}
+          />
         ))}
       </MapView>
       {line && !line.approximate ? (

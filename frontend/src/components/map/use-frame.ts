@@ -1,6 +1,6 @@
 import type { LatLng } from '@carpool/common';
 import { useState } from 'react';
-import type { Bounds, MapLine, MapMarker } from './map-props';
+import type { Frame, MapLine, MapMarker } from './map-props';
 
 const GREATER_CAIRO = { south: 29.9, west: 31.1, north: 30.17, east: 31.45 };
 /** In degrees: a lone point is shown with its neighbourhood. */
@@ -15,11 +15,11 @@ function span(values: number[]): [number, number] {
   return [low - growth, high + growth];
 }
 
-function boundsOf(points: LatLng[]): Bounds {
+function boundsOf(points: LatLng[]): Frame {
   if (!points.length) return GREATER_CAIRO;
   const [south, north] = span(points.map(({ lat }) => lat));
   const [west, east] = span(points.map(({ lng }) => lng));
-  return { south, west, north, east };
+  return { south, west, north, east, isLone: points.length === 1 };
 }
 
 /** What the camera should show. It stays the same object while markers only move. */
@@ -27,7 +27,7 @@ export function useFrame(
   markers: MapMarker[],
   line: MapLine | undefined,
   focus: LatLng[] | undefined,
-): Bounds {
+): Frame {
   const bounds = boundsOf(focus ?? [...markers, ...(line?.points ?? [])]);
   const key = JSON.stringify(
     focus

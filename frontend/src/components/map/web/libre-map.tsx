@@ -2,6 +2,7 @@ import './libre-map.css';
 import { EGYPT } from '@carpool/common';
 import {
   type FitBoundsOptions,
+  LngLatBounds,
   type LngLatBoundsLike,
   Map as Libre,
   setWorkerUrl,
@@ -20,17 +21,23 @@ import { mapDataHeaders } from '../../../services/map-data-service';
 import { useLanguage } from '../../../stores/settings.store';
 import { useScheme } from '../../../styles/theme';
 import { EmptyState } from '../../ui/states';
-import { type Bounds, FRAME_MARGIN, type SurfaceProps } from '../map-props';
+import {
+  BOTTOM_MARGIN,
+  type Bounds,
+  FRAME_MARGIN,
+  type SurfaceProps,
+} from '../map-props';
 import { LibreMarker } from './libre-marker';
 import { watchLongPress } from './long-press';
 import { mapStyle } from './map-style';
+import { watchFailures } from './watch-failures';
 
 setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre/worker.mjs`);
 
 /** In degrees: how far past Egypt the map can be dragged. */
 const SLACK = 5;
 const MAX_PIXEL_RATIO = 2;
-const CLOSEST_FIT = 16;
+const CLOSEST_FIT = 15;
 /** Any closer, and a lone pin on a map without roads would have nothing around it. */
 const LONE_PIN_FIT = 12;
 
@@ -70,10 +77,13 @@ function padding(
   height: number,
 ): FitBoundsOptions['padding'] {
   // A map that is mostly covered still needs some room to frame things in.
-  const scale = Math.min(1, (0.8 * height) / (top + bottom + 2 * FRAME_MARGIN));
+  const scale = Math.min(
+    1,
+    (0.8 * height) / (top + bottom + FRAME_MARGIN + BOTTOM_MARGIN),
+  );
   return {
     top: (top + FRAME_MARGIN) * scale,
-    bottom: (bottom + FRAME_MARGIN) * scale,
+    bottom: (bottom + BOTTOM_MARGIN) * scale,
     left: FRAME_MARGIN,
     right: FRAME_MARGIN,
   };
@@ -108,7 +118,10 @@ export function LibreMap({
     const height = map?.getContainer().clientHeight;
     // A screen under another has no size. It is framed when it shows again.
     if (!map || !height) return;
-    map.fitBounds(toBounds(frame), {
+    const bounds = LngLatBounds.convert(toBounds(frame));
+    const centre = bounds.getCenter();
+    // However little room there is, a lone pin gets close enough for the streets' names.
+    map.fitBounds(frame.isLone ? [centre, centre] : bounds, {
       padding: padding(inset, height),
       maxZoom: roadsVersion || markers.length > 1 ? CLOSEST_FIT : LONE_PIN_FIT,
       animate: animate && isDrawn,
@@ -155,6 +168,11 @@ export function LibreMap({
     [scheme, language, roadsVersion, points, approximate],
   );
   useEffect(() => void map?.setStyle(style), [map, style]);
+  const reload = useEffectEvent(() => map?.setStyle(style, { diff: false }));
+  useEffect(
+    () => (map ? watchFailures(map, () => reload()) : undefined),
+    [map],
+  );
 
   const name = t('map.name');
   useEffect(

@@ -1,6 +1,10 @@
 // The look of the web map. It names no glyphs, so labels are set in the browser's own fonts.
 import type { Language } from '@carpool/common';
-import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type {
+  LayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
 import { HAS_SERVER } from '../../../services/backend';
 import { BASEMAP_URL, roadTilesUrl } from '../../../services/map-data-service';
 import type { Scheme } from '../../../styles/theme';
@@ -34,6 +38,13 @@ interface Look {
 function groundLayers({ scheme }: Look): LayerSpecification[] {
   const ground = GROUND[scheme];
   return [
+    {
+      id: 'sea',
+      type: 'fill',
+      source: 'basemap',
+      filter: ['==', ['get', 'layer'], 'sea'],
+      paint: { 'fill-color': ground.water },
+    },
     {
       id: 'land',
       type: 'fill',
@@ -116,6 +127,31 @@ function routeLayer({ scheme, line }: Look): LayerSpecification {
   };
 }
 
+function labelPaint(scheme: Scheme): SymbolLayerSpecification['paint'] {
+  return {
+    'text-color': PALETTES[scheme].textSecondary,
+    'text-halo-color': GROUND[scheme].land,
+    'text-halo-width': 1.5,
+  };
+}
+
+function streetNameLayer({ scheme, language }: Look): LayerSpecification {
+  return {
+    id: 'street-names',
+    type: 'symbol',
+    source: 'roads',
+    'source-layer': 'names',
+    layout: {
+      'symbol-placement': 'line',
+      'text-field': ['get', language],
+      'text-font': ['sans-serif'],
+      'text-size': 12,
+      'text-padding': 6,
+    },
+    paint: labelPaint(scheme),
+  };
+}
+
 function labelLayer({ scheme, language }: Look): LayerSpecification {
   return {
     id: 'names',
@@ -134,11 +170,7 @@ function labelLayer({ scheme, language }: Look): LayerSpecification {
       'text-padding': 8,
       'symbol-sort-key': ['get', 'minZoom'],
     },
-    paint: {
-      'text-color': PALETTES[scheme].textSecondary,
-      'text-halo-color': GROUND[scheme].land,
-      'text-halo-width': 1.5,
-    },
+    paint: labelPaint(scheme),
   };
 }
 
@@ -158,7 +190,6 @@ export function mapStyle(look: Look): StyleSpecification {
     },
     layers: [],
   };
-  const ground = GROUND[scheme];
   if (HAS_SERVER) {
     style.sources.basemap = { type: 'geojson', data: BASEMAP_URL, maxzoom: 14 };
   }
@@ -171,14 +202,16 @@ export function mapStyle(look: Look): StyleSpecification {
     };
   }
   style.layers = [
+    // What shows while the rest loads.
     {
-      id: 'water',
+      id: 'ground',
       type: 'background',
-      paint: { 'background-color': HAS_SERVER ? ground.water : ground.land },
+      paint: { 'background-color': GROUND[scheme].land },
     },
     ...(HAS_SERVER ? groundLayers(look) : []),
     ...(roadsVersion ? [roadLayer(look)] : []),
     routeLayer(look),
+    ...(roadsVersion ? [streetNameLayer(look)] : []),
     ...(HAS_SERVER ? [labelLayer(look)] : []),
   ];
   return style;
