@@ -11,6 +11,14 @@ jest.mock('../src/services/backend', () =>
   jest.requireActual('./support/fake-server'),
 );
 
+// Loading the SDK starts a 5-second timer that `close` leaves running, and Jest's worker could not exit.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
+  return sdk;
+});
+
 const TOKEN = 'eyJhbGciOiJIUzI1NiJ9.eyJzaWQiOiIxIn0.c2lnbmF0dXJl';
 let mock;
 
