@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { App } from '../src/App';
 import { RouteMap } from '../src/components/map/route-map';
 import * as frame from '../src/components/ui/screen';
@@ -26,7 +27,7 @@ const seatOf = (id, status) => ({
   passenger: { ...MONA, id, displayName: id },
 });
 
-it('opens from the notification that launched the app, and a ping redraws the marker but not the screen', async () => {
+it('opens from a notification and from the lock screen, and a ping redraws the marker but not the screen', async () => {
   jest.useFakeTimers({ now: NOW });
   const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
   const trip = tripOf({ myRequest: SEAT });
@@ -80,4 +81,18 @@ it('opens from the notification that launched the app, and a ping redraws the ma
     stale: true,
     caption: 'last seen',
   });
+
+  const data = { destination: { name: 'Inbox' } };
+  await act(() => {
+    for (const tap of phone.tapListeners)
+      tap({ notification: { request: { content: { data } } } });
+  });
+  await wait(1000);
+  expect(screen.queryByText('Your pickup at Maadi')).toBeNull();
+  await act(() => {
+    for (const [, open] of Linking.addEventListener.mock.calls)
+      open({ url: phone.liveStatus.url });
+  });
+  await wait(1000);
+  expect(screen.getByText('Your pickup at Maadi')).toBeOnTheScreen();
 });

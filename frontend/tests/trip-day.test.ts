@@ -240,6 +240,10 @@ describe('notifications', () => {
       title: 'Karim said yes to your request',
       body: 'Sun 10 Jan, 7:30\u00a0AM\nMaadi → Smart Village',
     });
+    // Else nothing shows while the app is in front.
+    expect((await phone.handler.handleNotification()).shouldShowBanner).toBe(
+      true,
+    );
     await send('notice:withdrawn', { id: 'notice' });
     server.replies['/inbox'] = {
       items: [noticeOf({ id: 'missed' }), noticeOf()],

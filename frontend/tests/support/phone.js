@@ -64,7 +64,7 @@ const isExact = () => !isAndroid() || phone.allowsExactAlarms;
 const notifications = {
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler() {},
+  setNotificationHandler: (handler) => void (phone.handler = handler),
   setNotificationChannelAsync: async (id, channel) =>
     void phone.channels.set(id, channel),
   getPermissionsAsync: notificationAnswer,
