@@ -143,7 +143,7 @@ test('places are renamed, reordered, moved and deleted, with their routes', asyn
   await dragBy(marker(page, 'pin'), 60, 0);
   await expect(text(page, 'These routes move with it: To work.')).toBeVisible();
   await button(page, 'Delete place').click();
-  await expect(sheet(page)).toContainText('are deleted with it: To work.');
+  await expect(sheet(page)).toContainText('are deleted with it: To work');
   await button(page, 'Delete place and routes').click();
   await expect(byTestId(page, 'place-card')).toHaveCount(2);
   await tab(page, 'Routes').click();

@@ -77,7 +77,9 @@ test('long presses set both ends, and a pin can be dragged', async ({
     ...routeBetween(from, to),
     departAt: '2027-01-10T07:30',
   });
-  await button(page, 'Look 2 hours either side').click();
+  await button(page, '± 30 min').click();
+  await page.getByRole('radio', { name: '± 2 h' }).click();
+  await button(page, 'Done').click();
   await expect(byTestId(page, 'trip-card')).toHaveCount(1);
   await drawnMap(page);
   await dragBy(marker(page, 'to'), 80, 0);

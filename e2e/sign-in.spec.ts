@@ -2,6 +2,7 @@ import {
   button,
   expect,
   field,
+  sheet,
   signIn,
   signUp,
   tab,
@@ -58,7 +59,10 @@ test('an unreachable server keeps the form and offers Retry', async ({
   await expect(field(page, 'Code')).toBeVisible();
 });
 
-test('a revoked token returns to Welcome', async ({ open, server }) => {
+test('a revoked token returns to Welcome, and signing in brings back the account’s language', async ({
+  open,
+  server,
+}) => {
   const mona = await signUp(server);
   const page = await open(mona);
   await expect(text(page, 'Nothing planned yet')).toBeVisible();
@@ -66,4 +70,25 @@ test('a revoked token returns to Welcome', async ({ open, server }) => {
   await page.reload();
   await expect(button(page, 'Send code')).toBeVisible();
   expect(await page.evaluate(() => localStorage.getItem('token'))).toBeNull();
+
+  const elsewhere = await signIn(server, mona.phone);
+  await elsewhere.ok.patch('/me', { language: 'ar' });
+  const signInHere = async () => {
+    await field(page, 'Mobile number').fill(mona.phone);
+    await button(page, 'Send code').click();
+    await field(page, 'Code').fill('000000');
+  };
+  await signInHere();
+  await tab(page, 'الإعدادات').click();
+  expect((await elsewhere.ok.get('/me')).language).toBe('ar');
+
+  // Unless she has just picked one herself.
+  await button(page, /^تسجيل الخروج/).click();
+  await button(sheet(page), 'تسجيل الخروج').click();
+  await button(page, 'English').click();
+  await signInHere();
+  await expect(text(page, 'Hello, Mona')).toBeVisible();
+  await expect
+    .poll(async () => (await elsewhere.ok.get('/me')).language)
+    .toBe('en');
 });

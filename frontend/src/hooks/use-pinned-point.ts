@@ -4,7 +4,7 @@ import { type Pin, usePin } from './use-pin';
 
 interface PinnedPoint {
   pin: Pin;
-  /** Moves to a point that was searched for or located, or is the first of all, but else not to one placed by hand. */
+  /** Moves to a point that was searched for or located, but not to one placed by hand. */
   focus?: LatLng | null;
   jumpTo: (point: Point) => void;
   lookAt: (point: LatLng) => void;
@@ -18,7 +18,7 @@ export function usePinnedPoint(
   const [jumpedTo, setJumpedTo] = useState<LatLng>();
   const isByHand = useRef(false);
   const pin = usePin((point) => {
-    if (!isByHand.current || !(jumpedTo ?? start)) setJumpedTo(point);
+    if (!isByHand.current) setJumpedTo(point);
     onPlaced(point);
   });
   return {

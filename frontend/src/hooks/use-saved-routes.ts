@@ -1,5 +1,6 @@
 import {
   endOf,
+  type FirstRide,
   type RoutePoints,
   type RouteRides,
   type SavedRoute,
@@ -7,7 +8,6 @@ import {
   type SavedRouteInput,
   type SearchInput,
   startOf,
-  type WallClock,
 } from '@carpool/common';
 import {
   useQuery,
@@ -53,13 +53,14 @@ export function useRouteRides(isWanted: boolean): RouteRides[] | undefined {
 }
 
 /** For a search that found nothing: when the first ride between its ends leaves. */
-export function useFirstRide(search: SearchInput): WallClock | undefined {
+export function useFirstRide(search: SearchInput): UseQueryResult<FirstRide> {
   return useQuery({
     queryKey: ['search', 'first-ride', search],
     queryFn: () => fetchFirstRide(search),
     enabled: HAS_SERVER,
     staleTime: 0,
-  }).data?.departure;
+    retry: false,
+  });
 }
 
 export function useSaveRoute(): Write<Saving<SavedRouteInput>, SavedRoute> {

@@ -99,6 +99,9 @@ export function Tabs(): ReactElement {
         tabBarBadgeStyle: {
           backgroundColor: colours.danger,
           color: colours.onAccent,
+          // Clear of the icon, which is red too while its tab is open.
+          end: -10,
+          boxShadow: `0 0 0 1.5px ${colours.surface}`,
         },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

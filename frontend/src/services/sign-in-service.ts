@@ -1,6 +1,7 @@
 import type { SignInResult } from '@carpool/common';
 import { useSettings } from '../stores/settings.store';
 import { api } from './api';
+import { switchLanguage } from './language-service';
 import { forgetSession, saveSession } from './saved-session';
 
 export function requestCode(phone: string): Promise<unknown> {
@@ -15,8 +16,16 @@ export async function signIn(input: {
     '/auth/otp/verify',
     input,
   );
-  if (user) useSettings.setState({ theme: user.theme });
+  const { language: shown, isLanguagePicked } = useSettings.getState();
+  const language = user && !isLanguagePicked ? user.language : shown;
+  // Set first, or the signed-in app would send the phone's own choices to the account.
+  useSettings.setState({
+    language,
+    isLanguagePicked: false,
+    ...(user && { theme: user.theme }),
+  });
   await saveSession(token, user ?? null);
+  if (language !== shown) await switchLanguage(language);
 }
 
 /** Works offline too: the phone forgets the token whether or not the server hears. */

@@ -8,6 +8,8 @@ export type Role = 'passenger' | 'driver';
 
 interface Settings {
   language: Language;
+  /** Picked before signing in, so it wins over the account's. */
+  isLanguagePicked: boolean;
   theme: Theme;
   role: Role;
   wantsNotifications: boolean;
@@ -17,6 +19,7 @@ export const useSettings = create<Settings>()(
   persist(
     (): Settings => ({
       language: getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en',
+      isLanguagePicked: false,
       theme: 'system',
       role: 'passenger',
       wantsNotifications: true,

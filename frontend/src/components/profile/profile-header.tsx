@@ -39,17 +39,16 @@ export function ProfileHeader({ person, children }: Props): ReactElement {
           {children}
         </Row>
         <Row wrap gap="l" style={styles.figures}>
-          {person.tripsCompleted ? (
-            <Figure
-              value={format.number(person.tripsCompleted)}
-              label={t('settings.tripsCompleted')}
-            />
-          ) : (
-            <Figure
-              value={t('settings.noTrips.value')}
-              label={t('settings.noTrips.label')}
-            />
-          )}
+          <Figure
+            value={
+              person.tripsCompleted
+                ? format.number(person.tripsCompleted)
+                : t('settings.noTrips')
+            }
+            label={t('settings.tripsCompleted', {
+              count: person.tripsCompleted,
+            })}
+          />
           <Figure
             value={t(`common.gender.${person.gender}`)}
             label={t('signIn.gender')}

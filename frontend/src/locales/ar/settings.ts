@@ -1,7 +1,12 @@
 export const settings = {
-  tripsCompleted: 'الرحلات',
+  tripsCompleted_zero: 'رحلات',
+  tripsCompleted_one: 'رحلة',
+  tripsCompleted_two: 'رحلة',
+  tripsCompleted_few: 'رحلات',
+  tripsCompleted_many: 'رحلة',
+  tripsCompleted_other: 'رحلة',
   // The digit alone is only a dot.
-  noTrips: { value: 'لسه مفيش', label: 'رحلات' },
+  noTrips: 'لسه مفيش',
   editProfile: 'تعديل بياناتك',
   profileSaved: 'بياناتك اتحفظت.',
   removePhoto: 'حذف الصورة',

@@ -1,6 +1,7 @@
 export const settings = {
-  tripsCompleted: 'Trips',
-  noTrips: { value: '0', label: 'Trips' },
+  tripsCompleted_one: 'Trip',
+  tripsCompleted_other: 'Trips',
+  noTrips: '0',
   editProfile: 'Edit profile',
   profileSaved: 'Your profile was saved.',
   removePhoto: 'Remove photo',

@@ -1,3 +1,4 @@
+import { isPlanned } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +11,10 @@ import { Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { useMe } from '../../hooks/use-me';
 import { useSavedRoutes } from '../../hooks/use-saved-routes';
+import { useMyTrips } from '../../hooks/use-trips';
 import { useSettings } from '../../stores/settings.store';
 import { CommuteSetup } from './commute-setup';
-import { NextTrip, NoNextTrip, TripUnderWay, useNextTrip } from './next-trip';
+import { NextTrip, NoNextTrip, TripUnderWay } from './next-trip';
 import { PlaceChips } from './place-chips';
 import { RoleSwitch } from './role-switch';
 import { RouteRail } from './route-rail';
@@ -26,10 +28,11 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const isDriver = useSettings((settings) => settings.role === 'driver');
   const name = FIRST_NAME.exec(useMe().displayName)?.[0];
-  const nextTrip = useNextTrip();
+  const upcoming = useMyTrips('upcoming').data;
+  const nextTrip = upcoming?.find(isPlanned);
   const hasNoRoutes = useSavedRoutes().data?.length === 0;
   // Whoever is on a schedule has a commute already.
-  const needsSetup = hasNoRoutes && !nextTrip?.scheduleId;
+  const needsSetup = hasNoRoutes && upcoming?.every((trip) => !trip.scheduleId);
 
   const actions = (
     <Row gap="none">

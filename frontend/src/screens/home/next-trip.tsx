@@ -1,4 +1,4 @@
-import { isPlanned, isTimeToStart, type Trip } from '@carpool/common';
+import { isTimeToStart, type Trip } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,11 +25,6 @@ export function TripUnderWay(): ReactElement | null {
       <TripCard trip={trip} />
     </Column>
   ) : null;
-}
-
-/** The next trip that is still on. */
-export function useNextTrip(): Trip | undefined {
-  return useMyTrips('upcoming').data?.find(isPlanned);
 }
 
 /** A trip that nobody starts is cancelled, so its driver gets the button here too. */

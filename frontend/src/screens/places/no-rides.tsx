@@ -12,6 +12,7 @@ import { SaveRouteButton } from '../../components/places/save-route-button';
 import { AppText } from '../../components/ui/app-text';
 import { Button } from '../../components/ui/button';
 import { Column } from '../../components/ui/layout';
+import { PendingState } from '../../components/ui/states';
 import { useFormat } from '../../hooks/use-format';
 import {
   useFirstRide,
@@ -41,14 +42,20 @@ export function NoRides({
 }: SearchProps & { input: SearchInput }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const first = useFirstRide(input);
+  const firstRide = useFirstRide(input);
+  const first = firstRide.data?.departure;
   const saving = useSaveRoute();
   const saved = useSavedRouteAlong(route);
   // An alert goes by the route's own time and days, which need not be this search's.
   const watchable =
     HAS_SERVER && saved && suitsUsualTimes(saved, when) ? saved : undefined;
   const none = circlesOnly ? 'noneInCircles' : 'none';
+  const mayWiden =
+    when.window < SEARCH_WINDOW.max &&
+    (!firstRide.data || first?.localDate === when.localDate);
 
+  // The main button depends on the answer, and must not change under a finger.
+  if (firstRide.isLoading) return <PendingState query={firstRide} />;
   return (
     <Column style={styles.none}>
       <AppText centred role="heading" variant="title">
@@ -97,7 +104,7 @@ export function NoRides({
             onPress={onAnyDriver}
           />
         )}
-        {when.window < SEARCH_WINDOW.max && (
+        {mayWiden && (
           <Button
             kind="link"
             label={t('search.widen')}

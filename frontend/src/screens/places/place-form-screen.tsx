@@ -26,7 +26,11 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
   const { t } = useTranslation();
   const editing = usePlaceForm(place, kind);
   const { point } = editing;
-  const { pin, focus, jumpTo, lookAt } = usePinnedPoint(place, editing.moveTo);
+  const { pin, focus, jumpTo, lookAt } = usePinnedPoint(place, (placed) => {
+    // The map shrinks for the fields, which would push a first pin off it.
+    if (!point) lookAt(placed);
+    editing.moveTo(placed);
+  });
   const [isSearching, setSearching] = useState(false);
   const [isEnlarged, setEnlarged] = useState(false);
   const hasFields = point !== null && !isEnlarged;

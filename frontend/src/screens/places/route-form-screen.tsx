@@ -57,7 +57,7 @@ function RouteEditor({ route, prefill }: Props): ReactElement {
         control={form.control}
         name="label"
         label={t('places.route.name')}
-        placeholder={defaultLabel}
+        placeholder={defaultLabel ?? t('places.route.optional')}
       />
       <SwitchField
         label={t('places.route.hasTime')}

@@ -112,9 +112,10 @@ export function usePlaceForm(
     const isAgreed = await askToConfirm({
       title: t('places.deleteTitle', { label: name }),
       message: withRoutes
-        ? t('places.place.deleteRoutes', {
-            routes: affected.map((route) => route.label),
-          })
+        ? [
+            t('places.place.deleteRoutes'),
+            ...affected.map((route) => route.label),
+          ].join('\n')
         : undefined,
       action: t(withRoutes ? 'places.place.deleteWithRoutes' : 'common.delete'),
       isDestructive: true,

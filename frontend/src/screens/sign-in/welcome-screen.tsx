@@ -16,7 +16,7 @@ import { useWrite } from '../../hooks/use-write';
 import { HAS_SERVER } from '../../services/backend';
 import { switchLanguage } from '../../services/language-service';
 import { requestCode } from '../../services/sign-in-service';
-import { useLanguage } from '../../stores/settings.store';
+import { useLanguage, useSettings } from '../../stores/settings.store';
 import { SPACE } from '../../styles/tokens';
 
 // The stand-in takes any number.
@@ -44,6 +44,7 @@ export function WelcomeScreen(): ReactElement {
           label={LANGUAGE_NAMES[otherLanguage]}
           onPress={() => {
             form.clearErrors();
+            useSettings.setState({ isLanguagePicked: true });
             void switchLanguage(otherLanguage);
           }}
         />
