@@ -65,7 +65,14 @@ test('long presses set both ends, and a pin can be dragged', async ({
 }) => {
   const [driver, rider] = [await signUpDriver(server), await signUp(server)];
   const page = await open(rider);
+  // The device's clock is days off until the server's answer comes.
+  const clockAsked = Promise.withResolvers();
+  await page.route('**/clock', clockAsked.resolve, { times: 1 });
+  await page.evaluate(() => localStorage.removeItem('clock'));
+  await page.reload();
   await button(page, 'From → To').click();
+  await (await clockAsked.promise).continue();
+  await expect(button(page, /^Today, 6:30/)).toBeVisible();
   await longPress(page, { x: 200, y: 400 });
   await expect(placeField(page, 'From')).not.toContainText('Where from?');
   const from = { ...(await positionOf(marker(page, 'from'))), address: 'Here' };

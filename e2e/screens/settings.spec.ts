@@ -20,7 +20,7 @@ tour('Settings', async ({ server, open, t, stop }) => {
   await button(sheet(page), t('common.close')).click();
   await sheet(page).waitFor({ state: 'hidden' });
   await stop(page, 'settings-end');
-  await button(page, new RegExp(`^${t('settings.signOut')}`)).click();
+  await button(page, t('settings.signOut')).click();
   await sheet(page).hover();
   await stop(page, 'sign-out');
   await button(sheet(page), t('common.close')).click();

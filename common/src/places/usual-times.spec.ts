@@ -5,6 +5,7 @@ import { HOUR, MINUTE } from '../core/calendar.ts';
 import { routeBetween } from '../core/point.ts';
 import {
   countRides,
+  nextHalfHour,
   nextUsualDeparture,
   plannedTripOn,
   spansToCount,
@@ -76,6 +77,12 @@ it('splits the usual times near a trip at midnight', () => {
     { earliest: '23:40', latest: '23:59' },
     { earliest: '00:00', latest: '00:40' },
   ]);
+});
+
+it('starts a search at the next half hour', () => {
+  expect(
+    ['10T06:00', '10T06:29', '10T23:45'].map(clock).map(nextHalfHour),
+  ).toEqual(['10T06:30', '10T06:30', '11T00:00'].map(clock));
 });
 
 it('guesses the way back for the other end of the day', () => {

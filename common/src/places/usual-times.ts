@@ -32,6 +32,11 @@ export function minutesOn(clock: WallClock, minutes: number): WallClock {
   return wallClockAtOffset(asIfUtc(clock), minutes);
 }
 
+/** When a search starts out, so that its usual window reaches back to now. */
+export function nextHalfHour(now: WallClock): WallClock {
+  return minutesOn(now, 30 - (Number(now.localTime.slice(3)) % 30));
+}
+
 export function isUsualDay({ weekdays }: UsualTimes, date: LocalDate): boolean {
   return weekdays.length === 0 || weekdays.includes(weekdayOf(date));
 }

@@ -1,4 +1,4 @@
-import type { Place, PlaceKind } from '@carpool/common';
+import type { Place, PlaceKind, Point } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -26,9 +26,10 @@ function PlaceEditor({ place, kind }: Props): ReactElement {
   const { t } = useTranslation();
   const editing = usePlaceForm(place, kind);
   const { point } = editing;
-  const { pin, focus, jumpTo, lookAt } = usePinnedPoint(place, (placed) => {
-    // The map shrinks for the fields, which would push a first pin off it.
-    if (!point) lookAt(placed);
+  // The map shrinks for the fields, so it has to centre on a new place's first pin.
+  const [firstPin, setFirstPin] = useState<Point | undefined>(place);
+  const { pin, focus, jumpTo, lookAt } = usePinnedPoint(firstPin, (placed) => {
+    setFirstPin(firstPin ?? placed);
     editing.moveTo(placed);
   });
   const [isSearching, setSearching] = useState(false);

@@ -1,11 +1,10 @@
 import {
   isSameSpot,
   type LatLng,
-  MINUTE,
+  nextHalfHour,
   problem,
   routeBetween,
   SEARCH_WINDOW,
-  wallClockAtOffset,
 } from '@carpool/common';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,24 +14,13 @@ import { Chip } from '../../components/ui/chip';
 import { Column } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { useMe } from '../../hooks/use-me';
+import { useNow } from '../../hooks/use-now';
 import { describeProblem } from '../../services/i18n';
-import { cairoNow, useServerClock } from '../../stores/clock.store';
 import { SPACE } from '../../styles/tokens';
 import type { ScreenProps } from '../../utils/routes';
 import { SearchMap } from './search-map';
 import { SearchResults } from './search-results';
 import { type When, WhenRow } from './when-row';
-
-const HALF_HOUR = 30 * MINUTE;
-
-/** The next half hour, so that the usual window reaches back to now. */
-function soon(): When {
-  const at = Math.ceil(cairoNow().now / HALF_HOUR) * HALF_HOUR;
-  return {
-    ...wallClockAtOffset(at, useServerClock.getState().offsetMinutes),
-    window: SEARCH_WINDOW.default,
-  };
-}
 
 export function RouteSearchScreen({
   route: { params = {} },
@@ -43,11 +31,14 @@ export function RouteSearchScreen({
     to: params.to ?? null,
   });
   const [focus, setFocus] = useState<LatLng[]>([]);
-  const [when, setWhen] = useState(() => {
-    const next = soon();
-    const { date = next.localDate, time = next.localTime } = params;
-    return { ...next, localDate: date, localTime: time };
-  });
+  // Until a time is picked it follows the clock, which the server may yet correct.
+  const soon = nextHalfHour(useNow());
+  const [picked, setWhen] = useState<When>();
+  const when = picked ?? {
+    localDate: params.date ?? soon.localDate,
+    localTime: params.time ?? soon.localTime,
+    window: SEARCH_WINDOW.default,
+  };
   const { circlesOnly } = useMe();
   // For this search alone: the setting, and so the alerts, stay as they are.
   const [isWidened, setWidened] = useState(false);

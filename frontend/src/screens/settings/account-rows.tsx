@@ -2,6 +2,7 @@ import { formatPhone } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/ui/app-text';
 import { LinkRow } from '../../components/ui/link-row';
 import { useIsOffline } from '../../hooks/use-is-offline';
 import { useMe } from '../../hooks/use-me';
@@ -27,6 +28,9 @@ export function AccountRows(): ReactElement {
 
   return (
     <>
+      <AppText variant="meta">
+        {t('settings.signedInAs', { phone: formatPhone(phone) })}
+      </AppText>
       {HAS_SERVER && (
         <LinkRow
           icon="download-outline"
@@ -41,7 +45,6 @@ export function AccountRows(): ReactElement {
       <LinkRow
         icon="log-out-outline"
         label={t('settings.signOut')}
-        detail={t('settings.signedInAs', { phone: formatPhone(phone) })}
         onPress={askToSignOut}
       />
       <LinkRow
