@@ -196,4 +196,8 @@ test('a rider gives up a seat, then the driver edits the trip and calls it off',
   await button(sheet(driving), 'Cancel trip').click();
   await expect(text(riding, 'The driver cancelled this trip.')).toBeVisible();
   await expect(button(riding, 'Ask again')).toHaveCount(0);
+
+  await (await signUpDriver(server, { displayName: 'Hany' })).publish();
+  await button(riding, 'Find another ride').click();
+  await expect(byTestId(riding, 'trip-card')).toHaveText([/Hany/]);
 });

@@ -58,6 +58,7 @@ test('a circle is made, shared by link with a newcomer, and run by its owner', a
   await button(guest, 'Join').click();
   await expect(byTestId(guest, 'member')).toHaveCount(2);
   await expect(byTestId(guest, 'invite-code')).toHaveCount(0);
+  await expect(button(guest, 'Find a ride')).toBeVisible();
 
   await button(page, 'Back').click();
   await button(page, /Smart Village B12/).click();
@@ -159,4 +160,13 @@ test('a woman offers a trip to the women of her circle', async ({
     [colleague, stranger, man].map((person) => person.search()),
   );
   expect(found.map((trips) => trips.length)).toEqual([1, 0, 0]);
+
+  await tab(page, 'Home').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Circles').click();
+  await button(page, /Smart Village B12/).click();
+  await button(page, 'Offer a ride to this circle').click();
+  await expect(
+    page.getByRole('checkbox', { name: 'Smart Village B12' }),
+  ).toBeChecked();
 });

@@ -2,7 +2,15 @@ import {
   actionsOn,
   scheduleInput,
 } from '../../backend/test/support/commutes.ts';
-import { button, byTestId, expect, sheet, tab, text } from '../support/app.ts';
+import {
+  button,
+  byTestId,
+  expect,
+  field,
+  sheet,
+  tab,
+  text,
+} from '../support/app.ts';
 import { drawnMap } from '../support/map.ts';
 import {
   JUST_BEFORE,
@@ -41,10 +49,12 @@ tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   await page.getByRole('radio', { name: t('standingSeats.everyWeek') }).click();
   await page.getByRole('switch').click();
   await stop(page, 'request-sheet');
-  await button(sheet(page), t('common.close')).click();
+  await field(page, t('tripDetail.sheet.note')).fill(asked.note);
+  await button(page, t('tripDetail.sheet.send')).click();
+  await expect(button(page, t('tripDetail.askOnce'))).toBeVisible();
+  await stop(page, 'trip-detail-asked-weekly');
 
-  await driver.seat(other, await commute.tripOn('2027-01-11'), { seats: 3 });
-  const seat = await commute.askWeekly(rider, { ...asked, withReturn: true });
+  const [seat] = (await rider.ok.get('/standing-seats')).items;
   const driving = await openRequests(
     await open(driver, { role: 'driver' }),
     language,

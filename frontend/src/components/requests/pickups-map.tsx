@@ -19,8 +19,6 @@ interface Props {
   waiting: IncomingRequest[];
 }
 
-const CLEAR_OF_CREDIT = { bottom: 20 };
-
 /** The start and the pickup points around it, to judge a detour or an order by. None if all board at the start. */
 export function PickupsMap({
   trip,
@@ -66,7 +64,6 @@ export function PickupsMap({
       line={line}
       markers={markers}
       focus={markers}
-      inset={CLEAR_OF_CREDIT}
     />
   );
 }

@@ -71,6 +71,20 @@ export function RequestCard({
   const share = format.money(shareWith(trip, seats));
   const accept = (): void => void decisions.accept([request]);
 
+  const isRemovable = !isPending && isStillAhead(request, trip);
+  const buttons = (
+    <>
+      <CallButton kind="icon" person={passenger} />
+      {isPending && selection && (
+        <SelectBox
+          name={grouping === 'trip' ? name : format.departure(trip)}
+          requests={[request]}
+          selection={selection}
+        />
+      )}
+    </>
+  );
+
   const card = (
     <Card testID="request-card">
       <Row gap="none">
@@ -78,21 +92,16 @@ export function RequestCard({
           <RiderLine
             rider={passenger}
             onRemove={
-              !isPending && isStillAhead(request, trip)
-                ? () => decisions.removing.open(request)
-                : undefined
+              isRemovable ? () => decisions.removing.open(request) : undefined
             }
-          />
+          >
+            {buttons}
+          </RiderLine>
         ) : (
-          <TripButton trip={trip} isAwaited={isPending} />
-        )}
-        <CallButton kind="icon" person={passenger} />
-        {isPending && selection && (
-          <SelectBox
-            name={grouping === 'trip' ? name : format.departure(trip)}
-            requests={[request]}
-            selection={selection}
-          />
+          <>
+            <TripButton trip={trip} isAwaited={isPending} />
+            {buttons}
+          </>
         )}
       </Row>
       <Column gap="xs">

@@ -3,7 +3,6 @@ import { useMe } from '../../hooks/use-me';
 import { useTripRiders } from '../../hooks/use-requests';
 import { PersonActions } from '../trust/person-actions';
 import { Card } from '../ui/card';
-import { Column, Row } from '../ui/layout';
 import { PersonLine } from './person-line';
 
 interface Props {
@@ -28,12 +27,9 @@ export function RidersCard({
     <Card testID="riders-card">
       {children}
       {others.map(({ id, passenger }) => (
-        <Row key={id} gap="none">
-          <Column grow>
-            <PersonLine person={passenger} />
-          </Column>
+        <PersonLine key={id} person={passenger}>
           <PersonActions person={passenger} canTrust={isDriving} />
-        </Row>
+        </PersonLine>
       ))}
     </Card>
   );

@@ -22,6 +22,7 @@ export function TripHeadline({
   const { t } = useTranslation();
   const format = useFormat();
   const myId = useMe().id;
+  const driversUnit = trip.seatsTaken > 0 ? 'trips.each' : 'trips.inAll';
   return (
     <Row wrap style={styles.headline}>
       <AppText variant="title">{format.departure(trip)}</AppText>
@@ -31,7 +32,7 @@ export function TripHeadline({
             {format.money(shareFor(trip, myId))}
           </AppText>
           <AppText variant="caption">
-            {t(trip.driverId === myId ? 'trips.each' : 'trips.aSeat')}
+            {t(trip.driverId === myId ? driversUnit : 'trips.aSeat')}
           </AppText>
         </Row>
       )}

@@ -39,7 +39,7 @@ export function InviteCard({ name, inviteCode }: Props): ReactElement {
           <AppText
             variant="display"
             selectable
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.1}
             testID="invite-code"
           >
             {code}

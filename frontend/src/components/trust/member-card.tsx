@@ -8,7 +8,6 @@ import { showToast } from '../../services/toasts';
 import { PersonLine } from '../trips/person-line';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';
-import { Column, Row } from '../ui/layout';
 import type { MenuAction } from './menu-sheet';
 import { PersonActions } from './person-actions';
 
@@ -39,16 +38,13 @@ export function MemberCard({ circle, member }: Props): ReactElement {
 
   return (
     <Card testID="member">
-      <Row gap="none">
-        <Column grow>
-          <PersonLine person={member} />
-        </Column>
+      <PersonLine person={member}>
         <PersonActions
           person={member}
           canTrust
           extra={isOwner ? remove : undefined}
         />
-      </Row>
+      </PersonLine>
       {member.id === circle.ownerId && (
         <Fact
           icon="key-outline"

@@ -23,6 +23,7 @@ export const tripDetail = {
   requestSeat: 'طلب مقعد',
   askAgain: 'إعادة الطلب',
   askDifferently: 'تعديل الطلب',
+  findAnother: 'البحث عن رحلة تانية',
   askOnce: 'طلب الرحلة دي لوحدها',
   askWeekly: 'طلب مقعد كل أسبوع',
   openLive: 'متابعة على الخريطة',

@@ -37,6 +37,7 @@ export const trips = {
   },
   skipped: 'اعتذارك عن الرحلة دي اتسجل',
   aSeat: 'للمقعد',
+  inAll: 'إجمالي',
   each: 'للفرد',
   youDrive: 'إنت اللي سايق',
   youDrive_female: 'إنتي اللي سايقة',

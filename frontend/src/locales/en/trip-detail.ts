@@ -23,6 +23,7 @@ export const tripDetail = {
   requestSeat: 'Request seat',
   askAgain: 'Ask again',
   askDifferently: 'Change it first',
+  findAnother: 'Find another ride',
   askOnce: 'Ask for this trip alone',
   askWeekly: 'Ask for every week',
   openLive: 'Open the live map',

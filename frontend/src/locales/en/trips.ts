@@ -37,6 +37,7 @@ export const trips = {
   },
   skipped: 'You skipped this trip',
   aSeat: 'a seat',
+  inAll: 'in all',
   each: 'each',
   youDrive: 'You drive',
   seatsTaken: '{{taken}} of {{seats}} seats taken',

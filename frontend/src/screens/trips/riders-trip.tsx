@@ -2,9 +2,11 @@ import {
   type AskOption,
   askOptionFor,
   chosenPickup,
+  endOf,
   isAboard,
   mayAskWeekly,
   type ScheduleOffer,
+  startOf,
   type Trip,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
@@ -63,6 +65,20 @@ function AskAgainButtons({
         onPress={() => run(requestId, { onDone })}
       />
     </Row>
+  );
+}
+
+function FindAnotherButton({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { localDate: date, localTime: time } = trip;
+  const search = { from: startOf(trip), to: endOf(trip), date, time };
+  return (
+    <Button
+      icon="search"
+      label={t('tripDetail.findAnother')}
+      onPress={() => navigation.navigate('RouteSearch', search)}
+    />
   );
 }
 
@@ -140,7 +156,10 @@ export function RidersTrip({
         />
       );
     }
-    if (myRequest) return undefined;
+    if (myRequest) {
+      const needsRide = myRequest.reason && Date.parse(trip.departAt) > now;
+      return needsRide ? <FindAnotherButton trip={trip} /> : undefined;
+    }
     const why = t(
       option === 'full' ? 'tripDetail.full' : 'tripDetail.departed',
     );
