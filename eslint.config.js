@@ -66,6 +66,11 @@ export default defineConfig(
             "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
           message: 'Await fc.assert, or the property cannot fail its test.',
         },
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          message:
+            'A phone crashes on text outside <Text>, which the web build hides.',
+        },
       ],
     },
   },
