@@ -12,12 +12,17 @@ import {
 import { useServer } from './support/use-server.ts';
 
 const server = useServer();
+const ignore = () => undefined;
 
 describe.each([
-  ['the server', (credentials) => createServerBackend(server.url, credentials)],
+  [
+    'the server',
+    (credentials) => createServerBackend(server.url, credentials, ignore),
+  ],
   [
     'the stand-in',
-    (credentials) => createLocalBackend(credentials, () => server.clock.now()),
+    (credentials) =>
+      createLocalBackend(credentials, ignore, () => server.clock.now()),
   ],
 ])('%s', (_, createBackend) => {
   let backend;

@@ -1,6 +1,7 @@
 // The seams to the server, real or local, chosen by `EXPO_PUBLIC_SERVICES`.
 import { useSession } from '../stores/session.store';
 import { useSettings } from '../stores/settings.store';
+import { learnAddresses } from './addresses';
 import type { Credentials } from './http-client';
 import { type Backend, createServerBackend } from './seams';
 import { SERVER_URL } from './server-address';
@@ -19,5 +20,8 @@ const credentials: Credentials = () => ({
 export const { client, realtime, geo }: Backend =
   process.env.EXPO_PUBLIC_SERVICES === 'local'
     ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- The bundler leaves out the branch not taken.
-      require('./local/local-backend').createLocalBackend(credentials)
-    : createServerBackend(SERVER_URL, credentials);
+      require('./local/local-backend').createLocalBackend(
+        credentials,
+        learnAddresses,
+      )
+    : createServerBackend(SERVER_URL, credentials, learnAddresses);

@@ -1,4 +1,5 @@
 import {
+  type AddressTranslations,
   type ErrorBody,
   problem,
   PROBLEMS,
@@ -6,7 +7,6 @@ import {
   TRANSLATIONS,
 } from '@carpool/common';
 import { type AxiosResponse, create } from 'axios';
-import { learnAddresses } from './addresses';
 import { type ApiCall, type ApiClient, Unreachable } from './api-client';
 
 const TIMEOUT_MS = 15_000;
@@ -14,6 +14,9 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** The token and language at the moment of a call. */
 export type Credentials = () => { token: string | null; language: string };
+
+/** Takes the translations that came with a reply or a notice, before it is shown. */
+export type Learn = (translations?: AddressTranslations) => void;
 
 function toRefusal({
   data,
@@ -30,6 +33,7 @@ function toRefusal({
 export function createHttpClient(
   baseURL: string,
   credentials: Credentials,
+  learn: Learn,
 ): ApiClient {
   const http = create({ baseURL, validateStatus: null });
   return async <Reply>({ method, path, query, body, key }: ApiCall) => {
@@ -53,7 +57,7 @@ export function createHttpClient(
     if (!response.data?.[TRANSLATIONS]) return response.data as Reply;
     const { [TRANSLATIONS]: translations, ...reply } = response.data;
     // A late reply to an earlier session must leave nothing on the phone.
-    if (token === credentials().token) learnAddresses(translations);
+    if (token === credentials().token) learn(translations);
     return reply as Reply;
   };
 }

@@ -1,6 +1,6 @@
 import type { ApiClient } from './api-client';
 import { createServerGeo, type Geo } from './geo';
-import { createHttpClient, type Credentials } from './http-client';
+import { createHttpClient, type Credentials, type Learn } from './http-client';
 import type { Realtime } from './realtime';
 import { createSocketRealtime } from './socket-realtime';
 
@@ -13,11 +13,12 @@ export interface Backend {
 export function createServerBackend(
   url: string,
   credentials: Credentials,
+  learn: Learn,
 ): Backend {
-  const client = createHttpClient(url, credentials);
+  const client = createHttpClient(url, credentials, learn);
   return {
     client,
-    realtime: createSocketRealtime(url),
+    realtime: createSocketRealtime(url, learn),
     geo: createServerGeo(client),
   };
 }

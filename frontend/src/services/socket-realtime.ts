@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
-import { learnAddresses } from './addresses';
 import { Unreachable } from './api-client';
+import type { Learn } from './http-client';
 import type { Realtime } from './realtime';
 import { createRetries } from './retries';
 
@@ -10,7 +10,7 @@ function isBadToken(error: Error): boolean {
   return error.message === 'unauthorized';
 }
 
-export function createSocketRealtime(url: string): Realtime {
+export function createSocketRealtime(url: string, learn: Learn): Realtime {
   const socket = io(url, { autoConnect: false, transports: ['websocket'] });
   // Socket.IO mends a broken link by itself, but gives up once a server turns it away.
   let turnedAway: (error: Error) => void;
@@ -32,7 +32,7 @@ export function createSocketRealtime(url: string): Realtime {
     if (reason === 'io server disconnect') turnedAway(new Unreachable());
   });
   // Added first, so it runs before any listener that words the notice.
-  socket.on('notice', (_, translations) => learnAddresses(translations));
+  socket.on('notice', (_, translations) => learn(translations));
 
   // Not `volatile`, which also drops the second of two events sent together.
   const sendNow = (event: string, payload: object): void => {

@@ -1,4 +1,4 @@
-import type { Credentials } from '../http-client';
+import type { Credentials, Learn } from '../http-client';
 import type { Backend } from '../seams';
 import { createLocalClient } from './local-client';
 import { createLocalGeo } from './local-geo';
@@ -8,6 +8,7 @@ import { Memory } from './memory';
 /** Everything in this process, and gone when the app closes. */
 export function createLocalBackend(
   credentials: Credentials,
+  learn: Learn,
   now = Date.now,
 ): Backend {
   const events = new LocalEvents();
@@ -15,6 +16,6 @@ export function createLocalBackend(
   return {
     client: createLocalClient(memory, credentials),
     realtime: createLocalRealtime(memory, events),
-    geo: createLocalGeo(credentials),
+    geo: createLocalGeo(credentials, learn),
   };
 }

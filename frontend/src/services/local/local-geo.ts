@@ -1,7 +1,6 @@
 import { distanceM, type GeoPlace, straightRoute } from '@carpool/common';
-import { learnAddresses } from '../addresses';
 import type { Geo } from '../geo';
-import type { Credentials } from '../http-client';
+import type { Credentials, Learn } from '../http-client';
 
 const PLACES = [
   { en: 'Maadi', ar: 'المعادي', lat: 29.96, lng: 31.257 },
@@ -19,9 +18,9 @@ const TRANSLATIONS = Object.fromEntries(
 );
 
 /** Offers the same few places, whatever is typed. */
-export function createLocalGeo(credentials: Credentials): Geo {
+export function createLocalGeo(credentials: Credentials, learn: Learn): Geo {
   const places = (): GeoPlace[] => {
-    learnAddresses(TRANSLATIONS);
+    learn(TRANSLATIONS);
     return PLACES.map(({ en, ar, lat, lng }) => {
       const name = credentials().language === 'ar' ? ar : en;
       return { id: en, name, address: name, lat, lng };
