@@ -231,7 +231,7 @@ test('with a regular every trip is booked, and an edit moves them all in one pie
   await field(page, 'Total fuel cost (EGP)').fill('150');
   await button(page, 'Review changes').click();
   await expect(sheet(page)).toContainText(
-    /10 trips will change.*Mona.*Sun 10 Jan – Thu 21 Jan.*until they agree to the change: Mona/,
+    /until they agree to the change: Mona.*10 trips will change.*Mona.*Sun 10 Jan – Thu 21 Jan/,
   );
   await expect(sheet(page)).not.toContainText('Update the cost');
   expect(

@@ -580,7 +580,15 @@ it('outlasts a late extension, carries on with one leg, and ends with its schedu
   });
 
   await edit({ endDate: '2027-01-14', bothLegs: true });
-  await driver.ok.delete(back.path);
+  expect(
+    await noticesFrom(rider, () => driver.ok.delete(back.path)),
+  ).toMatchObject([
+    {
+      kind: 'standing_seat_ended',
+      fromAddress: 'Smart Village',
+      cancelledDates: jan(13, 14),
+    },
+  ]);
   const alone = await read(rider, seat);
   expect([alone.withReturn, daysIn(alone, 'booked')]).toEqual([
     false,

@@ -115,7 +115,7 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
   await close();
   await text(page, t('schedules.duplicate')).click();
   await text(page, t('schedules.otherReturnTimes')).click();
-  await text(page, t('schedules.returnTime')).evaluate((label) =>
+  await text(page, t('schedules.addReturn')).evaluate((label) =>
     label.scrollIntoView(),
   );
   await stop(page, 'offer-return-times');

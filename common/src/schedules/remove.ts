@@ -1,9 +1,29 @@
 import { endLegs } from '../standing-seats/end.ts';
+import type { Ledger } from '../trips/ledger.ts';
 import type { ScheduleBook } from './book.ts';
 import { dropTrip, inDepartureOrder, noEffect } from './effect.ts';
 import { mergeTripNotices } from './merge-notices.ts';
 import type { ScheduleRecord } from './records.ts';
 import type { ScheduleEffect } from './replies.ts';
+
+/** The notice that a standing seat has ended names its cancelled days, in place of their own. */
+function tellEndsOnce(ledger: Ledger): void {
+  for (const ended of ledger.notices.filter(
+    ({ kind }) => kind === 'standing_seat_ended',
+  )) {
+    const covered = ledger.notices.filter(
+      ({ kind, details }) =>
+        kind === 'trip_cancelled' &&
+        details.standingSeatId === ended.details.standingSeatId,
+    );
+    if (covered.length === 0) continue;
+    const dates = covered.flatMap(({ details }) => details.localDate ?? []);
+    ended.details.cancelledDates = [...new Set(dates)].sort();
+    ledger.notices = ledger.notices.filter(
+      (notice) => !covered.includes(notice),
+    );
+  }
+}
 
 function removeAll(
   book: ScheduleBook,
@@ -27,7 +47,6 @@ function removeAll(
     };
     book.putSchedule({ ...left, ...alone });
   }
-  mergeTripNotices(book.ledger);
   return inDepartureOrder(effect);
 }
 
@@ -39,10 +58,17 @@ export function removeSchedule(
   bothLegs = false,
 ): ScheduleEffect {
   const schedule = book.ownSchedule(driverId, id);
-  return removeAll(book, bothLegs ? book.withPair(schedule) : [schedule]);
+  const effect = removeAll(
+    book,
+    bothLegs ? book.withPair(schedule) : [schedule],
+  );
+  tellEndsOnce(book.ledger);
+  mergeTripNotices(book.ledger);
+  return effect;
 }
 
 export function removeSchedulesOf(book: ScheduleBook, driverId: string): void {
   const own = book.schedules().filter((each) => each.driverId === driverId);
   removeAll(book, own);
+  mergeTripNotices(book.ledger);
 }

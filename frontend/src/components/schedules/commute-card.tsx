@@ -15,6 +15,12 @@ import { Icon } from '../ui/icon';
 import { Column, MainColumn, Row } from '../ui/layout';
 import { StateBanner } from './state-banner';
 
+const IDLE_ICONS = {
+  noTripSoon: 'calendar-clear-outline',
+  paused: 'pause-circle-outline',
+  ended: 'stop-circle-outline',
+} as const;
+
 function LegFacts({ leg }: { leg: Schedule }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,9 +38,15 @@ function LegFacts({ leg }: { leg: Schedule }): ReactElement {
           {format.time(departTime)}
         </AppText>
       </Row>
+      {departTime !== leg.departTime && (
+        <Fact
+          icon="time-outline"
+          text={t('schedules.usually', { time: format.time(leg.departTime) })}
+        />
+      )}
       {(state !== 'running' || !nextTrip) && (
         <Fact
-          icon={state === 'paused' ? 'pause-circle-outline' : 'moon-outline'}
+          icon={IDLE_ICONS[idle]}
           colour={state === 'running' ? undefined : 'pin'}
           text={t(`schedules.idle.${idle}`)}
         />

@@ -14,7 +14,7 @@ const OUTCOMES = [
   { name: 'cancelled', icon: 'close-circle-outline', colour: 'danger' },
 ] as const;
 
-/** What an edit would do by itself, to the trips with no riders. */
+/** What an edit would do by itself: to the trips with no riders, and to the regulars' new days. */
 export function EffectSummary({
   effect,
 }: {
@@ -22,6 +22,7 @@ export function EffectSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const words = useScheduleWords();
   const outcomes = OUTCOMES.filter(({ name }) => effect[name].length > 0);
   return (
     <>
@@ -48,20 +49,6 @@ export function EffectSummary({
           </Row>
         );
       })}
-    </>
-  );
-}
-
-/** The regulars who would get no new days after an edit. */
-export function RegularsHeldBack({
-  effect,
-}: {
-  effect: ScheduleEffect;
-}): ReactElement {
-  const { t } = useTranslation();
-  const words = useScheduleWords();
-  return (
-    <>
       {(['mustConfirm', 'shutOut'] as const)
         .filter((name) => effect[name].length > 0)
         .map((name) => (

@@ -21,7 +21,7 @@ import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { PendingState } from '../ui/states';
 import { BothLegsSwitch } from './both-legs-switch';
-import { EffectSummary, RegularsHeldBack } from './effect-summary';
+import { EffectSummary } from './effect-summary';
 import { KeptSheet } from './kept-sheet';
 import { KeptTrips } from './kept-trips';
 
@@ -138,7 +138,6 @@ export function ReviewSheet({
           <KeptTrips choice={choice} />
         </>
       )}
-      {preview.isSuccess && <RegularsHeldBack effect={preview.data} />}
     </Sheet>
   );
 }

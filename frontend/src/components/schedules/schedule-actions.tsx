@@ -39,15 +39,17 @@ export function ScheduleActions({
 
   return (
     <Card>
-      <LinkRow
-        icon="time-outline"
-        label={t('schedules.otherTimes')}
-        detail={t('schedules.otherTimesHint')}
-        onPress={() =>
-          navigation.navigate('EditSchedule', { scheduleId, timesOnly: true })
-        }
-        disabled={disabled}
-      />
+      {state !== 'ended' && (
+        <LinkRow
+          icon="time-outline"
+          label={t('schedules.otherTimes')}
+          detail={t('schedules.otherTimesHint')}
+          onPress={() =>
+            navigation.navigate('EditSchedule', { scheduleId, timesOnly: true })
+          }
+          disabled={disabled}
+        />
+      )}
       {HAS_SERVER && isRunning && !other && (
         <LinkRow
           icon="return-down-back"

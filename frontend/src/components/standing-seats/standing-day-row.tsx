@@ -143,7 +143,7 @@ export function StandingDayRow({ seat, date }: Props): ReactElement {
       <AppText bold colour="heading">
         {when}
       </AppText>
-      <Row wrap>
+      <Row wrap style={styles.legs}>
         {legs.map((leg) => (
           <Leg
             key={leg.scheduleId}
@@ -187,6 +187,7 @@ const useStyles = themedStyles((colours) => ({
     borderTopWidth: 1,
     borderTopColor: colours.divider,
   },
+  legs: { columnGap: 2 },
   leg: { justifyContent: 'center' },
   shared: { flex: 1 },
   wholeLine: { width: '100%' },

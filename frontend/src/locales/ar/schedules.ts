@@ -48,7 +48,7 @@ export const schedules = {
   sameTimes: 'مواعيدي زي ما هي',
   ramadanDates:
     '{{dates}}. التواريخ ممكن تتظبط من «مواعيد مختلفة» بعد رؤية الهلال.',
-  usually: 'الميعاد العادي {{time}}',
+  usually: 'العادي {{time}}',
   thenUsual: 'لحد {{date}}، وبعدها {{time}} تاني',
   holidaySoon: '{{name}}: {{dates}}. ناخدها إجازة؟',
   skipHoliday: 'تسجيلها إجازة',

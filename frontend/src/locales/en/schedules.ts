@@ -81,7 +81,7 @@ export const schedules = {
   pickFirstDay: 'Tap your first day off',
   pickLastDay: 'Now tap your last day off',
   dayIs: {
-    later: 'This trip is published 14 days ahead.',
+    later: 'This trip will be published 14 days ahead.',
     skipped: 'This day is skipped, so it has no trip.',
     paused: 'No trip while the schedule is paused.',
   },

@@ -2,6 +2,7 @@ import type { DateRange, Schedule } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RamadanPrompt } from '../../components/schedules/commute-prompts';
 import { HolidaysCard } from '../../components/schedules/holidays-card';
 import { KeptBanner } from '../../components/schedules/kept-banner';
@@ -18,6 +19,7 @@ import { TextTabs } from '../../components/ui/text-tabs';
 import { useSchedules } from '../../hooks/use-schedules';
 import type { Stop } from '../../hooks/use-stop-schedule';
 import { HAS_SERVER } from '../../services/backend';
+import { SPACE } from '../../styles/tokens';
 import { legsOf, otherLeg } from '../../utils/commutes';
 import type { ScreenProps } from '../../utils/routes';
 
@@ -87,14 +89,19 @@ export function ScheduleDetailScreen({
       }
     >
       {schedule && other && (
-        <TextTabs
-          tabs={legsOf(schedule, other).map((leg) => ({
-            value: leg.id,
-            label: t(leg.isReturn ? 'schedules.return' : 'schedules.outbound'),
-          }))}
-          value={scheduleId}
-          onChange={(id) => navigation.setParams({ scheduleId: id })}
-        />
+        // The tabs bring the screen's padding with them.
+        <View style={{ marginHorizontal: -SPACE.l }}>
+          <TextTabs
+            tabs={legsOf(schedule, other).map((leg) => ({
+              value: leg.id,
+              label: t(
+                leg.isReturn ? 'schedules.return' : 'schedules.outbound',
+              ),
+            }))}
+            value={scheduleId}
+            onChange={(id) => navigation.setParams({ scheduleId: id })}
+          />
+        </View>
       )}
       {schedule ? (
         <Leg schedule={schedule} other={other} />
