@@ -1,5 +1,5 @@
 // One commute lived from 31 January to 14 March 2027, with the server's clock moving a day at a time.
-import { circleOf } from '../backend/test/support/circles.ts';
+import { meetEveryone, newsOf, watchCommute } from './month/people.ts';
 import {
   ar,
   en,
@@ -18,8 +18,6 @@ import {
   expect,
   field,
   sheet,
-  signUp,
-  signUpDriver,
   tab,
   test,
   text,
@@ -36,7 +34,7 @@ import {
   startOffer,
   toggle,
 } from './support/commutes.ts';
-import { openFoundTrip, openRequests } from './support/requests.ts';
+import { openRequests } from './support/requests.ts';
 
 const FIRST_DAY = '2027-01-31';
 
@@ -46,15 +44,11 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
 }) => {
   test.setTimeout(300_000);
   server.clock.set(`${FIRST_DAY}T07:05`);
-  const karim = await signUpDriver(
-    server,
-    { displayName: 'كريم عادل' },
-    { make: 'هيونداي', model: 'إلنترا', colour: 'فضي' },
-  );
-  const hoda = await signUp(server, { displayName: 'هدى', language: 'ar' });
-  const mona = await signUp(server, { displayName: 'منى' });
-  const omar = await signUp(server, { displayName: 'عمر', gender: 'male' });
-  const circle = await circleOf(karim, mona, omar);
+  const { karim, stranger, hoda, mona, omar, circle } =
+    await meetEveryone(server);
+  await stranger.publish({ departAt: `${FIRST_DAY}T07:30` });
+  await watchCommute(mona);
+  const hodasNews = newsOf(hoda);
   const [driving, arabic, riding] = await Promise.all([
     openAsDriver(open, karim),
     open(hoda, { language: 'ar', width: 360 }),
@@ -69,7 +63,7 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
     await field(driving, 'End date').fill('2027-03-18');
     await toggle(driving, 'Add the return trip').click();
     await field(driving, 'Return time').fill('17:00');
-    await field(driving, 'Total fuel cost (EGP)').fill('120');
+    await field(driving, 'Total fuel cost (EGP)').fill('125');
     await button(driving, /^Notes and who can join/).click();
     await driving.getByRole('checkbox', { name: circle.name }).click();
     await button(driving, 'Publish schedule').click();
@@ -79,8 +73,10 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
     await picture(driving, 'published');
   });
 
-  await test.step('Hoda joins the circle and asks once, though the reply is lost', async () => {
-    expect(await hoda.search({ date: `${FIRST_DAY}T07:30` })).toEqual([]);
+  await test.step('Hoda joins the circle, keeps to it, and asks once, though the reply is lost', async () => {
+    expect(await hoda.search({ date: `${FIRST_DAY}T07:30` })).toMatchObject([
+      { driver: { id: stranger.id } },
+    ]);
     await tab(arabic, ar('common.tabs.Settings')).click();
     await button(arabic, ar('trust.circles.title')).click();
     await button(arabic, ar('trust.join.open')).click();
@@ -90,10 +86,25 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
     await button(arabic, ar('trust.join.find')).click();
     await button(arabic, ar('trust.join.action')).click();
     await expect(byTestId(arabic, 'member')).toHaveCount(4);
+    await expectOnlyArabic(arabic, 'circle');
+    await button(arabic, ar('common.back')).click();
+    await expect(byTestId(arabic, 'member')).toHaveCount(0);
+    await button(arabic, ar('common.back')).click();
+    await toggle(arabic, ar('settings.circlesOnly.label')).click();
+    await expect
+      .poll(() => hoda.ok.get('/me'))
+      .toMatchObject({ circlesOnly: true });
+    await watchCommute(hoda);
     await reopen(arabic, server);
 
-    await openFoundTrip(arabic, 'ar');
+    await byTestId(arabic, 'route-tile').click();
+    await expect(byTestId(arabic, 'trip-card')).toHaveText([
+      /المعادي.*القرية الذكية.*كريم/,
+    ]);
+    await expectOnlyArabic(arabic, 'found');
+    await byTestId(arabic, 'trip-card').click();
     await fillWeekly(arabic, ar);
+    await expectOnlyArabic(arabic, 'asking');
     await loseReply(arabic, '/standing-seats');
     await button(arabic, ar('tripDetail.sheet.send')).click();
     await expect(toast(arabic)).toContainText(ar('common.unreachable'));
@@ -105,11 +116,15 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
   });
 
   await test.step('Mona and Omar ask too, and Karim accepts all three', async () => {
-    await openFoundTrip(riding);
+    await byTestId(riding, 'route-tile').click();
+    const rides = byTestId(riding, 'trip-card');
+    await expect(rides).toHaveCount(2);
+    await rides.filter({ hasText: 'كريم' }).click();
     await fillWeekly(riding, en, ['Thu']);
     await button(riding, 'Send request').click();
     await expect(toast(riding)).toContainText('Request sent');
-    const [{ scheduleId }] = await omar.search({ date: `${FIRST_DAY}T07:30` });
+    const found = await omar.search({ date: `${FIRST_DAY}T07:30` });
+    const { scheduleId } = found.find((trip) => trip.driver.id === karim.id);
     await actionsOn(karim, scheduleId).askWeekly(omar, { weekdays: [0, 2, 4] });
     await button(driving, 'Back').click();
     await openRequests(driving);
@@ -124,47 +139,41 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
         driving,
         en('requests.acceptNamed', { name: user.displayName }),
       ).click();
-    await expect(text(driving, en('requests.none.pending'))).toBeVisible();
+    await expect(byTestId(driving, 'regular-card')).toHaveCount(0);
+    expect(await hodasNews()).toEqual(['standing_seat_accepted']);
   });
 
-  await test.step('Thursday 4 February: the schedule offers Ramadan hours, both ways', async () => {
+  await test.step('Thursday 4 February: Home offers Ramadan hours, both ways in three taps', async () => {
     await liveUntil('2027-02-04');
     await reopen(driving, server);
-    await openSchedule(driving);
-    for (const [leg, time] of [
-      ['Set the way there', /Move to 9:00\sAM/],
-      ['Set the return', /Move to 3:00\sPM/],
-    ]) {
-      await expect(button(driving, leg)).toBeVisible();
-      await picture(driving, 'ramadan-ahead');
-      await button(driving, leg).click();
-      await button(driving, 'Ramadan hours').click();
-      await picture(driving, 'ramadan-hours');
-      await button(driving, 'Review changes').click();
-      await button(sheet(driving), 'Save changes').click();
-      await expect(sheet(driving)).toContainText(time);
-      await picture(driving, 'ramadan-booked');
-      await confirm(driving, 'Change and tell riders');
-    }
-    await expect(text(driving, 'Ramadan starts')).toHaveCount(0);
+    const offer = button(driving, 'Set Ramadan hours');
+    await expect(offer).toBeVisible();
+    await picture(driving, 'ramadan-ahead');
+    await offer.click();
+    await button(sheet(driving), 'Review changes').click();
+    await expect(sheet(driving)).toContainText(/9:00\sAM.*3:00\sPM/);
+    await picture(driving, 'ramadan-booked');
+    await confirm(driving, 'Save and tell riders');
+    await expect(offer).toHaveCount(0);
+    expect(await hodasNews()).toEqual(['schedule_changed']);
   });
 
   await test.step('Tuesday 9 February: Hoda reads her days with no connection, and skips one once it is back', async () => {
     await liveUntil('2027-02-09');
     await reopen(arabic, server);
-    await tab(arabic, ar('common.tabs.MyTrips')).click();
-    await button(arabic, new RegExp(`^${ar('standingSeats.title')}`)).click();
-    const seat = byTestId(arabic, 'standing-seat-card');
-    await expect(seat).toContainText(/٨ مارس الساعة ٩:٠٠.*٨ مارس الساعة ٣:٠٠/);
-    await expectOnlyArabic(seat);
+    // 125 EGP among four, rounded up.
+    await expect(byTestId(arabic, 'trip-card')).toHaveText([
+      /النهارده،\s٩:٠٠.*٣٢\sج\.م.*المعادي.*كريم/,
+    ]);
+    await expectOnlyArabic(arabic, 'home');
+    await openStandingSeat(arabic, ar);
+    await expect(byTestId(arabic, 'standing-day').first()).toBeVisible();
     await arabic.context().setOffline(true);
-    await seat.click();
     const tomorrow = standingDay(arabic, ar('common.tomorrow'));
     await expect(tomorrow).toContainText(/٩:٠٠.*٣:٠٠/);
-    await expectOnlyArabic(byTestId(arabic, 'standing-day'));
     const skip = button(tomorrow, /^اعتذار/);
     await expect(skip).toBeDisabled();
-    await picture(arabic, 'seat-offline');
+    await expectOnlyArabic(arabic, 'seat-offline');
     await arabic.context().setOffline(false);
     await skip.click();
     await confirm(arabic, ar('standingSeats.skipDay'));
@@ -189,12 +198,20 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
       );
     await picture(driving, 'leave');
     await confirm(driving, 'Skip and tell riders');
+
+    // A stranger drives that week. Mona is told of it, and Hoda only of the leave.
+    const { id } = await stranger.publish({ departAt: '2027-02-22T07:30' });
+    await expect
+      .poll(async () => (await mona.notices())[0])
+      .toMatchObject({ kind: 'ride_alert', tripId: id });
+    expect(await hodasNews()).toEqual(['trip_cancelled']);
+    expect(await hoda.search({ date: '2027-02-22T07:30' })).toEqual([]);
     await reopen(riding, server);
     await openStandingSeat(riding, en);
     await expect(standingDay(riding, 'Mon 22 Feb')).toContainText('No trip');
   });
 
-  await test.step('Sunday 28 February: a new car, and Eid off', async () => {
+  await test.step('Sunday 28 February: a new car', async () => {
     await liveUntil('2027-02-28');
     await reopen(driving, server);
     await openSchedule(driving);
@@ -204,26 +221,29 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
     await button(driving, 'Save car').click();
     await button(driving, 'Replace on all future trips').click();
     await expect(toast(driving)).toContainText('now use Nissan Sunny');
+    expect(await hodasNews()).toEqual(['trip_changed']);
+    await reopen(arabic, server);
+    const latest = (await openInbox(arabic, ar)).first();
+    await expect(latest).toContainText(/س\sع\sد\s٩٨٧/);
+    await expectOnlyArabic(arabic, 'notices-arabic');
+  });
 
-    const heard = await hoda.notices();
-    await button(driving, 'Skip Eid al-Fitr').click();
+  await test.step('Sunday 7 March: Home asks about Eid', async () => {
+    await liveUntil('2027-03-07');
+    await reopen(driving, server);
+    await expect(text(driving, /^Eid al-Fitr/)).toBeVisible();
+    await picture(driving, 'eid-ahead');
+    await button(driving, 'Skip the holiday').click();
     await expect(sheet(driving)).toContainText('6 booked trips');
-    expect(await hoda.notices()).toEqual(heard);
+    expect(await hodasNews()).toEqual([]);
     await picture(driving, 'eid');
     await confirm(driving, 'Skip and tell riders');
-    await expect(day(driving, 'Wed 10 Mar')).toHaveAccessibleName(/Skipped/);
-    await day(driving, 'Wed 10 Mar').scrollIntoViewIfNeeded();
-    await picture(driving, 'eid-skipped');
+    expect(await hodasNews()).toEqual(['trip_cancelled']);
 
-    await reopen(arabic, server);
-    const notices = await openInbox(arabic, ar);
-    await expect(notices.nth(0)).toContainText(/٩ مارس.*١١ مارس/);
-    await expect(notices.nth(1)).toContainText(/س\sع\sد\s٩٨٧/);
-    await expectOnlyArabic(notices);
-    await picture(arabic, 'notices-arabic');
     await reopen(riding, server);
-    // An English sentence stays left to right, though it starts with an Arabic name.
     const latest = (await openInbox(riding, en)).first();
+    await expect(latest).toContainText(/called off.*9 Mar.*10 Mar/);
+    // An English sentence stays left to right around an Arabic name.
     await expect(latest.getByText('كريم عادل')).toHaveCSS('direction', 'ltr');
     await picture(riding, 'notices-english');
   });

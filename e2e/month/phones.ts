@@ -1,6 +1,6 @@
 // What the people of the month do again and again, each in their own language.
 import { fileURLToPath } from 'node:url';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { i18n } from '../../frontend/src/services/i18n.ts';
 import { button, byTestId, expect, sheet, tab } from '../support/app.ts';
 import { toggle } from '../support/commutes.ts';
@@ -8,7 +8,8 @@ import { toggle } from '../support/commutes.ts';
 export const en = i18n.getFixedT('en');
 export const ar = i18n.getFixedT('ar');
 
-const DRIVERS_WORDS = /Maadi, Cairo|Smart Village, Giza/g;
+// The map's credit, the word on every plate, and a car as its owner typed it.
+const PROPER_NAMES = /GeoNames.+Natural Earth|EGYPT|Nissan|Sunny/g;
 
 const picturesDir = fileURLToPath(
   new URL('../../.cache/screenshots/month', import.meta.url),
@@ -41,7 +42,6 @@ export async function fillWeekly(page: Page, t, except: string[] = []) {
 export async function openStandingSeat(page: Page, t) {
   await tab(page, t('common.tabs.MyTrips')).click();
   await button(page, new RegExp(`^${t('standingSeats.title')}`)).click();
-  await byTestId(page, 'standing-seat-card').click();
 }
 
 export const standingDay = (page: Page, when: string) =>
@@ -53,9 +53,13 @@ export async function openInbox(page: Page, t) {
   return byTestId(page, 'notice');
 }
 
-/** No Latin letter, Western digit or middle dot (it reads as an Arabic zero), but in what others wrote. */
-export async function expectOnlyArabic(scope: Locator) {
-  const words = (await scope.allInnerTexts()).join(' ');
-  expect(words).toMatch(/\p{Script=Arabic}/u);
-  expect(words.replace(DRIVERS_WORDS, '')).not.toMatch(/[a-z\d·]/i);
+/**
+ * The whole screen has no Latin letter, Western digit or middle dot (it reads as an Arabic zero), though the
+ * driver chose his places and his car's colour in English.
+ */
+export async function expectOnlyArabic(page: Page, name: string) {
+  const words = async () =>
+    (await page.locator('body').innerText()).replace(PROPER_NAMES, '');
+  await expect.poll(words).toMatch(/^[^a-z\d·]+$/i);
+  await picture(page, name);
 }
