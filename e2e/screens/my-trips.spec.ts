@@ -32,6 +32,9 @@ tour('My Trips', async ({ server, open, t, stop }) => {
   await expect(text(page, t('common.offline'))).toBeVisible();
   await stop(page, 'offline');
 
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('departAt');
   // The phone has a signal again, and the server does not answer.
   const { server: sockets } = server.app.get(Broadcaster);
   sockets.use((_, next) => next(new Error('service_unavailable')));

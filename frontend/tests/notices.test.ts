@@ -75,6 +75,15 @@ it.each([
     ['Karim now leaves at 9:00\u00a0AM'],
   ],
   [
+    {
+      kind: 'trip_changed',
+      changes: ['time'],
+      localDate: '2027-01-12',
+      localTime: '07:30',
+    },
+    ['Karim moved your trip', 'Tue 12 Jan, 7:30\u00a0AM'],
+  ],
+  [
     { changes: ['vehicle'], car: CAR, plate: CAR },
     [
       'Karim is driving another car',

@@ -73,13 +73,13 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
 
   const car = positions[trip.driverId];
   const { point } = nextStopFor(useMe().id, trip, riders, car);
-  const frame = frameAround([car ?? point, point, ...pickups]);
   const end = endOf(trip);
+  const frame = frameAround([car ?? end, point, ...pickups]);
   const label = t('map.to', { address: format.address(end.address) });
   return (
     <RouteMap
       line={useGeoRoute(trip)}
-      focus={car || waiting.length > 0 ? frame : undefined}
+      focus={car && frame}
       // Later markers lie on top: the next pickup over the rest, and the car over all.
       markers={[
         { ...end, id: 'to', icon: 'flag', label },

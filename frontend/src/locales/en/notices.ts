@@ -41,6 +41,7 @@ export const notices = {
     noRide: 'No ride with {{name}}',
     paused: '{{name}} paused your regular ride',
     resumed: 'Your ride with {{name}} is on again',
+    moved: '{{name}} moved your trip',
     newTime: '{{name}} now leaves at {{time}}',
     newCar: '{{name}} is driving another car',
   },

@@ -125,7 +125,8 @@ function reasonLine({ reason }: NoticeDetails): string | undefined {
   return said && i18n.t(`notices.reason.${said}`);
 }
 
-type Headline = 'noRide' | 'paused' | 'resumed' | 'newTime' | 'newCar';
+type Headline =
+  'noRide' | 'paused' | 'resumed' | 'moved' | 'newTime' | 'newCar';
 
 /** The one thing that a change comes to, where it is one. It then takes the title. */
 function headlineOf(notice: Notice): Headline | undefined {
@@ -137,7 +138,10 @@ function headlineOf(notice: Notice): Headline | undefined {
   if (callsTripsOff(notice))
     return reason === 'day_skipped' ? 'noRide' : 'paused';
   if (resumed) return 'resumed';
-  if (changes.join() === 'time' && localTime) return 'newTime';
+  if (changes.join() === 'time' && localTime) {
+    // A single trip may have moved to another day.
+    return kind === 'trip_changed' && !notice.dates ? 'moved' : 'newTime';
+  }
   return changes.join() === 'vehicle' ? 'newCar' : undefined;
 }
 
@@ -179,7 +183,7 @@ function present(lines: (string | undefined)[]): string[] {
 export function wordNotice(notice: Notice): Wording {
   const { message } = notice;
   const headline = headlineOf(notice);
-  const isNamed = headline === 'newTime' || headline === 'newCar';
+  const isNamed = headline && ['moved', 'newTime', 'newCar'].includes(headline);
   return {
     title: titleOf(notice, headline),
     lines: present([
