@@ -158,11 +158,16 @@ test('a map opened with no connection draws itself when it returns', async ({
   open,
 }) => {
   const page = await open(await signUp(server));
-  const lost = [/worker\.mjs/, /geo\/basemap/];
-  // Its worker fails first, and once that has come, its data.
-  for (const url of lost)
-    await page.context().route(url, (route) => route.abort(), { times: 1 });
+  // Its script fails first, retry and all, then its worker, and then its data.
+  for (const [url, times] of [
+    [/libre-map.*\.js/, 2],
+    [/worker\.mjs/, 1],
+    [/geo\/basemap/, 1],
+  ]) {
+    await page.context().route(url, (route) => route.abort(), { times });
+  }
   await openPlaceMap(page);
+  await expect(text(page, 'The map can’t be shown here.')).toBeVisible();
   await expect
     .poll(() => pixelsOf(page, WATER), { timeout: 30_000 })
     .toBeGreaterThan(500);

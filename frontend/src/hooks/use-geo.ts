@@ -19,6 +19,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { geo, HAS_SERVER } from '../services/backend';
 import { fetchGeoSources } from '../services/map-data-service';
+import { untilLoaded } from '../services/query-cache';
 import { useLanguage } from '../stores/settings.store';
 
 const TYPING_PAUSE_MS = 150;
@@ -118,6 +119,7 @@ export function useGeoSources(): UseQueryResult<GeoSources> {
     queryKey: ['geo', 'sources'],
     queryFn: fetchGeoSources,
     enabled: HAS_SERVER,
+    refetchInterval: untilLoaded,
     staleTime: HOUR,
   });
 }

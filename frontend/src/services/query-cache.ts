@@ -36,6 +36,15 @@ export const RIDE_GROUPS: QueryGroup[] = [
 /** A query's `meta`, to keep its data on the phone. */
 export const KEPT_OFFLINE = { keptOffline: true };
 
+/** A query's `refetchInterval`, for what has no Retry: a link can die and return with the phone never going offline. */
+export function untilLoaded({
+  state,
+}: {
+  state: { data: unknown };
+}): number | false {
+  return state.data === undefined && 3000;
+}
+
 export async function refreshGroups(
   client: QueryClient,
   groups: QueryGroup[],
