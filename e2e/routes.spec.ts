@@ -211,6 +211,23 @@ test('a driver’s tile fills a schedule, and the start is moved away from Home'
   await expect(button(page, 'Start trip')).toBeEnabled();
 });
 
+test('a second ride on a route is offered the meeting point of the first', async ({
+  server,
+  open,
+}) => {
+  const me = await signUpDriver(server);
+  const { home } = await saveCommute(me, { usualTime: '08:15', weekdays: [0] });
+  await me.publish({
+    fromLat: northOf(home, 900).lat,
+    fromAddress: 'The kiosk',
+    departAt: '2027-01-12T11:00',
+  });
+  const page = await open(me, { role: 'driver' });
+  await byTestId(page, 'route-tile').click();
+  await button(page, 'Start from there').click();
+  await expect(placeField(page, 'From')).toContainText('The kiosk');
+});
+
 test('the role switch changes the tabs, and a driver reaches Saved and Settings from Home', async ({
   server,
   open,

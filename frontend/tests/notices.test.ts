@@ -84,9 +84,15 @@ it.each([
     ['Karim moved your trip', 'Tue 12 Jan, 7:30\u00a0AM'],
   ],
   [
-    { changes: ['vehicle'], car: CAR, plate: CAR },
+    {
+      changes: ['vehicle'],
+      car: CAR,
+      plate: CAR,
+      dates: ['2027-01-12', '2027-01-14'],
+    },
     [
       'Karim is driving another car',
+      'From Tue 12 Jan',
       expect.stringMatching(/^Kia Rio · .*1234/),
     ],
   ],

@@ -1,5 +1,13 @@
 // A trip's start is shown to strangers, so it should not be the driver's front door.
-import { distanceM, type LatLng } from '../core/point.ts';
+import {
+  distanceM,
+  endOf,
+  type LatLng,
+  type Point,
+  type RoutePoints,
+  startOf,
+} from '../core/point.ts';
+import { SEARCH_RADIUS_M } from '../trips/search.ts';
 
 const NEAR_HOME_M = 150;
 const MEETING_POINT_M = 350;
@@ -7,6 +15,25 @@ const STEP_M = 20;
 
 export function isNearHome(point: LatLng, home: LatLng): boolean {
   return distanceM(point, home) <= NEAR_HOME_M;
+}
+
+/** Where the driver already meets riders on the way between home and `far`, in either direction. */
+export function usualMeetingPoint(
+  rides: RoutePoints[],
+  home: LatLng,
+  far: LatLng,
+): Point | undefined {
+  return rides
+    .flatMap((ride) => [
+      { near: startOf(ride), other: endOf(ride) },
+      { near: endOf(ride), other: startOf(ride) },
+    ])
+    .find(
+      ({ near, other }) =>
+        !isNearHome(near, home) &&
+        distanceM(near, home) <= SEARCH_RADIUS_M &&
+        distanceM(other, far) <= SEARCH_RADIUS_M,
+    )?.near;
 }
 
 /**

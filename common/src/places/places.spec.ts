@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
-import { distanceM } from '../core/point.ts';
+import { distanceM, routeBetween } from '../core/point.ts';
 import { refusalOf } from '../trips/ledger.ts';
 import {
   addPlace,
@@ -18,6 +18,7 @@ import {
   placesOf,
   removePlace,
   removeSavedRoute,
+  usualMeetingPoint,
   usualStartFor,
 } from './index.ts';
 
@@ -177,6 +178,18 @@ describe('a meeting point', () => {
     expect(point.lat).toBe(corner.lat);
     expect(distanceM(home, point)).toBeGreaterThanOrEqual(360);
     expect(distanceM(home, point)).toBeLessThan(380);
+  });
+
+  it('is the one that the driver already uses on that route, either way', () => {
+    const [corner, work] = [spot(20), spot(500)];
+    const others = [
+      routeBetween(spot(1), work),
+      routeBetween(spot(30), spot(-500)),
+      routeBetween(spot(100), work),
+    ];
+    expect(usualMeetingPoint(others, home, work)).toBeUndefined();
+    for (const ride of [routeBetween(corner, work), routeBetween(work, corner)])
+      expect(usualMeetingPoint([...others, ride], home, work)).toEqual(corner);
   });
 
   it('is not offered on a way that stays near home', () => {

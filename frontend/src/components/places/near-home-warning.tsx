@@ -5,12 +5,14 @@ import {
   type Place,
   type Point,
   routeBetween,
+  usualMeetingPoint,
 } from '@carpool/common';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useAddressLookup, useGeoRoute } from '../../hooks/use-geo';
+import { useOwnRides } from '../../hooks/use-own-rides';
 import { useHome } from '../../hooks/use-places';
 import { RouteMap } from '../map/route-map';
 import { AppText } from '../ui/app-text';
@@ -50,11 +52,14 @@ function MeetingPointOffer({
   const [isAdjusting, setAdjusting] = useState(false);
   const way = useGeoRoute(routeBetween(home, far));
   const spot = way && meetingPointOn(way.points, home);
-  const { data: point } = useQuery({
+  const { schedules, trips } = useOwnRides();
+  const usual = usualMeetingPoint([...schedules, ...trips], home, far);
+  const { data: onTheWay } = useQuery({
     queryKey: ['geo', 'meeting-point', spot],
     queryFn: () => spot && lookUp(spot),
-    enabled: spot !== undefined,
+    enabled: spot !== undefined && !usual,
   });
+  const point = usual ?? onTheWay;
   if (!point) return null;
   return (
     <>

@@ -103,6 +103,7 @@ export const notices = {
   cancelled: 'اللي اتلغى: {{days}}.',
   kept: 'اللي فاضل زي ما هو محجوز: {{days}}.',
   unbooked: 'مقدرناش نحجز {{days}}. لسه ممكن طلب كل رحلة لوحدها.',
+  fromDay: 'من أول {{day}}',
   dayRun: 'من {{from}} لحد {{to}}',
   daysBetween_zero: '{{count}} يوم من {{from}} لحد {{to}}',
   daysBetween_one: 'يوم من {{from}} لحد {{to}}',

@@ -77,6 +77,7 @@ export const notices = {
   cancelled: 'Called off: {{days}}.',
   kept: 'Still on, as booked: {{days}}.',
   unbooked: 'Not booked on {{days}}. You can still ask for single trips.',
+  fromDay: 'From {{day}}',
   dayRun: '{{from}} to {{to}}',
   daysBetween_one: '{{count}} day from {{from}} to {{to}}',
   daysBetween_other: '{{count}} days from {{from}} to {{to}}',

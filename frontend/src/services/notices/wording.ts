@@ -145,6 +145,14 @@ function headlineOf(notice: Notice): Headline | undefined {
   return changes.join() === 'vehicle' ? 'newCar' : undefined;
 }
 
+/** A new car is for good, though only the days already booked are listed. */
+function leadLine(notice: Notice, headline?: Headline): string | undefined {
+  const [first, second] = notice.dates ?? [];
+  if (headline === 'newCar' && first && second)
+    return i18n.t('notices.fromDay', { day: day(first) });
+  return headline === 'newTime' ? daysOf(notice) : whenLine(notice);
+}
+
 function titleOf(notice: Notice, headline: Headline | undefined): string {
   const { kind, actor, reason, localDate, localTime, circleName } = notice;
   if (reason === 'unavailable' && kind !== 'standing_seat_unbooked') {
@@ -187,7 +195,7 @@ export function wordNotice(notice: Notice): Wording {
   return {
     title: titleOf(notice, headline),
     lines: present([
-      headline === 'newTime' ? daysOf(notice) : whenLine(notice),
+      leadLine(notice, headline),
       routeLine(notice),
       otherLegLine(notice),
       isNamed ? undefined : changesLine(notice),
