@@ -1,9 +1,7 @@
 // The people of the tours of requests and Trip Detail.
 import { circleOf } from '../../backend/test/support/circles.ts';
 import { MAADI, signUp, signUpDriver } from '../support/app.ts';
-
-// As the gazetteer words them, so that each reader gets their own language.
-const route = { fromAddress: 'Maadi, Cairo', toAddress: 'Smart Village, Giza' };
+import { NAMED_ENDS } from '../support/commutes.ts';
 
 const WORDS = {
   en: {
@@ -50,8 +48,8 @@ export async function meet(server, language) {
   return {
     driver,
     riders,
-    route,
-    otherPickup: { ...MAADI, lng: 31.249, address: route.fromAddress },
+    route: NAMED_ENDS,
+    otherPickup: { ...MAADI, lng: 31.249, address: NAMED_ENDS.fromAddress },
     asked: { note, pickup: { ...MAADI, lat: 29.966, address: gate } },
   };
 }

@@ -12,6 +12,7 @@ import {
 } from '../support/app.ts';
 import { bookedTrip, locatedAt, openTripIn } from '../support/live.ts';
 import { drawnMap, marker } from '../support/map.ts';
+import { NAMED_ENDS } from '../support/commutes.ts';
 import { tour } from '../support/tour.ts';
 
 const NAMES = {
@@ -28,12 +29,14 @@ const REASON = {
   en: 'Sorry, taking my son to school',
   ar: 'معلش، هوصّل ابني المدرسة',
 };
-// As search gives them, so that each reader sees them in their own language.
-const ENDS = { fromAddress: 'Maadi, Cairo', toAddress: 'Smart Village, Giza' };
 
 tour('trip day', async ({ server, open, t, stop, language }) => {
   const names = NAMES[language];
-  const { driver, rider, trip, start } = await bookedTrip(server, names, ENDS);
+  const { driver, rider, trip, start } = await bookedTrip(
+    server,
+    names,
+    NAMED_ENDS,
+  );
   const second = await signUp(server, {
     displayName: names[2],
     gender: 'male',
@@ -53,7 +56,7 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
   await stop(waiting, 'inbox-empty');
   await driver.ok.patch(`/trips/${trip.id}`, { departAt: '2027-01-10T07:35' });
   const later = await rider.ask(
-    await driver.publish({ ...ENDS, departAt: '2027-01-11T07:30' }),
+    await driver.publish({ ...NAMED_ENDS, departAt: '2027-01-11T07:30' }),
   );
   await driver.ok.post(`/requests/${later.id}/decline`, {
     message: REASON[language],

@@ -7,6 +7,7 @@ import {
   tab,
   text,
 } from '../support/app.ts';
+import { NAMED_ENDS } from '../support/commutes.ts';
 import { tour } from '../support/tour.ts';
 
 tour('My Trips', async ({ server, open, t, stop }) => {
@@ -14,9 +15,9 @@ tour('My Trips', async ({ server, open, t, stop }) => {
     displayName: 'عبد الرحمن محمد عبد العزيز الشناوي',
   });
   const rider = await signUp(server);
-  await driver.seat(rider, await driver.publish());
+  await driver.seat(rider, await driver.publish(NAMED_ENDS));
   const declined = await rider.ask(
-    await driver.publish({ departAt: '2027-01-11T17:00' }),
+    await driver.publish({ ...NAMED_ENDS, departAt: '2027-01-11T17:00' }),
   );
   await driver.ok.post(`/requests/${declined.id}/decline`);
 
