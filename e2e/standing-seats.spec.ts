@@ -129,6 +129,9 @@ test('a rider sees an unbooked day and confirms a new cost; the driver undoes a 
   await openStandingSeat(riding);
   await expect(day(riding, 'Tomorrow')).toContainText(/Not booked.*full/);
   await expect(button(riding, /^Ask for/)).toHaveCount(0);
+  await button(riding, /^Find a ride for Tomorrow/).click();
+  await expect(button(riding, /^Tomorrow, 7:00/)).toBeVisible();
+  await button(riding, 'Back').click();
   await nour.ok.post(`/requests/${inTheWay.id}/cancel`);
   await commute.edit({ fuelCost: 150 });
   await expect(

@@ -20,7 +20,7 @@ export const DAY_LOOKS: Record<DayMark, DayLook> = {
   later: { ink: 'text', isDashed: true },
   skipped: { ink: 'placeholder', icon: 'close', fill: 'field' },
   paused: { ink: 'placeholder', icon: 'pause', fill: 'field' },
-  changed: { ink: 'pin', icon: 'time' },
+  changed: { ink: 'text', icon: 'time' },
   holiday: { ink: 'danger', icon: 'flag' },
 };
 

@@ -15,7 +15,7 @@ import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
-import { Row } from '../ui/layout';
+import { MainColumn, Row } from '../ui/layout';
 import { PendingState } from '../ui/states';
 import { DayGrid } from './day-grid';
 import { stateMark } from './day-looks';
@@ -102,12 +102,16 @@ export function MonthCalendar({
         <PendingState query={query} />
       )}
       {leave ? (
-        <Row>
-          <AppText grow bold colour="heading" role="alert">
-            {t(
-              leave.first ? 'schedules.pickLastDay' : 'schedules.pickFirstDay',
-            )}
-          </AppText>
+        <Row wrap>
+          <MainColumn>
+            <AppText bold colour="heading" role="alert">
+              {t(
+                leave.first
+                  ? 'schedules.pickLastDay'
+                  : 'schedules.pickFirstDay',
+              )}
+            </AppText>
+          </MainColumn>
           <Button
             kind="link"
             label={t('common.notNow')}

@@ -48,7 +48,24 @@ export function RamadanSheet({ legs, ramadan, onClose }: Props): ReactElement {
       onSaved={onClose}
     />
   ) : (
-    <Sheet isOpen onClose={onClose} title={t('schedules.ramadan')}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('schedules.ramadan')}
+      footer={
+        <Button
+          kind="submit"
+          label={t('schedules.review')}
+          onPress={() =>
+            setPatch({
+              overrides: overridesOf(first),
+              pairedOverrides: second && overridesOf(second),
+            })
+          }
+          writes
+        />
+      }
+    >
       <AppText centred>
         {t('schedules.ramadanDates', { dates: words.range(ramadan) })}
       </AppText>
@@ -62,17 +79,6 @@ export function RamadanSheet({ legs, ramadan, onClose }: Props): ReactElement {
           onChange={(time) => setTimes({ ...times, [leg.id]: time })}
         />
       ))}
-      <Button
-        kind="submit"
-        label={t('schedules.review')}
-        onPress={() =>
-          setPatch({
-            overrides: overridesOf(first),
-            pairedOverrides: second && overridesOf(second),
-          })
-        }
-        writes
-      />
     </Sheet>
   );
 }

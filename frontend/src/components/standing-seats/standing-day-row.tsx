@@ -24,7 +24,7 @@ import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { Fact, type FactProps } from '../ui/fact';
 import { Icon } from '../ui/icon';
-import { Row } from '../ui/layout';
+import { MainColumn, Row } from '../ui/layout';
 import { Tappable } from '../ui/tappable';
 import { RideAfterAllButton } from './days-off';
 
@@ -76,17 +76,33 @@ function Leg({
   );
 }
 
-function Unbooked({ leg }: { leg: StandingDay }): ReactElement {
+function Unbooked({
+  leg,
+  onFindOther,
+}: {
+  leg: StandingDay;
+  onFindOther: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const when = useFormat().departure(leg);
   const { tripId, reason } = leg;
   const code = reason === 'not_enough_seats' ? 'trip_full' : reason;
   return (
-    <Row>
-      <AppText grow variant="meta">
-        {code ? describeProblem({ code }) : t('tripDetail.seatFreed')}
-      </AppText>
+    <Row wrap>
+      <MainColumn>
+        <AppText variant="meta">
+          {code ? describeProblem({ code }) : t('tripDetail.seatFreed')}
+        </AppText>
+      </MainColumn>
+      {code === 'trip_full' && (
+        <Button
+          kind="link"
+          label={t('standingSeats.findOther')}
+          name={t('standingSeats.findOtherNamed', { when })}
+          onPress={onFindOther}
+        />
+      )}
       {tripId && mayAskSingly(leg) && (
         <Button
           kind="link"
@@ -106,6 +122,7 @@ export function StandingDayRow({ seat, date }: Props): ReactElement {
   const format = useFormat();
   const skipDays = useSkipStandingDays();
   const takeRoute = useTakeRoute();
+  const isLargeText = useIsLargeText();
   const when = format.day(date);
   const range = { from: date, to: date };
   const legs = seat.days.filter(({ firstLegDate }) => firstLegDate === date);
@@ -151,7 +168,7 @@ export function StandingDayRow({ seat, date }: Props): ReactElement {
             isReturn={leg.scheduleId === seat.returnScheduleId}
           />
         ))}
-        <View style={styles.action}>
+        <View style={!isLargeText && styles.action}>
           {booked.length > 0 && (
             <Button
               writes
@@ -175,7 +192,11 @@ export function StandingDayRow({ seat, date }: Props): ReactElement {
       </Row>
       {booked.length > 0 && takeBack && <Row>{takeBack}</Row>}
       {unbookedDays({ days: legs }).map((leg) => (
-        <Unbooked key={leg.scheduleId} leg={leg} />
+        <Unbooked
+          key={leg.scheduleId}
+          leg={leg}
+          onFindOther={() => findOther(leg)}
+        />
       ))}
     </View>
   );

@@ -47,7 +47,7 @@ export const standingSeats = {
     'الركاب يقدروا يطلبوا مقعد كل أسبوع بطلب واحد. المقبولين هيظهروا هنا.',
   nobody: 'لسه مفيش حد',
   taken: '{{taken}} من {{seats}}',
-  withSeats: '{{name}} ({{seats}})',
+  withSeats: '{{name}}\u00a0({{seats}})',
   comingDays: 'الأيام الجاية',
   noDays: 'مفيش أيام في الأسبوعين الجايين.',
   day: {

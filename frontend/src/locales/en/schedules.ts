@@ -43,7 +43,7 @@ export const schedules = {
   setRamadan: 'Set Ramadan hours',
   sameTimes: 'My times stay the same',
   ramadanDates:
-    '{{dates}}. You can correct the dates under Different times once the moon is sighted.',
+    '{{dates}}. You can correct the dates under “Different times” once the moon is sighted.',
   usually: 'Usually {{time}}',
   thenUsual: 'Until {{date}}, then {{time}} again',
   holidaySoon: '{{name}}: {{dates}}. Taking it off?',
@@ -174,9 +174,9 @@ export const schedules = {
     kept_one: '{{count}} trip stays as it is.',
     kept_other: '{{count}} trips stay as they are.',
     mustConfirm:
-      'These regulars get no new days until they agree to the change: {{names}}.',
+      'These riders get no new days until they agree to the change: {{names}}.',
     shutOut:
-      'These regulars can no longer see the schedule, and get no new days: {{names}}.',
+      'These riders can no longer see the schedule, and get no new days: {{names}}.',
   },
   tripsIn_one: '{{count}} trip, {{dates}}',
   tripsIn_other: '{{count}} trips, {{dates}}',

@@ -42,7 +42,7 @@ export const standingSeats = {
     'Riders can ask once for a seat every week. Those you accept show here.',
   nobody: 'Nobody yet',
   taken: '{{taken}} of {{seats}}',
-  withSeats: '{{name}} ({{seats}})',
+  withSeats: '{{name}}\u00a0({{seats}})',
   comingDays: 'Coming days',
   noDays: 'No days in the next two weeks.',
   day: {

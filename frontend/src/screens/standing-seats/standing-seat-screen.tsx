@@ -17,7 +17,6 @@ import { PersonActions } from '../../components/trust/person-actions';
 import { AppText } from '../../components/ui/app-text';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
-import { Column, Row } from '../../components/ui/layout';
 import { Screen } from '../../components/ui/screen';
 import { PendingState } from '../../components/ui/states';
 import { useMe } from '../../hooks/use-me';
@@ -66,12 +65,9 @@ function RidersSeat({ seat }: { seat: StandingSeat }): ReactElement {
     <>
       <ChangedTerms seat={seat} />
       <Card>
-        <Row gap="none">
-          <Column grow>
-            <PersonLine person={seat.driver} />
-          </Column>
+        <PersonLine person={seat.driver}>
           <PersonActions person={seat.driver} />
-        </Row>
+        </PersonLine>
         <SeatTerms seat={seat} />
         <SeatStatusFact seat={seat} />
         <Words text={seat.message} />
