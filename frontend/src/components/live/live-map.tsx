@@ -82,7 +82,7 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
       focus={car && frame}
       // Later markers lie on top: the next pickup over the rest, and the car over all.
       markers={[
-        { ...end, id: 'to', icon: 'flag', label },
+        { ...end, id: 'to', icon: 'flag', colour: 'pin', label },
         ...groupNearby(pickups, frame).map(merged).reverse(),
         ...groupNearby(people, frame).map(merged),
         ...personMarker(trip.driver),

@@ -9,17 +9,16 @@ import { AppText } from '../ui/app-text';
 
 interface Props {
   credits: GeoCredit[];
-  bottom: number;
 }
 
 /** Names the data's sources in a corner of the map. */
-export function CreditLine({ credits, bottom }: Props): ReactElement {
+export function CreditLine({ credits }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   // Without the mark, the Latin names would run as one piece, and part "contributors" from its own.
   const dot = useIsRtl() ? '\u200f · ' : ' · ';
   return (
-    <View style={[styles.corner, { bottom: bottom + SPACE.xs }]}>
+    <View style={styles.corner}>
       <AppText variant="caption" allowFontScaling={false} style={styles.text}>
         {credits.map((credit) => t(`map.credits.${credit}`)).join(dot)}
       </AppText>
@@ -31,10 +30,11 @@ const useStyles = themedStyles((colours) => ({
   corner: {
     position: 'absolute',
     end: SPACE.xs,
+    bottom: 2,
     paddingHorizontal: SPACE.xs,
     borderRadius: SPACE.xs,
     backgroundColor: colours.surface,
     pointerEvents: 'none',
   },
-  text: { fontSize: 10 },
+  text: { fontSize: 10, lineHeight: 14 },
 }));

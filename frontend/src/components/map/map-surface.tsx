@@ -171,9 +171,7 @@ export function MapSurface({
           />
         ))}
       </MapView>
-      {line && !line.approximate ? (
-        <CreditLine credits={['osm']} bottom={bottom} />
-      ) : null}
+      {line && !line.approximate ? <CreditLine credits={['osm']} /> : null}
     </View>
   );
 }

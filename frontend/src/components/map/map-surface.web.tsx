@@ -29,7 +29,6 @@ export function MapSurface(props: SurfaceProps): ReactElement | null {
       {sources ? (
         <CreditLine
           credits={sources.credits.filter((credit) => credit !== 'wof')}
-          bottom={props.inset.bottom}
         />
       ) : null}
     </>

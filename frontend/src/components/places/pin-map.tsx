@@ -112,7 +112,8 @@ const useStyles = themedStyles((colours) => ({
     position: 'absolute',
     start: SPACE.l,
     end: SPACE.l,
-    bottom: SPACE.m,
+    // Clear of the map's credit line.
+    bottom: SPACE.l,
   },
   disc: {
     width: CONTROL_HEIGHT,

@@ -19,6 +19,9 @@ interface Props {
   isShortcut?: boolean;
 }
 
+/** A grid's gap as a share of its row. Without it, a short last row has wider chips. */
+const GAP_PERCENT = 1.3;
+
 export function Chip({
   label,
   onPress,
@@ -42,18 +45,21 @@ export function Chip({
       style={[
         styles.chip,
         chosen && styles.chosen,
-        isShortcut && styles.shortcut,
         columns !== undefined && [
           styles.cell,
-          { flexBasis: `${85 / columns}%`, maxWidth: `${100 / columns}%` },
+          {
+            flexBasis: `${85 / columns}%`,
+            maxWidth: `${(100 + GAP_PERCENT) / columns - GAP_PERCENT}%`,
+          },
         ],
+        isShortcut && styles.shortcut,
       ]}
     >
       {shownIcon && (
         <Icon name={shownIcon} size={columns ? 14 : 18} colour={colour} />
       )}
       <AppText
-        variant="meta"
+        variant={isShortcut ? 'caption' : 'meta'}
         centred={isShortcut}
         colour={colour}
         bold={chosen || isShortcut}
@@ -77,6 +83,6 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.field,
   },
   cell: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
-  shortcut: { backgroundColor: 'transparent' },
+  shortcut: { paddingHorizontal: 0, backgroundColor: 'transparent' },
   chosen: { backgroundColor: colours.sageSelected },
 }));

@@ -39,6 +39,7 @@ export const live = {
   shareHint: 'مع اللي في الرحلة بس، لحد ما تخلص.',
   notShared: 'اللي معاك في الرحلة مش شايفين مكانك.',
   notShared_female: 'اللي معاكي في الرحلة مش شايفين مكانك.',
+  overTitle: 'الرحلة',
   over: {
     completed: 'الرحلة خلصت',
     cancelled: 'الرحلة اتلغت',

@@ -34,6 +34,7 @@ export const live = {
   share: 'Share my location',
   shareHint: 'Only with the people on this trip, until it ends.',
   notShared: 'The others on this trip can’t see where you are.',
+  overTitle: 'Trip',
   over: {
     completed: 'This trip has ended',
     cancelled: 'This trip was cancelled',
@@ -71,7 +72,8 @@ export const live = {
   allowLocation: 'Allow location',
   switchOnLocation: 'Switch on location',
   neededToStart: 'A trip can’t start until your riders can see you coming.',
-  neededToShare: 'It is shared only during a trip, with the people on it.',
+  neededToShare:
+    'Your location is shared only during a trip, with the people on it.',
   settings: {
     phone: { hint: 'You can turn it on in Settings.', action: 'Open Settings' },
     browser: {

@@ -37,7 +37,7 @@ export function ActiveTripScreen({
   if (!('ride' in state)) {
     return (
       <Screen
-        title={t('live.title')}
+        title={t('ending' in state ? 'live.overTitle' : 'live.title')}
         footer={
           'ending' in state && (
             <Button
