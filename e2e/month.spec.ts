@@ -242,7 +242,7 @@ test('a month of one commute: regulars, Ramadan hours, leave, a new car and Eid'
 
     await reopen(riding, server);
     const latest = (await openInbox(riding, en)).first();
-    await expect(latest).toContainText(/called off.*9 Mar.*10 Mar/);
+    await expect(latest).toContainText(/called off.*9\sMar.*10\sMar/);
     // An English sentence stays left to right around an Arabic name.
     await expect(latest.getByText('كريم عادل')).toHaveCSS('direction', 'ltr');
     await picture(riding, 'notices-english');

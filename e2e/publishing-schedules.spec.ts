@@ -146,7 +146,7 @@ test('a duplicate gets an early Thursday, corrected Ramadan hours, a later start
   await button(page, 'Ramadan hours').click();
   await button(page, 'Publish schedule').click();
   await expect(sheet(page)).toContainText(
-    /You already drive then.*Sun 17 Jan, 7:00/,
+    /You already drive then.*Sun 17\sJan, 7:00/,
   );
   expect(await schedulesOf(driver)).toHaveLength(2);
   await confirm(page, 'Publish anyway');

@@ -123,7 +123,7 @@ test('leave names its riders, even one who books meanwhile, and a holiday is one
   await button(page, 'Next month').click();
   await day(page, 'Thu 4 Feb').click();
   const affected = sheet(page).getByTestId('affected-trip');
-  await expect(affected).toHaveText([/Mon 18 Jan.*Mona/]);
+  await expect(affected).toHaveText([/Mon 18\sJan.*Mona/]);
 
   const late = await signUp(server, { displayName: 'Salma' });
   await page.route(
@@ -135,7 +135,7 @@ test('leave names its riders, even one who books meanwhile, and a holiday is one
     { times: 1 },
   );
   await button(sheet(page), 'Skip and tell riders').click();
-  await expect(affected).toHaveText([/Tue 19 Jan.*Salma/]);
+  await expect(affected).toHaveText([/Tue 19\sJan.*Salma/]);
   expect(await back.tripOn('2027-01-19')).toMatchObject({ seatsTaken: 1 });
   await confirm(page, 'Skip and tell riders');
   for (const left of [await trips(), await back.trips()])
@@ -231,7 +231,7 @@ test('with a regular every trip is booked, and an edit moves them all in one pie
   await field(page, 'Total fuel cost (EGP)').fill('150');
   await button(page, 'Review changes').click();
   await expect(sheet(page)).toContainText(
-    /until they agree to the change: Mona.*10 trips will change.*Mona.*Sun 10 Jan – Thu 21 Jan/,
+    /until they agree to the change: Mona.*10 trips will change.*Mona.*Sun 10\sJan – Thu 21\sJan/,
   );
   await expect(sheet(page)).not.toContainText('Update the cost');
   expect(
@@ -281,7 +281,7 @@ test('a schedule gains a return and a new car, is paused and resumed, and is del
 
   await text(page, /^Pause$/).click();
   await expect(sheet(page)).toContainText(
-    /19 trips with no riders.*Tue 12 Jan.*Mona/,
+    /19 trips with no riders.*Tue 12\sJan.*Mona/,
   );
   await confirm(page, 'Pause and tell riders');
   expect(await upcoming()).toEqual([]);

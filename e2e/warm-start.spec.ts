@@ -46,7 +46,7 @@ test('a warm start draws My Trips from the cache before any reply, and mounts on
   }
   const page = await open(driver);
   const cards = byTestId(page, 'trip-card');
-  const last = cards.filter({ hasText: /Thu 21 Jan.*7:19/ });
+  const last = cards.filter({ hasText: /Thu 21\sJan.*7:19/ });
   const scrollToEnd = () =>
     expect(async () => {
       await page.mouse.move(200, 400);

@@ -50,7 +50,9 @@ export const toggle = (scope, name: string) =>
 
 /** A day of the calendar, by how its name starts: "Mon 11 Jan". */
 export const day = (page: Page, date: string) =>
-  page.getByLabel(new RegExp(`^${date}([,،]|$)`)).filter({ visible: true });
+  page
+    .getByLabel(new RegExp(`^${date.replaceAll(' ', '\\s')}([,،]|$)`))
+    .filter({ visible: true });
 
 /** Confirms in the sheet, and waits for it to go. */
 export async function confirm(page: Page, name: string) {

@@ -69,7 +69,11 @@ export function useFormat(): Format {
       time: (time) => formatTime(time, language),
       date: (date) => {
         const year = date.slice(0, 4) === today.slice(0, 4) ? '' : ' yyyy';
-        return formatDate(date, `${shortDay} d ${shortMonth}${year}`, language);
+        return formatDate(
+          date,
+          `${shortDay} d\u00a0${shortMonth}${year}`,
+          language,
+        );
       },
       day: (date) =>
         [t('common.today'), t('common.tomorrow')][daysBetween(today, date)] ??
