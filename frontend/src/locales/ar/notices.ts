@@ -36,7 +36,7 @@ export const notices = {
     rider_joined_female: '{{name}} انضمت لرحلتك',
     rider_removed: '{{name}} لغى حجزك',
     rider_removed_female: '{{name}} لغت حجزك',
-    seat_freed: 'فيه مقعد فضي',
+    seat_freed: 'فيه مقعد بقى فاضي',
     trip_changed: '{{name}} عدّل رحلتك',
     trip_changed_female: '{{name}} عدّلت رحلتك',
     trip_cancelled: '{{name}} لغى رحلتك',
