@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -8,5 +9,8 @@ config.cacheVersion = JSON.stringify(
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),
 );
+
+// Metro would leave one of two cores idle.
+config.maxWorkers = Math.min(8, availableParallelism());
 
 module.exports = config;
