@@ -26,13 +26,6 @@ test('a driver’s places read in the rider’s language, in notifications and o
     language: 'ar',
     permissions: ['notifications'],
   });
-  await page.addInitScript(() => {
-    window.Notification = new Proxy(Notification, {
-      construct: (Real, args) => (window.shown = new Real(...args)),
-      get: (Real, name) => (name === 'permission' ? 'granted' : Real[name]),
-    });
-  });
-  await page.reload();
   const storage = () => page.evaluate(() => JSON.stringify(localStorage));
   const card = byTestId(page, 'trip-card').last();
   await tab(page, t('common.tabs.MyTrips')).click();

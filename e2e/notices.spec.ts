@@ -50,14 +50,6 @@ test('with notifications allowed, a notice is one and opens its screen', async (
   const driver = await signUpDriver(server);
   const trip = await driver.publish();
   const page = await open(driver, { permissions: ['notifications'] });
-  await page.addInitScript(() => {
-    window.Notification = new Proxy(Notification, {
-      construct: (Real, args) => (window.shown = new Real(...args)),
-      // The headless shell reports "denied" whatever was granted.
-      get: (Real, name) => (name === 'permission' ? 'granted' : Real[name]),
-    });
-  });
-  await page.reload();
   await expect(button(page, 'Notifications')).toBeVisible();
 
   await (await signUp(server)).ask(trip);

@@ -73,10 +73,14 @@ test('long presses set both ends, and a pin can be dragged', async ({
   await button(page, 'From → To').click();
   await (await clockAsked.promise).continue();
   await expect(button(page, /^Today, 6:30/)).toBeVisible();
+  // On a slow connection the second press comes before the first has its address.
+  const lookUpAsked = Promise.withResolvers();
+  await page.route('**/geo/reverse*', lookUpAsked.resolve, { times: 1 });
   await longPress(page, { x: 200, y: 400 });
-  await expect(placeField(page, 'From')).not.toContainText('Where from?');
   const from = { ...(await positionOf(marker(page, 'from'))), address: 'Here' };
   await longPress(page, { x: 280, y: 150 });
+  await expect(placeField(page, 'To')).not.toContainText('Where to?');
+  await (await lookUpAsked.promise).continue();
   await expect(text(page, 'No rides on this route yet')).toBeVisible();
   const to = { ...(await positionOf(marker(page, 'to'))), address: 'There' };
 

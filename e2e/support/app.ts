@@ -26,6 +26,15 @@ function seedStorage({ token, user, settings }) {
   keep('session', { token: null, user });
 }
 
+/** Runs in the page: keeps the last notification in `window.shown`. */
+function watchNotifications() {
+  window.Notification = new Proxy(Notification, {
+    construct: (Real, args) => (window.shown = new Real(...args)),
+    // The headless shell reports "denied" whatever was granted.
+    get: (Real, name) => (name === 'permission' ? 'granted' : Real[name]),
+  });
+}
+
 type Open = (
   person?: object | null,
   options?: Record<string, unknown>,
@@ -65,6 +74,8 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
         user: person?.user,
         settings: { language, theme, role },
       });
+      if (browserOptions.permissions?.includes('notifications'))
+        await context.addInitScript(watchNotifications);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack));
       await page.goto(`${server.url}/app/${path}`);

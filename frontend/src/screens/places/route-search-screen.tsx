@@ -76,7 +76,11 @@ export function RouteSearchScreen({
   return (
     <Screen fill title={t('trips.findRide')}>
       <View style={route ? styles.smallMap : styles.fullMap}>
-        <SearchMap ends={ends} focus={focus} onChange={setEnds} />
+        <SearchMap
+          ends={ends}
+          focus={focus}
+          onMove={(end, point) => setEnds((old) => ({ ...old, [end]: point }))}
+        />
       </View>
       {route ? (
         <SearchResults

@@ -1,5 +1,10 @@
-import { distanceM, type LatLng, routeBetween } from '@carpool/common';
-import { type ReactElement, useState } from 'react';
+import {
+  distanceM,
+  type LatLng,
+  type Point,
+  routeBetween,
+} from '@carpool/common';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type MapMarker, RouteMap } from '../../components/map/route-map';
@@ -16,7 +21,7 @@ interface Props {
   ends: Ends;
   /** Where to look while there is no whole route to frame. */
   focus: LatLng[];
-  onChange: (ends: Ends) => void;
+  onMove: (end: End, point: Point) => void;
 }
 
 const LOOKS = {
@@ -25,26 +30,30 @@ const LOOKS = {
 } as const;
 
 /** A long press sets the end that is missing, and after that moves the nearer one. */
-function endFor({ from, to }: Ends, spot: LatLng): End {
+function endFor({ from, to }: Record<End, LatLng | null>, spot: LatLng): End {
   if (!from || !to) return from ? 'to' : 'from';
   return distanceM(from, spot) < distanceM(to, spot) ? 'from' : 'to';
 }
 
-export function SearchMap({ ends, focus, onChange }: Props): ReactElement {
+export function SearchMap({ ends, focus, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const homeCity = useHomeCity();
   const { from, to } = ends;
   const line = useGeoRoute(from && to ? routeBetween(from, to) : null);
-  const [moving, setMoving] = useState<End>('from');
-  const pin = usePin((point) => onChange({ ...ends, [moving]: point }));
+  // One each, as the second end may be pressed while the first still waits for its address.
+  const pins = {
+    from: usePin((point) => onMove('from', point)),
+    to: usePin((point) => onMove('to', point)),
+  };
+  const spots = { from: pins.from.pending ?? from, to: pins.to.pending ?? to };
   const drop = (end: End, spot: LatLng): void => {
-    setMoving(end);
-    pin.drop(spot);
+    for (const pin of Object.values(pins)) if (pin.error) pin.reset();
+    pins[end].drop(spot);
   };
 
   const markers = (['from', 'to'] as const).flatMap((id): MapMarker[] => {
-    const spot = (id === moving && pin.pending) || ends[id];
+    const spot = spots[id];
     const label = t(`map.${id}`, {
       address: format.address(ends[id]?.address ?? ''),
     });
@@ -56,15 +65,15 @@ export function SearchMap({ ends, focus, onChange }: Props): ReactElement {
         markers={markers}
         line={line}
         focus={line ? undefined : focus.length ? focus : homeCity}
-        onLongPress={(spot) => drop(endFor(ends, spot), spot)}
+        onLongPress={(spot) => drop(endFor(spots, spot), spot)}
         onMarkerDrag={(id, spot) => drop(id as End, spot)}
       />
       <MapHint
-        error={pin.error}
+        error={pins.from.error ?? pins.to.error}
         text={
           line
             ? undefined
-            : t(from ? 'search.pressForEnd' : 'search.pressForStart')
+            : t(spots.from ? 'search.pressForEnd' : 'search.pressForStart')
         }
       />
     </View>
