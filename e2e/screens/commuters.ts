@@ -14,6 +14,7 @@ const WORDS = {
     ],
     gate: 'Road 9, by the metro',
     note: 'I have one small bag',
+    notes: 'No smoking, please',
   },
   ar: {
     names: [
@@ -25,12 +26,13 @@ const WORDS = {
     ],
     gate: 'شارع ٩، جنب المترو',
     note: 'معايا شنطة صغيرة',
+    notes: 'من غير تدخين لو سمحتم',
   },
 };
 
 /** A driver and four riders, the first of them in the driver's circle. */
 export async function meet(server, language) {
-  const { names, gate, note } = WORDS[language];
+  const { names, gate, note, notes } = WORDS[language];
   const driver = await signUpDriver(server, {
     displayName: names[0],
     sharePhone: true,
@@ -49,6 +51,7 @@ export async function meet(server, language) {
     driver,
     riders,
     route: NAMED_ENDS,
+    notes,
     otherPickup: { ...MAADI, lng: 31.249, address: NAMED_ENDS.fromAddress },
     asked: { note, pickup: { ...MAADI, lat: 29.966, address: gate } },
   };

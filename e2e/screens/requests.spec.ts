@@ -1,4 +1,12 @@
-import { button, byTestId, expect, sheet, tab, text } from '../support/app.ts';
+import {
+  button,
+  byTestId,
+  expect,
+  sheet,
+  tab,
+  text,
+  toast,
+} from '../support/app.ts';
 import { drawnMap } from '../support/map.ts';
 import {
   askInTurn,
@@ -24,6 +32,9 @@ tour('a driver’s requests', async ({ server, open, t, stop, language }) => {
   await tab(page, t('requests.tabs.accepted')).click();
   await expect(text(page, t('requests.none.accepted'))).toBeVisible();
   await stop(page, 'requests-accepted-empty');
+  await tab(page, t('requests.tabs.history')).click();
+  await expect(text(page, t('requests.none.history'))).toBeVisible();
+  await stop(page, 'requests-history-empty');
 
   const trip = await driver.publish(route);
   await askInTurn(server, riders.slice(0, 1), trip, asked);
@@ -34,6 +45,11 @@ tour('a driver’s requests', async ({ server, open, t, stop, language }) => {
   await sheet(page).getByRole('checkbox').first().click();
   await stop(page, 'requests-decline');
   await button(sheet(page), t('requests.decline')).click();
+  // The toast keeps clear of the bulk buttons, which would else wait for it to go.
+  await expect(toast(page)).toBeVisible();
+  await button(page, t('requests.selectAll')).click();
+  await button(page, t('requests.acceptMany', { number: 3 })).hover();
+  await expect(toast(page)).toBeVisible();
   await tab(page, t('requests.tabs.history')).click();
   const undo = button(requestCard(page, name), t('requests.undoDecline'));
   await undo.hover();

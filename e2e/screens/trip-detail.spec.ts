@@ -23,13 +23,13 @@ import { meet } from './commuters.ts';
 
 tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   server.clock.set(JUST_BEFORE);
-  const { driver, riders, route, asked } = await meet(server, language);
+  const { driver, riders, route, notes, asked } = await meet(server, language);
   const [rider, other] = riders;
   const schedule = await driver.ok.post(
     '/schedules',
     scheduleInput(driver, {
       ...route,
-      notes: asked.note,
+      notes,
       weekdayTimes: { 4: '07:00' },
       departTime: '07:30',
       returnTime: '17:00',

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { connectToasts, dismissToasts } from '../../services/toasts';
+import { useFooter } from '../../stores/footer.store';
 import { useSheets } from '../../stores/sheets.store';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS, SOFT_SHADOW, SPACE } from '../../styles/tokens';
@@ -18,8 +19,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { MainColumn, Row } from '../ui/layout';
 
-/** Clear of the tab bar and a screen's footer. */
-const ABOVE_BARS = 80;
+const ABOVE_TAB_BAR = 80;
 
 function ToastCard({ toast }: { toast: ToastT }): ReactElement {
   const styles = useStyles();
@@ -67,10 +67,11 @@ function ToastCard({ toast }: { toast: ToastT }): ReactElement {
 function LatestToast(): ReactElement | null {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const aboveFooter = useFooter(({ reach }) => reach + SPACE.xs);
   // A sheet's buttons are at the bottom, at any height.
   const place = useSheets(({ open }) => open > 0)
     ? { top: top + SPACE.xs }
-    : { bottom: bottom + ABOVE_BARS };
+    : { bottom: Math.max(bottom + ABOVE_TAB_BAR, aboveFooter) };
   const toast = useToasts().toasts.find((candidate) => !candidate.delete);
   return toast ? (
     <View style={[styles.viewport, place]}>

@@ -49,7 +49,7 @@ export function CircleMenu({ circle, onGone }: Props): ReactElement {
     colour: 'danger',
     label: t('trust.circles.leave'),
     question: {
-      title: t('trust.circles.leaveQuestion', { name }),
+      title: t('trust.circles.leaveQuestion'),
       message: [
         t('trust.circles.leaveEffect'),
         isOwner && t('trust.circles.handOver'),

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../styles/theme';
-import { RADIUS } from '../../styles/tokens';
+import { RADIUS, SPACE } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
 import { Fact } from '../ui/fact';
 import { Icon } from '../ui/icon';
-import { Column, Row } from '../ui/layout';
+import { MainColumn, Row } from '../ui/layout';
 
 interface Props {
   circle: { name: string; memberCount: number; inviteCode?: string };
@@ -16,11 +16,11 @@ export function CircleSummary({ circle }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Row gap="m" style={styles.summary}>
+    <Row wrap gap="m" style={styles.summary}>
       <View style={styles.disc}>
         <Icon name="people" size={26} colour="text" />
       </View>
-      <Column grow gap="none">
+      <MainColumn gap="none">
         <AppText variant="title">{circle.name}</AppText>
         <Row wrap style={styles.facts}>
           <Fact
@@ -31,13 +31,13 @@ export function CircleSummary({ circle }: Props): ReactElement {
             <Fact icon="key-outline" text={t('trust.circles.yours')} />
           ) : null}
         </Row>
-      </Column>
+      </MainColumn>
     </Row>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, rowGap: SPACE.xs },
   disc: {
     width: 50,
     height: 50,

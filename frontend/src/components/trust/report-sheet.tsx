@@ -58,6 +58,15 @@ export function ReportSheet({ person, isOpen, onClose }: Props): ReactElement {
       isOpen={isOpen}
       onClose={onClose}
       title={t('trust.report.title', { name })}
+      footer={
+        <Button
+          kind="danger"
+          label={t('trust.report.send')}
+          onPress={submit}
+          busy={report.isPending}
+          writes
+        />
+      }
     >
       <ChoiceField
         label={t('trust.report.reason')}
@@ -82,13 +91,6 @@ export function ReportSheet({ person, isOpen, onClose }: Props): ReactElement {
         hint={t('trust.blocks.effect')}
         value={alsoBlock.value}
         onChange={alsoBlock.onChange}
-      />
-      <Button
-        kind="danger"
-        label={t('trust.report.send')}
-        onPress={submit}
-        busy={report.isPending}
-        writes
       />
     </Sheet>
   );

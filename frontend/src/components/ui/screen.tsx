@@ -17,7 +17,7 @@ import { TITLE_GROWTH } from '../../styles/text-size';
 import { themedStyles } from '../../styles/theme';
 import { SPACE, TOUCH_TARGET } from '../../styles/tokens';
 import { AppText } from './app-text';
-import { Footer } from './footer';
+import { ScreenFooter } from './screen-footer';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { OfflineBar } from './offline-bar';
@@ -100,7 +100,7 @@ export function Screen({
             {children}
           </ScrollView>
         )}
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -10,7 +10,7 @@ export const tripDetail = {
   answerBy: 'الرد ممكن ييجي لحد ميعاد الرحلة.',
   answerByThoughStarted:
     'الرحلة بدأت من غيرك، بس طلبك لسه ممكن يتقبل لحد {{time}}.',
-  seatFreed: 'فيه مقعد فضي.',
+  seatFreed: 'فيه مقعد بقى فاضي.',
   cancelledBecause: {
     byYou: 'الرحلة دي اتلغت من ناحيتك.',
     driver_cancelled: 'الرحلة دي اتلغت من السائق.',

@@ -35,7 +35,7 @@ export const trust = {
       'They stop seeing the circle’s rides, and their standing seats on those end. The present code won’t let them back in.',
     removed: '{{name}} was removed.',
     leave: 'Leave circle',
-    leaveQuestion: 'Leave {{name}}?',
+    leaveQuestion: 'Leave this circle?',
     leaveEffect:
       'You stop seeing its rides, and your standing seats on those end. Rides that you offer only to it are hidden.',
     handOver: 'Its longest-standing member will run it.',

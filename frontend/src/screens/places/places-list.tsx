@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { KIND_ICONS, PlaceRow } from '../../components/places/place-row';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
-import { Footer } from '../../components/ui/footer';
+import { ScreenFooter } from '../../components/ui/screen-footer';
 import { Icon } from '../../components/ui/icon';
 import { IconButton } from '../../components/ui/icon-button';
 import { Column, Row } from '../../components/ui/layout';
@@ -122,7 +122,7 @@ export function PlacesList(): ReactElement {
           />
         }
       />
-      <Footer>
+      <ScreenFooter>
         {order ? (
           <Row wrap gap="m" style={styles.buttons}>
             <Button
@@ -166,7 +166,7 @@ export function PlacesList(): ReactElement {
             )}
           </Row>
         )}
-      </Footer>
+      </ScreenFooter>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { AppText } from '../../components/ui/app-text';
 import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { Fact } from '../../components/ui/fact';
-import { Footer } from '../../components/ui/footer';
+import { ScreenFooter } from '../../components/ui/screen-footer';
 import { Row } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { EmptyState } from '../../components/ui/states';
@@ -60,7 +60,7 @@ export function RoutesList(): ReactElement {
           />
         }
       />
-      <Footer>
+      <ScreenFooter>
         <Button
           writes
           kind="add"
@@ -68,7 +68,7 @@ export function RoutesList(): ReactElement {
           label={t('places.route.add')}
           onPress={() => navigation.navigate('RouteForm')}
         />
-      </Footer>
+      </ScreenFooter>
     </>
   );
 }
