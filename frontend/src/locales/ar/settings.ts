@@ -6,7 +6,7 @@ export const settings = {
   tripsCompleted_many: 'رحلة',
   tripsCompleted_other: 'رحلة',
   // The digit alone is only a dot.
-  noTrips: 'لسه مفيش',
+  noTrips: 'صفر',
   editProfile: 'تعديل بياناتك',
   profileSaved: 'بياناتك اتحفظت.',
   removePhoto: 'حذف الصورة',
