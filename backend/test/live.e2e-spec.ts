@@ -1,6 +1,7 @@
 import { HOUR } from '@carpool/common';
 import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import pg from 'pg';
+import { jobsFinished } from './support/jobs.ts';
 import { Broadcaster } from '../src/core/broadcaster.ts';
 import { LiveAccessService } from '../src/live/live-access.service.ts';
 import { LiveRoomsService } from '../src/live/live-rooms.service.ts';
@@ -146,10 +147,7 @@ describe('joining', () => {
 describe('pings', () => {
   it('relays the parsed fields with the true sender, and asks the database nothing', async () => {
     const { driver, rider, trip, car, waiting } = await joinedTrip();
-    // The new trip's alert job reads it too, so let that finish first.
-    const unfinished = `select from pgboss.job where state < 'completed'`;
-    while ((await server.sql(unfinished)).length)
-      await new Promise((resolve) => setTimeout(resolve, 100));
+    await jobsFinished(server);
     const queries = jest.spyOn(pg.Client.prototype, 'query');
     car.ping({
       heading: 90,

@@ -3,6 +3,7 @@ import { REQUEST_TABS, requestTabOf } from '@carpool/common';
 import { describe, expect, it, jest } from '@jest/globals';
 import pg from 'pg';
 import { circleOf } from './support/circles.ts';
+import { jobsFinished } from './support/jobs.ts';
 import { MAADI, signUp, signUpDriver } from './support/people.ts';
 import {
   askInTurn,
@@ -161,6 +162,7 @@ describe.each([
     const trip = await driver.publish();
     await askInTurn(server, await signUpRiders(server, 10), trip);
     await copyTrip(server, trip, 49);
+    await jobsFinished(server);
 
     const spy = jest.spyOn(pg.Client.prototype, 'query');
     async function readPage(query) {
@@ -172,7 +174,9 @@ describe.each([
       const texts = spy.mock.calls.map(([sent]) => sent.text ?? sent);
       return {
         ...page,
-        queries: texts.filter((text) => !text.includes('pgboss')).length,
+        queries: texts.filter(
+          (text) => !/pgboss|pg_notify|socket_io/.test(text),
+        ).length,
       };
     }
     const { queries } = await readPage({ limit: 1 });

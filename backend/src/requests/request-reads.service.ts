@@ -76,8 +76,12 @@ export class RequestReadsService {
     const { items, nextCursor } = await siftedPage(query, {
       fetch: (page) => {
         const paging = byInstant(page, 'r.depart_at', 'r.id', direction);
+        // Ids first: the planner may sort a whole history, and must not join all of it.
+        const ids = sql`array(
+          select r.id from seat_request r left join trip t on t.id = r.trip_id
+          where ${narrowed} and ${paging.afterCursor} ${paging.orderAndLimit})`;
         return this.select(
-          sql`${narrowed} and ${paging.afterCursor} ${paging.orderAndLimit}`,
+          sql`r.id = any(${ids}) ${paging.orderAndLimit}`,
           now,
         );
       },
