@@ -174,9 +174,7 @@ describe.each([
       const texts = spy.mock.calls.map(([sent]) => sent.text ?? sent);
       return {
         ...page,
-        queries: texts.filter(
-          (text) => !/pgboss|pg_notify|socket_io/.test(text),
-        ).length,
+        queries: texts.filter((text) => !text.includes('pgboss')).length,
       };
     }
     const { queries } = await readPage({ limit: 1 });

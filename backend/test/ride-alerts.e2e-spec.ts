@@ -7,9 +7,7 @@ import {
 } from '@carpool/common';
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
-import { sql } from 'kysely';
-import { setTimeout } from 'node:timers/promises';
-import { Database } from '../src/core/database/database.ts';
+import { jobsFinished } from './support/jobs.ts';
 import { RideAlertsJob } from '../src/places/ride-alerts.job.ts';
 import {
   MAADI,
@@ -32,14 +30,8 @@ const COMMUTE_ENDS = {
   toLng: SMART_VILLAGE.lng,
 };
 
-async function queueDrained(server) {
-  const waiting = sql`select id from pgboss.job where name = 'ride-alerts' and state < 'completed'`;
-  while ((await server.app.get(Database).ids(waiting)).length)
-    await setTimeout(25);
-}
-
 async function alertsOf(server, person) {
-  await queueDrained(server);
+  await jobsFinished(server);
   return (await person.notices()).filter(({ kind }) => kind === 'ride_alert');
 }
 
@@ -106,7 +98,7 @@ describe.each([
     expect((await driver.ok.get('/routes/rides')).items).toMatchObject([
       { count: 0 },
     ]);
-    await queueDrained(server);
+    await jobsFinished(server);
   });
 
   it('sends one alert for a ride, whatever is repeated', async () => {
@@ -222,7 +214,7 @@ describe('alerts', () => {
   it('reach every batch of routes, but no one who has asked for the ride', async () => {
     const driver = await signUpDriver(server);
     const trip = await driver.publish({ departAt: '2027-01-10T13:30' });
-    await queueDrained(server);
+    await jobsFinished(server);
     const people = await Promise.all(
       Array.from({ length: 5 }, () => watcher(server, { usualTime: '13:30' })),
     );
