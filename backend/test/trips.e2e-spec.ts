@@ -91,6 +91,7 @@ describe('editing', () => {
     const { driver, rider, path } = await bookedTrip({ notes: 'Gate 2' });
     const vehicle = await driver.ok.post('/vehicles', {
       ...CAR,
+      make: 'Kia',
       plateDigits: '99',
     });
     await driver.ok.patch(path, {
@@ -106,6 +107,7 @@ describe('editing', () => {
       kind: 'trip_changed',
       changes: ['time', 'vehicle'],
       plate: { plateDigits: '99' },
+      car: { make: 'Kia', model: CAR.model },
     });
   });
 

@@ -39,6 +39,7 @@ describe('a vehicle in use', () => {
 
     const { id: vehicleId } = await driver.ok.post('/vehicles', {
       ...CAR,
+      make: 'Kia',
       plateDigits: '77',
     });
     expect(
@@ -50,6 +51,7 @@ describe('a vehicle in use', () => {
         kind: 'trip_changed',
         changes: ['vehicle'],
         plate: { plateDigits: '77' },
+        car: { make: 'Kia', model: CAR.model },
       },
     ]);
     await driver.ok.delete(old);

@@ -7,7 +7,7 @@ import {
 } from '../core/calendar.ts';
 import type { ProblemCode } from '../problems/catalogue.ts';
 import { type NamedPerson, presentName } from '../users/user.ts';
-import type { Plate } from '../vehicles/plate.ts';
+import { type Plate, toPlate } from '../vehicles/plate.ts';
 
 export type NoticeKind =
   | 'request_received'
@@ -66,6 +66,13 @@ export interface NoticeDetails {
   scheduleId?: string;
   standingSeatId?: string;
   routeId?: string;
+}
+
+/** How any notice names the car that takes another's place. */
+export function newsOfCar(
+  car: Plate & { make: string; model: string },
+): Pick<NoticeDetails, 'plate' | 'car'> {
+  return { plate: toPlate(car), car: { make: car.make, model: car.model } };
 }
 
 export interface NoticeDraft {

@@ -35,6 +35,7 @@ function merged([first, ...others]: [
       dates: [...new Set(dates)],
       changes: changes.length ? changes : undefined,
       plate: first.details.plate,
+      car: first.details.car,
     },
   };
 }

@@ -1,6 +1,10 @@
 // The one notice that a regular gets for a change to a schedule.
 import { type LocalDate, weekdayOf } from '../core/calendar.ts';
-import type { NoticeDetails, TripChange } from '../inbox/notice.ts';
+import {
+  newsOfCar,
+  type NoticeDetails,
+  type TripChange,
+} from '../inbox/notice.ts';
 import type { ScheduleBook } from '../schedules/book.ts';
 import type { KeptTrip } from '../schedules/replies.ts';
 import {
@@ -10,7 +14,6 @@ import {
   isSkipped,
 } from '../schedules/timetable.ts';
 import { isOfferedTo } from '../trust/visibility.ts';
-import { toPlate } from '../vehicles/plate.ts';
 import { type BookedDays, bookedDaysOf } from './booked-days.ts';
 import { datesOfMisses, type Miss } from './booking.ts';
 import { tellOfSeat } from './notify.ts';
@@ -143,8 +146,7 @@ function newsOfEdit(
     ...retimed?.times,
     otherLeg: otherLeg?.times,
     changes: named.length > 0 ? named : undefined,
-    plate: newCar && toPlate(newCar),
-    car: newCar && { make: newCar.make, model: newCar.model },
+    ...(newCar && newsOfCar(newCar)),
     endDate: changed(({ endDate }) => endDate)?.after.endDate,
     reason: active === false ? 'schedule_paused' : undefined,
     resumed: active || undefined,

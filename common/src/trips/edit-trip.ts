@@ -1,7 +1,7 @@
 import { toCairo, toInstant } from '../core/cairo-time.ts';
 import { givenValues } from '../core/patch.ts';
+import { newsOfCar } from '../inbox/notice.ts';
 import { refuse, refuseField } from '../problems/refusal.ts';
-import { toPlate } from '../vehicles/plate.ts';
 import type { VehicleRecord } from '../vehicles/vehicle.ts';
 import { changesBetween, differencesFrom } from './differences.ts';
 import type { Ledger } from './ledger.ts';
@@ -62,12 +62,10 @@ export function replanTrip(
   const changes = changesBetween(before, after);
   if (changes.length === 0) return after;
 
-  const plate = changes.includes('vehicle')
-    ? toPlate(after.vehicle)
-    : undefined;
+  const newCar = changes.includes('vehicle') && newsOfCar(after.vehicle);
   for (const request of ledger.requestsOn(tripId).filter(isOpenRequest)) {
     ledger.putRequest({ ...request, departAt: after.departAt });
-    tell(ledger, 'rider', request, 'trip_changed', { changes, plate });
+    tell(ledger, 'rider', request, 'trip_changed', { changes, ...newCar });
   }
   return after;
 }

@@ -96,7 +96,6 @@ export const notices = {
   },
   changes: 'اللي اتغيّر: {{items}}',
   changed: { time: 'الميعاد', route: 'الطريق', vehicle: 'العربية' },
-  plate: 'النمرة {{plate}}',
   runsUntil: 'آخر يوم في الجدول بقى {{day}}.',
   otherLeg: 'الاتجاه التاني: {{when}}',
   resumed: 'الرحلة رجعت تاني.',

@@ -70,7 +70,6 @@ export const notices = {
   },
   changes: 'Changed: {{items}}',
   changed: { time: 'the time', route: 'the route', vehicle: 'the car' },
-  plate: 'Plate {{plate}}',
   runsUntil: 'It now runs until {{day}}.',
   otherLeg: 'The other way: {{when}}',
   resumed: 'The ride is on again.',

@@ -87,10 +87,11 @@ function changesLine({ changes = [] }: NoticeDetails): string | undefined {
 }
 
 function carLine({ car, plate }: NoticeDetails): string | undefined {
-  if (!plate) return undefined;
-  return car
-    ? i18n.t('common.dotted', { first: carName(car), second: unbroken(plate) })
-    : i18n.t('notices.plate', { plate: unbroken(plate) });
+  if (!car || !plate) return undefined;
+  return i18n.t('common.dotted', {
+    first: carName(car),
+    second: unbroken(plate),
+  });
 }
 
 function endLine({ endDate }: NoticeDetails): string | undefined {
