@@ -141,7 +141,7 @@ test('places are renamed, reordered, moved and deleted, with their routes', asyn
   await card(page, 'Work').click();
   await drawnMap(page);
   await dragBy(marker(page, 'pin'), 60, 0);
-  await expect(text(page, 'These routes move with it: To work.')).toBeVisible();
+  await expect(text(page, 'These routes move with it: To work')).toBeVisible();
   await button(page, 'Delete place').click();
   await expect(sheet(page)).toContainText('are deleted with it: To work');
   await button(page, 'Delete place and routes').click();

@@ -1,4 +1,6 @@
+import { routeBetween } from '@carpool/common';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { RouteHero } from '../src/components/map/route-hero';
 import { RouteMap } from '../src/components/map/route-map';
 import '../src/services/i18n';
 
@@ -17,6 +19,8 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: View, Polyline };
 });
+
+jest.mock('../src/hooks/use-geo', () => ({ useGeoRoute: () => undefined }));
 
 const MAADI = { lat: 29.96, lng: 31.257 };
 const GIZA = { lat: 30.01, lng: 31.21 };
@@ -85,6 +89,31 @@ it('lays later markers on top', async () => {
   await render(<RouteMap markers={[end, car(GIZA)]} />);
   expect(screen.getByLabelText('Karim').props.zIndex).toBeGreaterThan(
     screen.getByLabelText('Giza').props.zIndex,
+  );
+});
+
+it('gives a pickup its own ring, or a badge where that would hide the start', async () => {
+  const pickup = { ...MAADI, lat: 29.969 };
+  const hero = (to) => (
+    <RouteHero
+      route={routeBetween(
+        { ...MAADI, address: 'Maadi' },
+        { ...to, address: 'Work' },
+      )}
+      pickup={pickup}
+    />
+  );
+  await render(hero({ lat: 29.96, lng: 31.24 }));
+  expect(screen.getByLabelText('Your pickup')).toHaveProp(
+    'coordinate',
+    at(pickup),
+  );
+  expect(screen.queryByTestId('marker-badge')).toBeNull();
+
+  await screen.rerender(hero(GIZA));
+  expect(screen.queryByTestId('marker-pickup')).toBeNull();
+  expect(screen.getByLabelText(/Maadi.*Your pickup/)).toContainElement(
+    screen.getByTestId('marker-badge'),
   );
 });
 

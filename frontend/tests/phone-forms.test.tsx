@@ -60,6 +60,15 @@ it.each([
   },
 );
 
+it('keeps a wrapping field to one line of text', async () => {
+  const onChangeText = jest.fn();
+  await render(<TextField wraps label="Address" onChangeText={onChangeText} />);
+  const input = screen.getByLabelText('Address');
+  expect(input.props).toMatchObject({ multiline: true, blurOnSubmit: true });
+  await fireEvent.changeText(input, 'Road 9\r\nMaadi');
+  expect(onChangeText).toHaveBeenCalledWith('Road 9 Maadi');
+});
+
 // React Native's native code mirrors a text's `left`, but takes an input's as it is.
 it('aligns Arabic texts and inputs to the right, and a phone number to the left', async () => {
   useSettings.setState({ language: 'ar' });

@@ -1,4 +1,10 @@
-import { isAboard, Refusal, type Trip, type TripRider } from '@carpool/common';
+import {
+  isAboard,
+  isOver,
+  Refusal,
+  type Trip,
+  type TripRider,
+} from '@carpool/common';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { hasOverrun } from '../services/live/rides';
 import { type Ride, useRides } from '../stores/live.store';
@@ -7,7 +13,7 @@ import { useNow } from './use-now';
 import { useTripRiders } from './use-requests';
 import { useTrip } from './use-trips';
 
-export type RideEnding = 'scheduled' | 'completed' | 'cancelled' | 'noSeat';
+export type RideEnding = 'completed' | 'noSeat';
 
 type RideState =
   | { ride: Ride }
@@ -19,10 +25,8 @@ function endingOf(
   userId: string,
   now: number,
 ): RideEnding | undefined {
-  if (trip.status === 'cancelled') return trip.status;
   if (!isAboard(trip, userId)) return 'noSeat';
-  if (trip.status !== 'active') return trip.status;
-  return hasOverrun(trip, now) ? 'completed' : undefined;
+  return isOver(trip) || hasOverrun(trip, now) ? 'completed' : undefined;
 }
 
 /** A trip as Active Trip shows it: under way, not so, or not yet known. */
@@ -30,8 +34,10 @@ export function useRide(tripId: string): RideState {
   const { id: userId } = useMe();
   const { now } = useNow();
   const trip = useTrip(tripId);
-  const ending = trip.data && endingOf(trip.data, userId, now);
-  const riders = useTripRiders(tripId, trip.data !== undefined && !ending);
+  // Only a started trip leads here, so a scheduled one is a cached copy from before its start.
+  const started = trip.data?.status === 'scheduled' ? undefined : trip.data;
+  const ending = started && endingOf(started, userId, now);
+  const riders = useTripRiders(tripId, started !== undefined && !ending);
   // There offline even if this screen was never opened before.
   const followed = useRides(({ rides }) =>
     rides.find((ride) => ride.trip.id === tripId),
@@ -40,12 +46,10 @@ export function useRide(tripId: string): RideState {
   if (trip.error instanceof Refusal && trip.error.status === 404) {
     return { ending: 'noSeat' };
   }
-  // Just after Start, the cached trip is still the scheduled one.
-  const isCatchingUp = ending === 'scheduled' && trip.isFetching;
-  if (!trip.data || isCatchingUp) return { waitingFor: trip };
-  if (ending) return { ending, trip: trip.data };
+  if (!started) return { waitingFor: trip };
+  if (ending) return { ending, trip: started };
   const known = riders.data ?? followed?.riders;
   return known
-    ? { ride: { trip: trip.data, riders: known } }
+    ? { ride: { trip: started, riders: known } }
     : { waitingFor: riders };
 }

@@ -10,7 +10,13 @@ import {
   type Path,
   useController,
 } from 'react-hook-form';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
 import { useIsRtl } from '../../stores/settings.store';
 import { themedStyles, usePalette } from '../../styles/theme';
 import { SPACE, TOUCH_TARGET } from '../../styles/tokens';
@@ -24,8 +30,15 @@ interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   ltr?: boolean;
   /** Lets the sheet move clear of the keyboard. */
   inSheet?: boolean;
+  /** One line of text that folds instead of scrolling sideways. Return still ends it. */
+  wraps?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
+
+// A phone's multiline input grows with its text unasked.
+const GROWING = Platform.select({
+  web: { fieldSizing: 'content' },
+}) as TextStyle;
 
 export function TextField({
   label,
@@ -34,6 +47,7 @@ export function TextField({
   icon,
   ltr,
   inSheet,
+  wraps,
   onFocus,
   onBlur,
   ...input
@@ -55,6 +69,14 @@ export function TextField({
         {icon && <Icon name={icon} colour="textSecondary" />}
         <Input
           {...input}
+          {...(wraps && {
+            multiline: true,
+            // react-native-web has no `submitBehavior`.
+            blurOnSubmit: true,
+            returnKeyType: 'done',
+            onChangeText: (text) =>
+              input.onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+          })}
           aria-label={label}
           placeholderTextColor={usePalette().placeholder}
           onFocus={(event) => {
@@ -68,7 +90,8 @@ export function TextField({
           // Unlike Text, an input's alignment is not mirrored for it.
           style={[
             styles.input,
-            input.multiline && styles.multiline,
+            wraps && [styles.wrapping, GROWING],
+            input.multiline && [styles.multiline, GROWING],
             { textAlign: isRtl ? 'right' : 'left' },
             ltr && styles.ltr,
             // An empty input has no letters to take its direction from.
@@ -124,6 +147,8 @@ const useStyles = themedStyles((colours) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // iOS lays a multiline input's text from the top, so padding centres one line.
+  wrapping: { paddingVertical: 13 },
   multiline: {
     minHeight: 80,
     paddingVertical: SPACE.s,

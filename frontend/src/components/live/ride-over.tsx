@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useMe } from '../../hooks/use-me';
 import type { RideEnding } from '../../hooks/use-ride';
+import { Words } from '../requests/request-facts';
+import { FindAnotherButton } from '../trips/find-another-button';
+import { RequestStatusFact } from '../trips/statuses';
 import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { EmptyState } from '../ui/states';
@@ -41,6 +44,7 @@ export function RideOver({
 }): ReactElement {
   const { t } = useTranslation();
   const isDone = ending === 'completed';
+  const removal = trip?.myRequest?.reason === 'removed' && trip.myRequest;
   return (
     <>
       <EmptyState
@@ -48,6 +52,13 @@ export function RideOver({
         title={t(`live.over.${ending}`)}
         hint={t('live.overHint')}
       />
+      {trip && removal && (
+        <Card>
+          <RequestStatusFact request={removal} reader="rider" />
+          <Words text={removal.message} />
+          <FindAnotherButton trip={trip} />
+        </Card>
+      )}
       {isDone && trip && trip.seatsTaken > 0 && trip.costShare > 0 && (
         <Payment trip={trip} />
       )}

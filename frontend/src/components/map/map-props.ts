@@ -13,6 +13,8 @@ export interface MapMarker extends LatLng {
   colour?: ColourName;
   /** A few words shown under the ring. */
   caption?: string;
+  /** On the ring's edge, for a point too close to have a ring of its own. */
+  badge?: IconName;
   /** Greyed out. */
   stale?: boolean;
   draggable?: boolean;

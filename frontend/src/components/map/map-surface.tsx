@@ -51,12 +51,13 @@ function PhoneMarker({
   zIndex: number;
   onDrag: SurfaceProps['onMarkerDrag'];
 }): ReactElement {
-  const { character, icon, colour, caption, stale } = look;
+  const { character, icon, colour, caption, badge, stale } = look;
   const lookKey = String([
     character,
     icon,
     colour,
     caption,
+    badge,
     stale,
     useScheme(),
   ]);

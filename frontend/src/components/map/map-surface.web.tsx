@@ -1,15 +1,15 @@
 // The web's map. MapLibre is large, so it is fetched when the first map shows.
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGeoSources } from '../../hooks/use-geo';
 import { untilLoaded } from '../../services/query-cache';
-import { EmptyState } from '../ui/states';
+import { useFailedMaps } from '../../stores/map.store';
 import { CreditLine } from './credit-line';
 import type { SurfaceProps } from './map-props';
+import { MapUnavailable } from './web/map-unavailable';
 
 export function MapSurface(props: SurfaceProps): ReactElement | null {
-  const { t } = useTranslation();
+  const hasFailed = useFailedMaps(({ count }) => count > 0);
   const sources = useGeoSources().data;
   const { data: library, errorUpdateCount } = useQuery({
     queryKey: ['geo', 'map-library'],
@@ -19,14 +19,12 @@ export function MapSurface(props: SurfaceProps): ReactElement | null {
     staleTime: Infinity,
     refetchInterval: untilLoaded,
   });
-  if (!library && errorUpdateCount > 0) {
-    return <EmptyState icon="map-outline" title={t('map.unavailable')} />;
-  }
+  if (!library && errorUpdateCount > 0) return <MapUnavailable />;
   if (!library) return null;
   return (
     <>
       <library.LibreMap {...props} roadsVersion={sources?.roadsVersion} />
-      {sources ? (
+      {sources && !hasFailed ? (
         <CreditLine
           credits={sources.credits.filter((credit) => credit !== 'wof')}
         />

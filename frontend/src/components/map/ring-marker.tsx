@@ -8,24 +8,29 @@ import { type MapMarker, MARKER_SIZE } from './map-props';
 
 type Props = Pick<
   MapMarker,
-  'character' | 'icon' | 'colour' | 'caption' | 'stale'
+  'character' | 'icon' | 'colour' | 'caption' | 'badge' | 'stale'
 >;
 
 const CAPTION_WIDTH = 140;
 const CAPTION_ROOM = 24;
+const BADGE_SIZE = 24;
+const BADGE_ROOM = 10;
 
-/** The ring is at the centre of the view, with a caption or without. */
+/** The ring is at the centre of the view, with a caption, a badge or neither. */
 export const RingMarker = memo(function RingMarker({
   character,
   icon = 'location',
   colour = 'route',
   caption,
+  badge,
   stale,
 }: Props): ReactElement {
   const styles = useStyles();
   const shown = stale ? 'textMuted' : colour;
   return (
-    <View style={caption ? styles.captioned : undefined}>
+    <View
+      style={[badge && styles.badged, Boolean(caption) && styles.captioned]}
+    >
       <View style={[styles.ring, { borderColor: usePalette()[shown] }]}>
         {character ? (
           <AppText bold centred colour={shown} allowFontScaling={false}>
@@ -35,6 +40,11 @@ export const RingMarker = memo(function RingMarker({
           <Icon name={icon} colour={shown} />
         )}
       </View>
+      {badge && (
+        <View testID="marker-badge" style={styles.badge}>
+          <Icon name={badge} size={14} colour="onAccent" />
+        </View>
+      )}
       {caption ? (
         <View style={styles.caption}>
           <AppText variant="caption" numberOfLines={1} allowFontScaling={false}>
@@ -53,6 +63,18 @@ const useStyles = themedStyles((colours) => ({
     gap: 2,
     height: MARKER_SIZE + 2 * CAPTION_ROOM,
     paddingTop: CAPTION_ROOM,
+  },
+  badged: { padding: BADGE_ROOM },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.pin,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   ring: {
     width: MARKER_SIZE,

@@ -1,6 +1,13 @@
-import type { LatLng } from '@carpool/common';
+import { distanceM, type LatLng } from '@carpool/common';
 import { useState } from 'react';
-import type { Frame, MapLine, MapMarker } from './map-props';
+import {
+  BOTTOM_MARGIN,
+  type Frame,
+  FRAME_MARGIN,
+  type MapLine,
+  type MapMarker,
+  MARKER_SIZE,
+} from './map-props';
 
 const GREATER_CAIRO = { south: 29.9, west: 31.1, north: 30.17, east: 31.45 };
 /** In degrees: a lone point is shown with its neighbourhood. */
@@ -20,6 +27,22 @@ function boundsOf(points: LatLng[]): Frame {
   const [south, north] = span(points.map(({ lat }) => lat));
   const [west, east] = span(points.map(({ lng }) => lng));
   return { south, west, north, east, isLone: points.length === 1 };
+}
+
+/** How much ground a marker covers, on a map of this size that frames these points. */
+export function markerSpanM(
+  points: LatLng[],
+  size: { width: number; height: number },
+): number {
+  const { south, west, north, east } = boundsOf(points);
+  const corner = { lat: south, lng: west };
+  const metresPerPoint = Math.max(
+    distanceM(corner, { lat: south, lng: east }) /
+      (size.width - 2 * FRAME_MARGIN),
+    distanceM(corner, { lat: north, lng: west }) /
+      (size.height - FRAME_MARGIN - BOTTOM_MARGIN),
+  );
+  return MARKER_SIZE * metresPerPoint;
 }
 
 /** What the camera should show. It stays the same object while markers only move. */

@@ -80,7 +80,7 @@ function MeetingPointOffer({
         ]}
       />
       <AppText variant="meta">
-        {t('places.nearHome.suggestion', {
+        {t(usual ? 'places.nearHome.usual' : 'places.nearHome.suggestion', {
           address: format.address(point.address),
           distance: format.distance(distanceM(home, point)),
         })}

@@ -24,6 +24,13 @@ interface Props {
   onPick: (point: Point) => void;
 }
 
+/** "Maadi, Cairo" as a result shows it: its name over the rest. */
+function nameAndArea(address: string): { title: string; details: string[] } {
+  const title = labelFromAddress(address);
+  const [, first, rest] = /^([^,،]*)[,،]\s*(.*)/.exec(address) ?? [];
+  return { title, details: [rest && first === title ? rest : address] };
+}
+
 /** Saved places, then recent ones, then what the server finds. The first two need no connection. */
 export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
   const { t } = useTranslation();
@@ -75,8 +82,7 @@ export function PlaceSuggestions({ typed, near, onPick }: Props): ReactElement {
           key={`${point.lat},${point.lng}`}
           testID="suggestion"
           icon="time-outline"
-          title={labelFromAddress(format.address(point.address))}
-          details={[format.address(point.address)]}
+          {...nameAndArea(format.address(point.address))}
           onPress={() => onPick(point)}
         />
       ))}

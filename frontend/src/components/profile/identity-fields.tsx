@@ -27,6 +27,7 @@ export function IdentityFields<Output>({
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
+        wraps
       />
       <ChoiceField
         label={t('signIn.gender')}

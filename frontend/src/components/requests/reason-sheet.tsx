@@ -69,6 +69,7 @@ export function ReasonSheet({
       </Row>
       <FormTextField
         inSheet
+        wraps
         control={control}
         name="message"
         label={t('requests.reason')}

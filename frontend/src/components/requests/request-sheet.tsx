@@ -161,6 +161,7 @@ export function RequestSheet({
       />
       <FormTextField
         inSheet
+        wraps
         control={form.control}
         name="note"
         label={t('tripDetail.sheet.note')}

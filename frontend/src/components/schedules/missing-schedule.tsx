@@ -2,7 +2,8 @@ import type { Schedule } from '@carpool/common';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PendingState } from '../ui/states';
+import { GoneState } from '../ui/gone-state';
+import { PendingState } from '../ui/states';
 
 /** For a schedule that is not in the list: the list is still coming, or the schedule is gone. */
 export function MissingSchedule({
@@ -12,7 +13,7 @@ export function MissingSchedule({
 }): ReactElement {
   const { t } = useTranslation();
   return list.isSuccess && list.fetchStatus === 'idle' ? (
-    <EmptyState icon="repeat" title={t('problems.not_found')} />
+    <GoneState icon="repeat" title={t('schedules.gone')} />
   ) : (
     <PendingState query={list} />
   );

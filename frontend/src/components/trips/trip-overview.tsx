@@ -13,6 +13,16 @@ import { RouteLine } from './route-line';
 import { TripStatusFact } from './statuses';
 import { TripHeadline } from './trip-headline';
 
+/** A trip that is no longer offered: its kept status, seats and price may all be false by now. */
+export function GoneTripOverview({ trip }: { trip: Trip }): ReactElement {
+  return (
+    <Card testID="trip-overview">
+      <TripHeadline trip={trip} hasPrice={false} />
+      <RouteLine route={trip} />
+    </Card>
+  );
+}
+
 /** When, where, how much and how many seats. */
 export function TripOverview({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();

@@ -51,6 +51,7 @@ export function CircleNameSheet({
         placeholder={t('trust.circles.namePlaceholder')}
         icon="people-outline"
         inSheet
+        wraps
         onSubmitEditing={() => submit()}
       />
       <Button

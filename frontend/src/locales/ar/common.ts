@@ -9,6 +9,7 @@ export const common = {
     Settings: 'الإعدادات',
   },
   back: 'رجوع',
+  goBack: 'الرجوع',
   close: 'إغلاق',
   dismiss: 'إخفاء',
   done: 'تم',

@@ -42,8 +42,6 @@ export const live = {
   overTitle: 'الرحلة',
   over: {
     completed: 'الرحلة خلصت',
-    cancelled: 'الرحلة اتلغت',
-    scheduled: 'الرحلة لسه مبدأتش',
     noSeat: 'مفيش حجز باسمك في الرحلة دي',
   },
   overHint: 'مشاركة موقعك واقفة.',

@@ -49,7 +49,7 @@ export const places = {
     delete: 'حذف المكان',
     already: 'المكان ده محفوظ بالفعل باسم {{label}}.',
     moveHere: 'نقل {{label}} هنا',
-    routesFollow: 'المشاوير دي هتتنقل معاه: {{routes}}.',
+    routesFollow: 'المشاوير دي هتتنقل معاه:',
     deleteRoutes: 'المشاوير دي بتستخدمه وهتتحذف معاه:',
     deleteWithRoutes: 'حذف المكان والمشاوير',
     reorder: 'ترتيب',
@@ -103,6 +103,7 @@ export const places = {
     end: 'الرحلة دي بتنتهي عند بيتك، وأي حد يلاقيها هيشوف المكان.',
     suggestion:
       'نقطة تجمع في سكتك، على بعد {{distance}} من البيت: {{address}}.',
+    usual: 'نقطة التجمع بتاعتك، على بعد {{distance}} من البيت: {{address}}.',
     title: 'نقطة التجمع',
     adjust: 'تعديل',
     move: { start: 'البداية من هناك', end: 'النهاية هناك' },

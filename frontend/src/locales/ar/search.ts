@@ -1,6 +1,7 @@
 export const search = {
   pressForStart: 'ضغطة طويلة تحدد البداية',
   pressForEnd: 'ضغطة طويلة تحدد النهاية',
+  findingAddress: 'بندوّر على العنوان…',
   when: 'التحرك إمتى؟',
   date: 'اليوم',
   time: 'الساعة',

@@ -9,6 +9,7 @@ export const common = {
     Settings: 'Settings',
   },
   back: 'Back',
+  goBack: 'Go back',
   close: 'Close',
   dismiss: 'Dismiss',
   done: 'Done',

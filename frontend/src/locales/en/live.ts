@@ -37,8 +37,6 @@ export const live = {
   overTitle: 'Trip',
   over: {
     completed: 'This trip has ended',
-    cancelled: 'This trip was cancelled',
-    scheduled: 'This trip has not started yet',
     noSeat: 'You have no seat on this trip',
   },
   overHint: 'Your location is not being shared.',

@@ -49,7 +49,7 @@ export const places = {
     delete: 'Delete place',
     already: 'This spot is already saved as {{label}}.',
     moveHere: 'Move {{label}} here',
-    routesFollow: 'These routes move with it: {{routes}}.',
+    routesFollow: 'These routes move with it:',
     deleteRoutes: 'These routes use it, and are deleted with it:',
     deleteWithRoutes: 'Delete place and routes',
     reorder: 'Reorder',
@@ -101,6 +101,7 @@ export const places = {
     end: 'This trip ends at your home. Anyone who finds it can see where.',
     suggestion:
       'A meeting point on your way, {{distance}} from home: {{address}}.',
+    usual: 'Your usual meeting point, {{distance}} from home: {{address}}.',
     title: 'Meeting point',
     adjust: 'Adjust',
     move: { start: 'Start from there', end: 'End there' },

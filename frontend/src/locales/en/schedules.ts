@@ -1,5 +1,6 @@
 export const schedules = {
   title: 'Schedule',
+  gone: 'This schedule was deleted',
   none: 'No schedules yet',
   noneHint: 'Set up your commute once, and its trips publish themselves.',
   setUp: 'Set up a commute',

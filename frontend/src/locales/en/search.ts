@@ -1,6 +1,7 @@
 export const search = {
   pressForStart: 'Press and hold to set the start',
   pressForEnd: 'Press and hold to set the destination',
+  findingAddress: 'Finding the address…',
   when: 'When do you leave?',
   date: 'Date',
   time: 'Time',

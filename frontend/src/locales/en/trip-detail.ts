@@ -17,7 +17,7 @@ export const tripDetail = {
     not_started: 'This trip was cancelled because it never started.',
     schedule_changed: 'This trip was cancelled when its schedule changed.',
   },
-  gone: 'This trip is no longer offered. It shows here as you last saw it.',
+  gone: 'This trip is no longer offered.',
   full: 'This trip is full',
   departed: 'This trip takes no more requests',
   requestSeat: 'Request seat',

@@ -41,6 +41,11 @@ export function ActiveTripScreen({
         footer={
           'ending' in state && (
             <Button
+              kind={
+                state.trip?.myRequest?.reason === 'removed'
+                  ? 'outline'
+                  : 'primary'
+              }
               label={t('common.done')}
               onPress={() => navigation.goBack()}
             />

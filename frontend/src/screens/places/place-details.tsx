@@ -35,7 +35,11 @@ export function PlaceDetails({ place, editing }: Props): ReactElement {
     ({ id }) => id !== place?.id && !editing.isSaving,
   );
   const { data: routes = [] } = useSavedRoutes();
-  const input = { control: form.control, readOnly: useIsOffline() };
+  const input = {
+    control: form.control,
+    readOnly: useIsOffline(),
+    wraps: true,
+  };
 
   const isMoved = point !== place;
   const twin = isMoved && point ? placeAt(others, point) : undefined;
@@ -62,9 +66,10 @@ export function PlaceDetails({ place, editing }: Props): ReactElement {
       )}
       {following.length > 0 && (
         <Banner
-          text={t('places.place.routesFollow', {
-            routes: following.map(({ label }) => label),
-          })}
+          text={[
+            t('places.place.routesFollow'),
+            ...following.map(({ label }) => label),
+          ].join('\n')}
         />
       )}
       <ChoiceField

@@ -56,6 +56,7 @@ function RouteEditor({ route, prefill }: Props): ReactElement {
       <FormTextField
         control={form.control}
         name="label"
+        wraps
         label={t('places.route.name')}
         placeholder={defaultLabel ?? t('places.route.optional')}
       />

@@ -35,6 +35,15 @@ function endFor({ from, to }: Record<End, LatLng | null>, spot: LatLng): End {
   return distanceM(from, spot) < distanceM(to, spot) ? 'from' : 'to';
 }
 
+function hintFor({
+  from,
+  to,
+}: Record<End, LatLng | null>):
+  'pressForStart' | 'pressForEnd' | 'findingAddress' {
+  if (!from) return 'pressForStart';
+  return to ? 'findingAddress' : 'pressForEnd';
+}
+
 export function SearchMap({ ends, focus, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -70,11 +79,8 @@ export function SearchMap({ ends, focus, onMove }: Props): ReactElement {
       />
       <MapHint
         error={pins.from.error ?? pins.to.error}
-        text={
-          line
-            ? undefined
-            : t(spots.from ? 'search.pressForEnd' : 'search.pressForStart')
-        }
+        icon={spots.from && spots.to ? 'hourglass-outline' : undefined}
+        text={line ? undefined : t(`search.${hintFor(spots)}`)}
       />
     </View>
   );

@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GoneState } from '../../components/ui/gone-state';
 import { Screen } from '../../components/ui/screen';
-import { EmptyState, PendingState } from '../../components/ui/states';
+import { PendingState } from '../../components/ui/states';
 
 interface Props<Item> {
   query: UseQueryResult<Item[]>;
@@ -28,7 +29,7 @@ export function WithSaved<Item extends { id: string }>({
   return (
     <Screen title={t('common.tabs.Saved')}>
       {query.data && !query.isFetching ? (
-        <EmptyState icon="bookmark-outline" title={t('places.gone')} />
+        <GoneState icon="bookmark-outline" title={t('places.gone')} />
       ) : (
         <PendingState query={query} />
       )}

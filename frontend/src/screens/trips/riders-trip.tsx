@@ -2,11 +2,9 @@ import {
   type AskOption,
   askOptionFor,
   chosenPickup,
-  endOf,
   isAboard,
   mayAskWeekly,
   type ScheduleOffer,
-  startOf,
   type Trip,
 } from '@carpool/common';
 import { useNavigation } from '@react-navigation/native';
@@ -17,9 +15,13 @@ import {
   RequestSheet,
 } from '../../components/requests/request-sheet';
 import { DriverCard } from '../../components/trips/driver-card';
+import { FindAnotherButton } from '../../components/trips/find-another-button';
 import { MyRequestCard } from '../../components/trips/my-request-card';
 import { RidersCard } from '../../components/trips/riders-card';
-import { TripOverview } from '../../components/trips/trip-overview';
+import {
+  GoneTripOverview,
+  TripOverview,
+} from '../../components/trips/trip-overview';
 import { AppText } from '../../components/ui/app-text';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
@@ -65,20 +67,6 @@ function AskAgainButtons({
         onPress={() => run(requestId, { onDone })}
       />
     </Row>
-  );
-}
-
-function FindAnotherButton({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { localDate: date, localTime: time } = trip;
-  const search = { from: startOf(trip), to: endOf(trip), date, time };
-  return (
-    <Button
-      icon="search"
-      label={t('tripDetail.findAnother')}
-      onPress={() => navigation.navigate('RouteSearch', search)}
-    />
   );
 }
 
@@ -163,7 +151,14 @@ export function RidersTrip({
     const why = t(
       option === 'full' ? 'tripDetail.full' : 'tripDetail.departed',
     );
-    return <Button disabled label={why} onPress={askOnce} />;
+    return (
+      <>
+        <AppText bold centred>
+          {why}
+        </AppText>
+        <FindAnotherButton trip={trip} />
+      </>
+    );
   }
 
   return (
@@ -177,7 +172,7 @@ export function RidersTrip({
       footer={footer()}
     >
       {isGone && !trip.reason && <Banner text={t('tripDetail.gone')} />}
-      <TripOverview trip={trip} />
+      {isGone ? <GoneTripOverview trip={trip} /> : <TripOverview trip={trip} />}
       {myRequest && (
         <MyRequestCard
           trip={trip}

@@ -47,20 +47,7 @@ export function TripFrame({
       : trip.reason;
   return (
     <Screen title={t('tripDetail.title')} footer={footer}>
-      <RouteHero
-        route={trip}
-        markers={
-          pickup && [
-            {
-              ...pickup,
-              id: 'pickup',
-              icon: 'person',
-              colour: 'pin',
-              label: t('tripDetail.yourPickup'),
-            },
-          ]
-        }
-      />
+      <RouteHero route={trip} pickup={pickup} />
       {reason && (
         <Banner
           icon="close-circle-outline"

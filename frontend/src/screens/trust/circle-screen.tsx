@@ -9,10 +9,11 @@ import { MemberCard } from '../../components/trust/member-card';
 import { AppText } from '../../components/ui/app-text';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
+import { GoneState } from '../../components/ui/gone-state';
 import { Column } from '../../components/ui/layout';
 import { QueryList } from '../../components/ui/query-list';
 import { Screen } from '../../components/ui/screen';
-import { EmptyState, PendingState } from '../../components/ui/states';
+import { PendingState } from '../../components/ui/states';
 import { useCircles, useMembers } from '../../hooks/use-circles';
 import { useSettings } from '../../stores/settings.store';
 import { SPACE } from '../../styles/tokens';
@@ -20,7 +21,7 @@ import type { ScreenProps } from '../../utils/routes';
 
 function Gone(): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="people-outline" title={t('trust.circles.gone')} />;
+  return <GoneState icon="people-outline" title={t('trust.circles.gone')} />;
 }
 
 function Members({ circle }: { circle: Circle }): ReactElement {

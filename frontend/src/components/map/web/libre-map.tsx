@@ -20,7 +20,6 @@ import { useTranslation } from 'react-i18next';
 import { mapDataHeaders } from '../../../services/map-data-service';
 import { useLanguage } from '../../../stores/settings.store';
 import { useScheme } from '../../../styles/theme';
-import { EmptyState } from '../../ui/states';
 import {
   BOTTOM_MARGIN,
   type Bounds,
@@ -30,6 +29,7 @@ import {
 import { LibreMarker } from './libre-marker';
 import { watchLongPress } from './long-press';
 import { mapStyle } from './map-style';
+import { MapUnavailable } from './map-unavailable';
 import { watchFailures } from './watch-failures';
 
 setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre/worker.mjs`);
@@ -180,9 +180,7 @@ export function LibreMap({
     [map, name],
   );
 
-  if (map === null) {
-    return <EmptyState icon="map-outline" title={t('map.unavailable')} />;
-  }
+  if (map === null) return <MapUnavailable />;
   return (
     <div
       ref={attach}
