@@ -96,7 +96,7 @@ function unreadableTexts(texts) {
   }
   function faultOf(element) {
     if (spills(element)) return 'spills';
-    if (element.matches('input, textarea')) return null;
+    if (element.matches('input, textarea') && !element.value) return null;
     const isShortened =
       element.scrollWidth > element.clientWidth + SLACK ||
       (getComputedStyle(element).overflowY !== 'visible' &&
@@ -109,7 +109,10 @@ function unreadableTexts(texts) {
   // Pictures are left out: a map's marker, an initial, a plate.
   return texts
     .filter(({ element }) => !element.closest('[aria-hidden=true], [role=img]'))
-    .map(({ element }) => [faultOf(element), element.textContent])
+    .map(({ element }) => [
+      faultOf(element),
+      element.value ?? element.textContent,
+    ])
     .filter(([fault]) => fault)
     .map(([fault, words]) => `${fault}: ${words}`);
 }

@@ -74,9 +74,21 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
   await expect(byTestId(waiting, 'notice')).toBeVisible();
   await stop(waiting, 'my-trips-banner');
 
+  // The notice of the start arrives, and the connection drops before the trip does.
+  const tripCalls = /\/trips\b/;
+  await waiting.route(tripCalls, (call) => call.abort());
   await start();
+  const setOff = text(
+    waiting,
+    t('notices.title.trip_started', { name: names[0] }),
+  );
+  await expect(setOff).toBeVisible();
+  await waiting.context().setOffline(true);
   await waiting.clock.install();
-  await openTripIn(waiting, t('trips.scope.active'), myTrips);
+  await setOff.click();
+  await expect(text(waiting, t('common.needsConnection'))).toBeVisible();
+  await waiting.unroute(tripCalls);
+  await waiting.context().setOffline(false);
   const socket = await connect(server, driver);
   await socket.emitWithAck('trip:join', { tripId: trip.id });
   await expect(async () => {
@@ -117,6 +129,17 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
     ...locatedAt(-3000),
     permissions: [],
   });
+  await expect(
+    car.getByRole('heading', { name: t('home.underWay') }),
+  ).toBeVisible();
+  await stop(car, 'home-under-way');
+  await button(car, t('common.tabs.Settings')).click();
+  await button(car, t('settings.deletion.title')).click();
+  await expect(text(car, t('settings.deletion.activeTrip'))).toBeVisible();
+  await stop(car, 'delete-account-on-trip');
+  await button(car, t('common.back')).click();
+  await expect(text(car, t('settings.deletion.activeTrip'))).toHaveCount(0);
+  await button(car, t('common.back')).click();
   await tab(car, myTrips).click();
   await expect(text(car, t('trips.status.active'))).toBeVisible();
   await stop(car, 'my-trips-active');
@@ -137,4 +160,24 @@ tour('trip day', async ({ server, open, t, stop, language }) => {
   await stop(car, 'active-trip-ended');
   await expect(byTestId(waiting, 'payment')).toBeVisible();
   await stop(waiting, 'active-trip-ended-rider');
+  await button(waiting, t('common.done')).click();
+  await tab(waiting, t('trips.scope.past')).click();
+  await expect(text(waiting, t('trips.status.completed'))).toBeVisible();
+  await stop(waiting, 'my-trips-past');
+
+  server.clock.set('2027-01-10T08:20');
+  const next = await driver.publish({
+    ...NAMED_ENDS,
+    departAt: '2027-01-10T08:30',
+  });
+  const seat = await driver.seat(rider, next);
+  await driver.ok.post(`/trips/${next.id}/start`);
+  await openTripIn(waiting, t('trips.scope.active'), myTrips);
+  await expect(button(waiting, t('live.cancel'))).toBeVisible();
+  await driver.ok.post(`/requests/${seat.id}/cancel`, {
+    message: REASON[language],
+  });
+  await expect(text(waiting, REASON[language])).toBeVisible();
+  await expect(button(waiting, t('tripDetail.findAnother'))).toBeVisible();
+  await stop(waiting, 'active-trip-no-seat');
 });

@@ -1,6 +1,7 @@
 import { endOf, routeBetween, startOf } from '@carpool/common';
 import {
   HELIOPOLIS,
+  northOf,
   saveCommute,
   savePlace,
   saveRoute,
@@ -17,8 +18,14 @@ import {
   tab,
   text,
 } from '../support/app.ts';
+import { NAMED_ENDS } from '../support/commutes.ts';
 import { drawnMap, longPress } from '../support/map.ts';
-import { choosePlace, picker, placeField } from '../support/places.ts';
+import {
+  choosePlace,
+  picker,
+  pickPlace,
+  placeField,
+} from '../support/places.ts';
 import { tour } from '../support/tour.ts';
 
 const WORDS = {
@@ -33,6 +40,7 @@ const WORDS = {
     ],
     routes: ['Home → Work', 'Work → Home', 'Friday training at the club'],
     typed: 'Madinet',
+    kiosk: 'The kiosk on Road 9',
   },
   ar: {
     name: 'منى عادل',
@@ -45,6 +53,7 @@ const WORDS = {
     ],
     routes: ['البيت - الشغل', 'الشغل - البيت', 'تمرين الجمعة في النادي'],
     typed: 'مدينة',
+    kiosk: 'الكشك اللي في شارع ٩',
   },
 };
 
@@ -78,6 +87,13 @@ tour(
     await button(page, t('home.fromTo')).click();
     await drawnMap(page);
     await stop(page, 'search-start');
+    await page.route('**/geo/reverse*', () => {}, { times: 2 });
+    await longPress(page, { x: 220, y: 380 });
+    await longPress(page);
+    await expect(text(page, t('search.findingAddress'))).toBeVisible();
+    await stop(page, 'search-pins-waiting');
+    await button(page, t('common.back')).click();
+    await button(page, t('home.fromTo')).click();
     await placeField(page, t('places.from')).click();
     await picker(page).getByRole('textbox').fill('xyzzy plugh');
     await expect(text(page, t('places.picker.none'))).toBeVisible();
@@ -92,6 +108,13 @@ tour(
     await expect(text(page, t('search.none'))).toBeVisible();
     await drawnMap(page);
     await stop(page, 'search-empty');
+    await placeField(page, t('places.from')).click();
+    await expect(text(page, t('places.picker.recent'))).toBeVisible();
+    await stop(page, 'picker-recent');
+    await byTestId(page, 'suggestion').first().click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await drawnMap(page);
+    await stop(page, 'search-same-ends');
     await button(page, t('common.back')).click();
 
     await tab(page, t('common.tabs.Saved')).click();
@@ -113,6 +136,7 @@ tour(
     };
     const { id } = await driver.ok.post('/schedules', {
       ...driver.offer,
+      ...NAMED_ENDS,
       ...timetable,
     });
     await me.ok.post(`/schedules/${id}/standing-seats`, {
@@ -124,11 +148,27 @@ tour(
       text(page, t('home.waitingFor', { name: words.driver })),
     ).toBeVisible();
     await stop(page, 'home-setting-up');
+    await text(page, t('home.waitingFor', { name: words.driver })).click();
+    await expect(button(page, t('tripDetail.cancelRequest'))).toBeVisible();
+    await stop(page, 'standing-seat-waiting');
+    await button(page, t('common.back')).click();
+    await tab(page, t('common.tabs.MyTrips')).click();
+    await expect(text(page, t('live.noTrips.askedHint'))).toBeVisible();
+    await stop(page, 'my-trips-waiting');
     await tab(page, t('common.tabs.Saved')).click();
     await tab(page, t('places.tabs.routes')).click();
     await button(page, t('places.route.add')).click();
     await button(page, t('places.route.save')).click();
     await stop(page, 'route-new');
+
+    await page.addInitScript(() => {
+      HTMLCanvasElement.prototype.getContext = () => null;
+    });
+    await page.reload();
+    await button(page, t('home.fromTo')).click();
+    await expect(text(page, t('map.unavailable'))).toBeVisible();
+    await expect(text(page, t('search.pressForStart'))).toHaveCount(0);
+    await stop(page, 'map-unavailable');
   },
 );
 
@@ -170,6 +210,14 @@ tour(
     await byTestId(page, 'route-tile').first().click();
     await drawnMap(page);
     await stop(page, 'search-results');
+    await button(
+      page,
+      t('places.route.savedAs', { label: words.routes[0] }),
+    ).click();
+    await button(page, t('places.route.findRides')).hover();
+    await drawnMap(page);
+    await stop(page, 'saved-route-passenger');
+    await back();
     await placeField(page, t('places.to')).click();
     await stop(page, 'picker');
     await picker(page).getByRole('textbox').fill(words.typed);
@@ -208,11 +256,29 @@ tour(
     await drawnMap(page);
     await stop(page, 'near-home');
     await back();
+    const kiosk = { ...northOf(MAADI, 900), address: words.kiosk };
+    await me.publish({
+      ...routeBetween(kiosk, HELIOPOLIS),
+      departAt: '2027-01-12T11:00',
+    });
+    await page.reload();
+    await byTestId(page, 'route-tile').last().click();
+    await expect(text(page, words.kiosk)).toContainText(
+      t('places.nearHome.usual', { distance: '|' }).split('|')[0],
+    );
+    await drawnMap(page);
+    await stop(page, 'near-home-usual');
+    await back();
     await button(page, t('common.tabs.Saved')).click();
     await stop(page, 'saved-places');
     await byTestId(page, 'place-card').nth(1).click();
     await drawnMap(page);
     await stop(page, 'place-edit');
+    await button(page, t('places.enlarge')).click();
+    await button(page, t('places.picker.usePoint')).hover();
+    await drawnMap(page);
+    await stop(page, 'place-enlarged');
+    await button(page, t('places.picker.usePoint')).click();
     await button(page, t('places.place.delete')).click();
     await sheet(page).hover();
     await stop(page, 'place-delete');
@@ -220,7 +286,18 @@ tour(
     await page.getByRole('radio', { name: t('places.kind.home') }).click();
     await stop(page, 'place-second-home');
     await page.getByRole('radio', { name: t('places.kind.work') }).click();
+    await button(page, t('places.picker.search')).click();
+    await choosePlace(page, words.labels[2]);
+    await text(
+      page,
+      t('places.place.already', { label: words.labels[2] }),
+    ).hover();
+    await drawnMap(page);
+    await stop(page, 'place-moved');
     await back();
+    await button(page, t('common.discard')).hover();
+    await stop(page, 'discard-question');
+    await button(page, t('common.discard')).click();
     await button(page, t('places.place.reorder')).click();
     await stop(page, 'saved-places-order');
     await tab(page, t('places.tabs.routes')).click();
@@ -232,5 +309,8 @@ tour(
     await stop(page, 'saved-route');
     await button(page, t('places.route.edit')).click();
     await stop(page, 'route-form');
+    await pickPlace(page, t('places.to'), words.labels[1]);
+    await expect(text(page, words.routes[0])).toBeVisible();
+    await stop(page, 'route-twin');
   },
 );

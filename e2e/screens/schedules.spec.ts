@@ -38,7 +38,7 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
   for (const date of jan(11, 12)) await driver.seat(rider, await tripOn(date));
   await driver.seat(second, await tripOn('2027-01-11'));
   await skip({ from: '2027-01-20', to: '2027-01-21' });
-  await driver.ok.post(
+  const saturdays = await driver.ok.post(
     '/schedules',
     scheduleInput(driver, {
       ...NAMED_ENDS,
@@ -184,4 +184,12 @@ tour('schedules', async ({ server, open, t, stop, language }) => {
     button(page, new RegExp(t('schedules.extend', { date: '' }))),
   ).toBeVisible();
   await stop(page, 'schedule-ended');
+
+  // Deleted on another phone, which this one learns when it reconnects.
+  await driver.ok.delete(`/schedules/${saturdays.id}`);
+  await page.context().setOffline(true);
+  await expect(text(page, t('common.offline'))).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, t('common.goBack')).hover();
+  await stop(page, 'schedule-gone');
 });

@@ -5,6 +5,9 @@ tour('signing in', async ({ open, t, stop }) => {
   const page = await open();
   await expect(field(page, t('signIn.phone'))).toBeVisible();
   await stop(page, 'welcome');
+  await page.goto(`${page.url()}join#000011112222`);
+  await expect(text(page, t('trust.join.signInFirst'))).toBeVisible();
+  await stop(page, 'welcome-invited');
   await field(page, t('signIn.phone')).fill('01012345678');
   await button(page, t('signIn.sendCode')).click();
   await field(page, t('signIn.code')).fill('123456');

@@ -1,6 +1,7 @@
 import {
   button,
   byTestId,
+  CAR,
   expect,
   field,
   sheet,
@@ -84,7 +85,20 @@ tour('standing seats', async ({ server, open, t, stop, language }) => {
   await stop(driving, 'regulars-review');
   await confirm(driving, t('schedules.saveAndTell'));
 
+  const { id: vehicleId } = await driver.ok.post('/vehicles', {
+    ...CAR,
+    make: 'Kia',
+    model: 'Cerato',
+    plateDigits: '582',
+  });
+  await driver.ok.post(`/vehicles/${driver.vehicle.id}/replace`, { vehicleId });
+
   const riding = await open(mona);
+  await button(riding, new RegExp(`^${t('notices.inbox')}`)).click();
+  const newCar = byTestId(riding, 'notice').filter({ hasText: 'Kia Cerato' });
+  await expect(newCar).toContainText(t('notices.fromDay', { day: '' }));
+  await stop(riding, 'inbox-new-car');
+  await button(riding, t('common.back')).click();
   await tab(riding, t('common.tabs.MyTrips')).click();
   await button(riding, new RegExp(`^${t('standingSeats.title')}`)).click();
   await expect(byTestId(riding, 'standing-seat-card')).toHaveCount(2);

@@ -10,8 +10,9 @@ import {
   sheet,
   tab,
   text,
+  toast,
 } from '../support/app.ts';
-import { drawnMap } from '../support/map.ts';
+import { drawnMap, marker } from '../support/map.ts';
 import {
   JUST_BEFORE,
   openFoundTrip,
@@ -48,8 +49,8 @@ tour('asking for a seat', async ({ server, open, t, stop, language }) => {
   await stop(page, 'request-sheet-once');
   await page.getByRole('radio', { name: t('standingSeats.everyWeek') }).click();
   await page.getByRole('switch').click();
-  await stop(page, 'request-sheet');
   await field(page, t('tripDetail.sheet.note')).fill(asked.note);
+  await stop(page, 'request-sheet');
   await button(page, t('tripDetail.sheet.send')).click();
   await expect(button(page, t('tripDetail.askOnce'))).toBeVisible();
   await stop(page, 'trip-detail-asked-weekly');
@@ -86,6 +87,11 @@ tour(
     };
     await openMyTrip(page, language);
     await drawnMap(page);
+    // On a route this long, the pickup's own ring would hide the start's.
+    await expect(
+      marker(page, 'from').getByTestId('marker-badge'),
+    ).toBeVisible();
+    await expect(marker(page, 'pickup')).toHaveCount(0);
     await stopAt('tripDetail.answerBy', 'trip-detail-waiting');
     await button(page, t('tripDetail.cancelRequest')).click();
     await button(sheet(page), t('tripDetail.cancelRequest')).hover();
@@ -112,16 +118,42 @@ tour(
     await driver.ok.post(`/trips/${trip.id}/end`);
     await stopAt('trips.status.completed', 'trip-detail-completed');
 
-    const next = await driver.publish({
-      ...route,
-      departAt: '2027-01-11T07:30',
-    });
-    await rider.ask(next);
+    const publishAt = (departAt) => driver.publish({ ...route, departAt });
+    const found = await publishAt('2027-01-10T07:40');
+    await page.reload();
+    await openFoundTrip(page, language);
+    await expect(button(page, t('tripDetail.requestSeat'))).toBeVisible();
+    await driver.seat(other, found, { seats: 3 });
+    // A stranger hears nothing of a trip, and finds out by asking.
+    await button(page, t('tripDetail.requestSeat')).click();
+    await button(page, t('tripDetail.sheet.send')).click();
+    await button(toast(page), t('common.dismiss')).click();
+    await button(page, t('tripDetail.findAnother')).hover();
+    await drawnMap(page);
+    await stopAt('tripDetail.full', 'trip-detail-full-stranger');
+
+    const dropped = await publishAt('2027-01-12T07:30');
+    await driver.seat(rider, dropped);
+    await driver.ok.post(`/trips/${dropped.id}/cancel`);
+    await rider.ask(await publishAt('2027-01-11T07:30'));
+    await page.reload();
+    await tab(page, t('common.tabs.MyTrips')).click();
+    await byTestId(page, 'trip-card').last().click();
+    await drawnMap(page);
+    await stopAt(
+      'tripDetail.cancelledBecause.driver_cancelled',
+      'trip-detail-cancelled',
+    );
     await driver.ok.put(`/blocks/${rider.id}`);
     await page.reload();
     await tab(page, t('common.tabs.MyTrips')).click();
     await text(page, t('trips.requestReason.unavailable')).click();
     await drawnMap(page);
     await stopAt('tripDetail.gone', 'trip-detail-gone');
+    for (const stale of [
+      t('trips.status.scheduled'),
+      t('trips.freeSeats', { count: 3 }),
+    ])
+      await expect(byTestId(page, 'trip-overview')).not.toContainText(stale);
   },
 );

@@ -63,7 +63,10 @@ tour('circles and people', async ({ server, open, t, stop }) => {
   await button(page, t('common.notNow')).hover();
   await stop(page, 'circle-leave');
   await closeSheet();
-  await back();
+  await colleague.ok.delete(`/circles/${id}/members/${user.id}`);
+  await expect(text(page, t('trust.circles.gone'))).toBeVisible();
+  await stop(page, 'circle-removed');
+  await button(page, t('common.goBack')).click();
   await button(page, /Smart Village B12/).click();
   await expect(text(page, 'Salma Hany')).toBeVisible();
   await stop(page, 'circle');
