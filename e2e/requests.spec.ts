@@ -68,6 +68,19 @@ test('a driver declines with a reason, undoes it, and decides by swiping', async
     /3 free seats.*1 h \d+ min left/,
   );
 
+  const writes = [];
+  driving.on('request', (call) => {
+    if (call.method() === 'POST') writes.push(call.url());
+  });
+  await driving.context().setOffline(true);
+  await expect(button(driving, 'Accept Mona')).toBeDisabled();
+  await expect(button(driving, 'Decline Mona')).toBeDisabled();
+  await swipe(card, 160);
+  await driving.context().setOffline(false);
+  await expect(button(driving, 'Accept Mona')).toBeEnabled();
+  await expect(driving.getByRole('dialog')).toHaveCount(0);
+  expect(writes).toEqual([]);
+
   await button(driving, 'Decline Mona').click();
   await sheet(driving)
     .getByRole('checkbox', { name: 'Pickup is out of my way' })

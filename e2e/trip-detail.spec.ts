@@ -31,6 +31,9 @@ test('acceptance 5: a request is accepted, and the share drops to 60 EGP with no
   server.clock.set(JUST_BEFORE);
   const driver = await signUpDriver(server, { sharePhone: true });
   const trip = await driver.publish({ notes: 'No smoking' });
+  await server.sql('update app_user set trips_completed = 12 where id = $1', [
+    driver.id,
+  ]);
   const [driving, riding] = await Promise.all([
     open(driver, { role: 'driver' }),
     open(await signUp(server)),
@@ -40,10 +43,10 @@ test('acceptance 5: a request is accepted, and the share drops to 60 EGP with no
 
   await openFoundTrip(riding);
   await expect(byTestId(riding, 'trip-overview')).toContainText(
-    /7:30.*3 free seats.*No smoking/,
+    /7:30.*Maadi.*Smart Village.*3 free seats.*No smoking/,
   );
   await expect(byTestId(riding, 'driver-card')).toContainText(
-    /Karim.*Male.*Hyundai Elantra.*Silver.*ب ط ص.*1234/,
+    /Karim.*12Trips.*Male.*Hyundai Elantra.*Silver.*ب ط ص.*1234/,
   );
   await expect(button(riding, 'Call Karim')).toHaveCount(0);
   await button(riding, 'Request seat').click();
