@@ -27,6 +27,8 @@ describe('publishing', () => {
   it.each([
     [{ seats: 5 }, 'seats', 'more_seats_than_vehicle'],
     [{ seats: 0 }, 'seats', 'out_of_range'],
+    [{ seats: 7 }, 'seats', 'out_of_range'],
+    [{ fuelCost: -1 }, 'fuelCost', 'out_of_range'],
     [{ fuelCost: 2001 }, 'fuelCost', 'out_of_range'],
     [{ fuelCost: undefined }, 'fuelCost', 'required'],
     [{ notes: 'x'.repeat(201) }, 'notes', 'too_long'],
@@ -45,6 +47,23 @@ describe('publishing', () => {
       [400, [field], code],
     );
     expect(await idsIn(driver, 'upcoming')).toEqual([]);
+  });
+
+  it('takes cars of 2 to 7 seats, and trips at their own limits', async () => {
+    const driver = await signUpDriver(server);
+    const addCar = (seats) => driver.post('/vehicles', { ...CAR, seats });
+    for (const seats of [1, 8])
+      expect((await addCar(seats)).body.fields.seats.code).toBe('out_of_range');
+    for (const [carSeats, offer] of [
+      [2, { seats: 1, fuelCost: 0 }],
+      [7, { seats: 6, fuelCost: 2000 }],
+    ]) {
+      const vehicleId = (await addCar(carSeats)).body.id;
+      expect(await driver.publish({ vehicleId, ...offer })).toMatchObject({
+        vehicleId,
+        ...offer,
+      });
+    }
   });
 
   it('answers 404 to someone else’s car or circle, beside its field', async () => {
