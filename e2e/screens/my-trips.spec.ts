@@ -28,6 +28,9 @@ tour('My Trips', async ({ server, open, t, stop }) => {
   await tab(page, t('trips.scope.past')).click();
   await expect(text(page, t('live.noTrips.past'))).toBeVisible();
   await stop(page, 'my-trips-empty');
+  await tab(page, t('trips.scope.active')).click();
+  await expect(text(page, t('live.noTrips.active'))).toBeVisible();
+  await stop(page, 'my-trips-none-active');
   await tab(page, t('trips.scope.upcoming')).click();
   await page.context().setOffline(true);
   await expect(text(page, t('common.offline'))).toBeVisible();

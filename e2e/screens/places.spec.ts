@@ -312,5 +312,16 @@ tour(
     await pickPlace(page, t('places.to'), words.labels[1]);
     await expect(text(page, words.routes[0])).toBeVisible();
     await stop(page, 'route-twin');
+
+    await back();
+    await button(page, t('common.discard')).click();
+    // Deleted on another phone, which this one learns when it reconnects.
+    for (const { id } of (await me.ok.get('/routes')).items)
+      await me.ok.delete(`/routes/${id}`);
+    await page.context().setOffline(true);
+    await expect(text(page, t('common.offline'))).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(text(page, t('places.gone'))).toBeVisible();
+    await stop(page, 'saved-gone');
   },
 );

@@ -1,3 +1,4 @@
+import { northOf } from '../../backend/test/support/places.ts';
 import {
   button,
   byTestId,
@@ -112,9 +113,12 @@ tour('a trip’s riders', async ({ server, open, t, stop, language }) => {
 
   await driver.accept(first);
   await driver.seat(riders[1], trip, { pickup: otherPickup });
-  await driver.seat(riders[2], trip);
+  await driver.seat(riders[2], trip, { pickup: northOf(otherPickup, 30) });
   await expect(byTestId(page, 'rider')).toHaveCount(3);
-  await drawnMap(page);
+  // The last two wait 30 m apart, and share a ring.
+  const rings = (await drawnMap(page)).getByRole('img');
+  await expect(rings.filter({ hasText: /^[2٢]\+$/ })).toBeVisible();
+  await expect(rings).toHaveCount(3);
   await stop(page, 'trip-riders');
   const name = riders[0].user.displayName;
   await button(page, t('trust.actionsFor', { name })).click();

@@ -1,4 +1,4 @@
-// Keeps the live map readable: a steady frame, and one marker where several would pile up.
+// A steady frame for the live map.
 import { distanceM, type LatLng } from '@carpool/common';
 
 /** About 500 m. */
@@ -27,17 +27,7 @@ export function frameAround(points: LatLng[]): Frame {
   ];
 }
 
-/** Each item joins the first earlier one that it would cover in this frame. */
-export function groupNearby<Item extends LatLng>(
-  items: Item[],
-  frame: Frame,
-): [Item, ...Item[]][] {
-  const reachM = distanceM(...frame) / MARKERS_ACROSS;
-  const groups: [Item, ...Item[]][] = [];
-  for (const item of items) {
-    const near = groups.find(([first]) => distanceM(first, item) <= reachM);
-    if (near) near.push(item);
-    else groups.push([item]);
-  }
-  return groups;
+/** About how much ground a marker covers in this frame. */
+export function markerReachM(frame: Frame): number {
+  return distanceM(...frame) / MARKERS_ACROSS;
 }

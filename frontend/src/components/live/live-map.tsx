@@ -8,13 +8,15 @@ import { useTripPositions } from '../../hooks/use-positions';
 import { about } from '../../services/i18n';
 import { isStale } from '../../services/live/ride-status';
 import type { Ride } from '../../stores/live.store';
-import { frameAround, groupNearby } from '../../utils/live-frame';
+import { frameAround, markerReachM } from '../../utils/live-frame';
 import { type MapMarker, RouteMap } from '../map/route-map';
+import { useMerged } from '../map/use-merged';
 
 /** The route with its stops and everyone's marker. Pings redraw this, not the screen around it. */
 export function LiveMap({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const merged = useMerged();
   const { trip, riders } = ride;
   const { positions, now } = useTripPositions(trip.id);
 
@@ -38,19 +40,6 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
         stale,
       },
     ];
-  }
-
-  function merged(group: [MapMarker, ...MapMarker[]]): MapMarker {
-    const [first, ...others] = group;
-    if (others.length === 0) return first;
-    return {
-      ...first,
-      label: t('common.list', { items: group.map(({ label }) => label) }),
-      character: first.character && `${first.character}+`,
-      caption:
-        first.caption &&
-        t('live.andOthers', { name: first.caption, others: others.length }),
-    };
   }
 
   // Those in the car are where its marker is.
@@ -83,8 +72,8 @@ export function LiveMap({ ride }: { ride: Ride }): ReactElement {
       // Later markers lie on top: the next pickup over the rest, and the car over all.
       markers={[
         { ...end, id: 'to', icon: 'flag', colour: 'pin', label },
-        ...groupNearby(pickups, frame).map(merged).reverse(),
-        ...groupNearby(people, frame).map(merged),
+        ...merged(pickups, markerReachM(frame)).reverse(),
+        ...merged(people, markerReachM(frame)),
         ...personMarker(trip.driver),
       ]}
     />

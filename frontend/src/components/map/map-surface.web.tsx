@@ -3,13 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useGeoSources } from '../../hooks/use-geo';
 import { untilLoaded } from '../../services/query-cache';
-import { useFailedMaps } from '../../stores/map.store';
 import { CreditLine } from './credit-line';
 import type { SurfaceProps } from './map-props';
 import { MapUnavailable } from './web/map-unavailable';
 
 export function MapSurface(props: SurfaceProps): ReactElement | null {
-  const hasFailed = useFailedMaps(({ count }) => count > 0);
   const sources = useGeoSources().data;
   const { data: library, errorUpdateCount } = useQuery({
     queryKey: ['geo', 'map-library'],
@@ -22,13 +20,12 @@ export function MapSurface(props: SurfaceProps): ReactElement | null {
   if (!library && errorUpdateCount > 0) return <MapUnavailable />;
   if (!library) return null;
   return (
-    <>
-      <library.LibreMap {...props} roadsVersion={sources?.roadsVersion} />
-      {sources && !hasFailed ? (
+    <library.LibreMap {...props} roadsVersion={sources?.roadsVersion}>
+      {sources ? (
         <CreditLine
           credits={sources.credits.filter((credit) => credit !== 'wof')}
         />
       ) : null}
-    </>
+    </library.LibreMap>
   );
 }

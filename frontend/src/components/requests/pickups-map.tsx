@@ -1,5 +1,6 @@
 import {
   chosenPickup,
+  distanceM,
   type IncomingRequest,
   startOf,
   type Trip,
@@ -7,17 +8,21 @@ import {
 } from '@carpool/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { useGeoRoute } from '../../hooks/use-geo';
-import { RADIUS } from '../../styles/tokens';
+import { RADIUS, SPACE } from '../../styles/tokens';
 import { type MapMarker, RouteMap } from '../map/route-map';
+import { markerSpanM } from '../map/use-frame';
+import { useMerged } from '../map/use-merged';
 
 interface Props {
   trip: Trip;
   riders: TripRider[];
   waiting: IncomingRequest[];
 }
+
+const HEIGHT = 200;
 
 /** The start and the pickup points around it, to judge a detour or an order by. None if all board at the start. */
 export function PickupsMap({
@@ -27,6 +32,8 @@ export function PickupsMap({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const merged = useMerged();
+  const { width } = useWindowDimensions();
   const line = useGeoRoute(trip);
 
   function markerOf(rider: TripRider, look: Partial<MapMarker>): MapMarker[] {
@@ -38,6 +45,9 @@ export function PickupsMap({
   }
 
   const pickups = [
+    ...riders.flatMap((rider, index) =>
+      markerOf(rider, { character: format.number(index + 1) }),
+    ),
     ...waiting.flatMap((request) =>
       markerOf(request, {
         icon: 'hourglass',
@@ -45,29 +55,31 @@ export function PickupsMap({
         caption: format.name(request.passenger).split(' ')[0],
       }),
     ),
-    ...riders.flatMap((rider, index) =>
-      markerOf(rider, { character: format.number(index + 1) }),
-    ),
   ];
   if (pickups.length === 0) return null;
 
   const start = startOf(trip);
   const label = t('map.from', { address: format.address(start.address) });
-  const markers: MapMarker[] = [
-    { ...start, id: 'from', icon: 'ellipse', label },
-    ...pickups,
-  ];
+  const focus = [start, ...pickups];
+  const spanM = markerSpanM(focus, {
+    width: width - 2 * SPACE.l,
+    height: HEIGHT,
+  });
+  const markers = merged(pickups, spanM);
+  // Under a pickup the start needs no ring, since the line begins there.
+  if (markers.every((pickup) => distanceM(pickup, start) > spanM))
+    markers.push({ ...start, id: 'from', icon: 'ellipse', label });
   return (
     <RouteMap
       hero
       style={styles.map}
       line={line}
-      markers={markers}
-      focus={markers}
+      markers={markers.reverse()}
+      focus={focus}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200, borderRadius: RADIUS.box },
+  map: { height: HEIGHT, borderRadius: RADIUS.box },
 });

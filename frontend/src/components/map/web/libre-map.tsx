@@ -8,6 +8,7 @@ import {
   setWorkerUrl,
 } from 'maplibre-gl';
 import {
+  type PropsWithChildren,
   type ReactElement,
   useCallback,
   useEffect,
@@ -98,7 +99,8 @@ export function LibreMap({
   onLongPress,
   onMarkerDrag,
   roadsVersion,
-}: SurfaceProps & { roadsVersion?: string }): ReactElement {
+  children,
+}: PropsWithChildren<SurfaceProps & { roadsVersion?: string }>): ReactElement {
   const { t } = useTranslation();
   const [scheme, language] = [useScheme(), useLanguage()];
   const [map, setMap] = useState<Libre | null>();
@@ -182,21 +184,24 @@ export function LibreMap({
 
   if (map === null) return <MapUnavailable />;
   return (
-    <div
-      ref={attach}
-      data-testid="map-canvas"
-      data-drawn={isDrawn}
-      data-line={line && (approximate ? 'approximate' : 'roads')}
-    >
-      {map &&
-        markers.map((marker) => (
-          <LibreMarker
-            key={marker.id}
-            map={map}
-            marker={marker}
-            onDrag={onMarkerDrag}
-          />
-        ))}
-    </div>
+    <>
+      <div
+        ref={attach}
+        data-testid="map-canvas"
+        data-drawn={isDrawn}
+        data-line={line && (approximate ? 'approximate' : 'roads')}
+      >
+        {map &&
+          markers.map((marker) => (
+            <LibreMarker
+              key={marker.id}
+              map={map}
+              marker={marker}
+              onDrag={onMarkerDrag}
+            />
+          ))}
+      </div>
+      {children}
+    </>
   );
 }
