@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { pino } from 'pino';
 import { client, signIn, signUp, signUpDriver } from './support/people.ts';
 import { NO_LIMITS } from './support/test-server.ts';
-import { useServer } from './support/use-server.ts';
+import { startServer, useServer } from './support/use-server.ts';
 
 const lines = [];
 const limits = { ...NO_LIMITS, callsPerMinute: 8 };
@@ -59,6 +59,17 @@ it('keeps a retry’s stored answer unreadable', async () => {
   expect(JSON.stringify(rows)).not.toMatch(
     new RegExp(`Salma|${person.phone.slice(1)}`),
   );
+});
+
+it('looks sessions up in its own database, with another server in the process', async () => {
+  const user = await signUp(server);
+  const other = await startServer();
+  try {
+    await user.get('/me').expect(200);
+    await client(other, user.token).get('/me').expect(401);
+  } finally {
+    await other.close();
+  }
 });
 
 it('forgets the number of someone who never saved a profile', async () => {

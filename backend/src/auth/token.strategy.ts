@@ -3,15 +3,12 @@ import { Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import { AppConfig } from '../core/config.ts';
-import type { Caller } from '../core/http/access.ts';
-import { SessionsService, type TokenClaims } from './sessions.service.ts';
+import type { TokenClaims } from './sessions.service.ts';
 
+/** Checks the signature only: Passport keeps one strategy for a process, however many servers it holds. */
 @Injectable()
 export class TokenStrategy extends PassportStrategy(Strategy) {
-  constructor(
-    config: AppConfig,
-    private readonly sessions: SessionsService,
-  ) {
+  constructor(config: AppConfig) {
     super({
       jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
       algorithms: ['HS256'],
@@ -23,7 +20,7 @@ export class TokenStrategy extends PassportStrategy(Strategy) {
     });
   }
 
-  validate(claims: TokenClaims): Promise<Caller | undefined> {
-    return this.sessions.callerFor(claims);
+  validate(claims: TokenClaims): TokenClaims {
+    return claims;
   }
 }
