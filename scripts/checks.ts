@@ -41,7 +41,6 @@ export const SERVER_NEEDS = [needPostgres, buildServer];
 /** Each runs the npm script `test:<name>`. The quickest come first. */
 const PARTS: Record<string, Part> = {
   types: {},
-  bundles: { args: CAN_COMPILE_HERMES ? [] : ['--no-bytecode'], isIdle: true },
   lint: {},
   imports: {},
   unused: {},
@@ -49,6 +48,8 @@ const PARTS: Record<string, Part> = {
   api: { needs: [needPostgres, needPython], args: JEST_WORKERS },
   app: { args: JEST_WORKERS },
   browser: { needs: BROWSER_NEEDS },
+  // The next part's installs leave a core free for minutes.
+  bundles: { args: CAN_COMPILE_HERMES ? [] : ['--no-bytecode'], isIdle: true },
   system: {
     needs: [needPostgres, buildServer, buildWebApp],
     args: ['--maxWorkers=2'],

@@ -5,6 +5,7 @@ import { Jobs } from '../../backend/dist/core/jobs.js';
 import { createApp } from '../../backend/dist/create-app.js';
 import {
   launch,
+  query,
   type TestServer,
 } from '../../backend/test/support/test-server.ts';
 
@@ -46,6 +47,12 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
     const server = await launch({ createApp, Jobs }, { webDir });
     await use(server);
     await server.close();
+    // Files are quicker to delete before they reach the disk.
+    const database = new URL(server.config.databaseUrl).pathname.slice(1);
+    await query(
+      process.env.TEST_POSTGRES_URL,
+      `drop database ${database} with (force)`,
+    );
   },
 
   /** `open(person)` is signed in, `open()` a fresh install. Other options go to the browser context. */

@@ -42,7 +42,11 @@ function smallTargets() {
 }
 
 async function audit(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page })
+  // The builder would send and compile all of axe again, twice, at every stop.
+  const axeSource = (await page.evaluate(() => 'axe' in window))
+    ? ';'
+    : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, so axe needs no second page to join their results.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
